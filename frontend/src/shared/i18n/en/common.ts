@@ -1,0 +1,32 @@
+export const common = {
+  appName: 'Anara',
+  actions: {
+    back: 'Back',
+    cancel: 'Cancel',
+    close: 'Close',
+    continue: 'Continue',
+    delete: 'Delete',
+    done: 'Done',
+    edit: 'Edit',
+    goBack: 'Go back',
+    save: 'Save',
+    seeAll: 'See all',
+    tryAgain: 'Try again',
+  },
+  roles: { patient: 'Patient', doctor: 'Doctor', coordinator: 'Coordinator' },
+  tabs: {
+    Home: 'Home',
+    Appointments: 'Appointments',
+    Messages: 'Messages',
+    Records: 'Records',
+    Billing: 'Billing',
+    Inbox: 'Inbox',
+    Schedule: 'Schedule',
+    Tasks: 'Tasks',
+    Settings: 'Settings',
+  },
+  errors: {
+    offline: 'You’re offline, or we can’t reach the clinic. Check your connection and try again.',
+    unknown: 'Something went wrong on our side. Please try again.',
+  },
+} as const;

@@ -1,0 +1,3 @@
+export const cycles = {
+  errors: {},
+} as const;

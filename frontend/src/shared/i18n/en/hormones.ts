@@ -1,0 +1,3 @@
+export const hormones = {
+  errors: {},
+} as const;

@@ -1,0 +1,3 @@
+export const updates = {
+  errors: {},
+} as const;

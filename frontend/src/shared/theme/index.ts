@@ -1,0 +1,21 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+import { darkTheme, lightTheme, type Theme } from './tokens';
+
+export type { ColorName, TextVariant, Theme } from './tokens';
+
+/** Returns the theme that matches the system colour scheme. */
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
+/** Builds both style sheets once and returns a hook that selects the current one. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(lightTheme));
+  const darkStyles = StyleSheet.create(buildStyles(darkTheme));
+
+  return function useStyles() {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}
