@@ -1,0 +1,11 @@
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/setup.ts'],
+  })),
+};
