@@ -1,0 +1,5 @@
+import type { FeatureRoutes } from '../../shared/navigation';
+
+export type CyclesParamList = Record<never, never>;
+
+export const cyclesRoutes: FeatureRoutes = {};

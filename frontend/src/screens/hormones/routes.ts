@@ -1,0 +1,7 @@
+import type { FeatureRoutes } from '../../shared/navigation';
+
+export type HormonesParamList = {
+  HormoneResult: { resultId: string };
+};
+
+export const hormonesRoutes: FeatureRoutes = {};

@@ -1,0 +1,5 @@
+import type { FeatureRoutes } from '../../shared/navigation';
+
+export type InboxParamList = Record<never, never>;
+
+export const inboxRoutes: FeatureRoutes = {};

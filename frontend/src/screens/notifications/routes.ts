@@ -1,0 +1,7 @@
+import type { FeatureRoutes } from '../../shared/navigation';
+
+export type NotificationsParamList = {
+  NotificationSettings: undefined;
+};
+
+export const notificationsRoutes: FeatureRoutes = {};

@@ -1,0 +1,5 @@
+import type { FeatureRoutes } from '../../shared/navigation';
+
+export type ScheduleParamList = Record<never, never>;
+
+export const scheduleRoutes: FeatureRoutes = {};

@@ -1,0 +1,7 @@
+import type { FeatureRoutes } from '../../shared/navigation';
+
+export type SettingsParamList = {
+  PatientSettings: undefined;
+};
+
+export const settingsRoutes: FeatureRoutes = {};

@@ -1,0 +1,59 @@
+import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import { isForbiddenError } from './errors';
+import { getQueryPatientId, hasScope, mayHoldPatientData } from './queryKeys';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `persist: false` keeps a query in memory only. Use it for images and search results. */
+    queryMeta: { persist?: boolean };
+  }
+}
+
+/** How long unused data stays available offline. */
+export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1_000;
+
+export const queryClient: QueryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onError: (error, query) => {
+      if (!isForbiddenError(error)) return;
+      const patientId = getQueryPatientId(query);
+      query.setState({ data: undefined });
+      if (patientId !== undefined) evictPatientQueries(patientId);
+    },
+  }),
+  defaultOptions: {
+    // axios-retry repeats GETs and the outbox repeats its writes.
+    queries: { retry: false, staleTime: 30_000, gcTime: CACHE_MAX_AGE_MS },
+    // An offline mutation fails at once instead of running later without the user.
+    mutations: { retry: false, networkMode: 'always', gcTime: 0 },
+  },
+});
+
+/** Refetches the patient's queries and the cross-patient lists. */
+export function invalidatePatientQueries(patientId: string): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: (query) => mayHoldPatientData(query, patientId),
+  });
+}
+
+export function invalidateListQueries(): Promise<void> {
+  return queryClient.invalidateQueries({ predicate: (query) => hasScope(query, 'list') });
+}
+
+/**
+ * Removes the patient's data that no screen observes, and refetches the rest. Each refetch that
+ * gets a 403 drops its own data and shows "No access", so the eviction terminates.
+ */
+export function evictPatientQueries(patientId: string): void {
+  const predicate = (query: Query) =>
+    query.state.data !== undefined && mayHoldPatientData(query, patientId);
+  queryClient.removeQueries({
+    predicate: (query) => predicate(query) && query.getObserversCount() === 0,
+  });
+  void queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
+}
+
+export function removeUserQueries(): void {
+  queryClient.removeQueries({ predicate: (query) => !hasScope(query, 'public') });
+  queryClient.getMutationCache().clear();
+}

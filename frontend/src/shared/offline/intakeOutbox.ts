@@ -1,0 +1,3 @@
+import type { ManagedOutbox } from './outboxes';
+
+export const intakeOutbox: ManagedOutbox | null = null;

@@ -1,0 +1,57 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query } from '@tanstack/react-query';
+import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import { getAdapters } from '../adapterRegistry';
+import { CACHE_MAX_AGE_MS, queryClient, removeUserQueries } from '../api/queryClient';
+import { hasScope } from '../api/queryKeys';
+import { useSessionStore } from '../stores/session';
+
+/** Increase this when a cached response or a query key changes shape: older caches are dropped. */
+const CACHE_FORMAT_VERSION = '1';
+
+/** An Error does not survive JSON, so data whose refetch failed is stored as a stale success. */
+function serializeCache(client: PersistedClient): string {
+  const queries = client.clientState.queries.map((query) => ({
+    ...query,
+    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+  }));
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+const persister = createAsyncStoragePersister({
+  key: 'query-cache',
+  serialize: serializeCache,
+  storage: {
+    getItem: (key) => getAdapters().encryptedStorage.getItem(key),
+    setItem: (key, value) => getAdapters().encryptedStorage.setItem(key, value),
+    removeItem: (key) => getAdapters().encryptedStorage.removeItem(key),
+  },
+});
+
+function shouldPersistQuery(query: Query): boolean {
+  if (query.state.data === undefined || query.meta?.persist === false) return false;
+  return hasScope(query, 'public') || useSessionStore.getState().session !== null;
+}
+
+/** Restores the cache, then saves its changes until the returned function is called. */
+export async function startQueryPersistence(): Promise<() => void> {
+  const [stopPersistence, restoration] = persistQueryClient({
+    queryClient,
+    persister,
+    buster: CACHE_FORMAT_VERSION,
+    maxAge: CACHE_MAX_AGE_MS,
+    dehydrateOptions: {
+      shouldDehydrateQuery: shouldPersistQuery,
+      shouldDehydrateMutation: () => false,
+    },
+  });
+  // The library has already deleted an unreadable cache, and the server has the same data.
+  await restoration.catch(() => {});
+  return stopPersistence;
+}
+
+/** Removes the user's queries from memory and disk, and cancels a throttled save. */
+export async function clearQueryCache(): Promise<void> {
+  removeUserQueries();
+  await persister.removeClient();
+}

@@ -1,0 +1,108 @@
+import { randomUUID } from 'expo-crypto';
+import { Image } from 'expo-image';
+import { getAdapters } from '../adapterRegistry';
+import { removeUserQueries } from '../api/queryClient';
+import { getServerTime } from '../api/serverClock';
+import type { ResponseBody } from '../api/types';
+import { parseStoredJson } from '../offline/json';
+import { flushOutboxes, loadOutboxes, unloadOutboxes } from '../offline/outboxes';
+import { clearQueryCache } from '../offline/queryPersistence';
+import { openUserStorage, readStorageOwner, wipeUserStorage } from '../offline/userStorage';
+import { setLocked } from '../stores/activity';
+import { sessionSchema, useSessionStore, type Session } from '../stores/session';
+import { enqueueRevocation } from './revocation';
+
+const SESSION_KEY = 'session';
+const DEVICE_ID_KEY = 'deviceId';
+
+function isExpired(session: Session): boolean {
+  return Date.parse(session.expiresAt) <= getServerTime();
+}
+
+async function activateSession(session: Session): Promise<void> {
+  const ownerId = await readStorageOwner();
+  if (ownerId !== session.userId) {
+    unloadOutboxes();
+    await clearQueryCache();
+    if (ownerId !== null) await wipeUserStorage();
+  }
+  await openUserStorage(session.userId);
+  // When the lock screen's code renews a running session, its outboxes are already loaded.
+  if (useSessionStore.getState().session?.userId !== session.userId) await loadOutboxes();
+  useSessionStore.setState({ session, hasExpired: false });
+  flushOutboxes();
+}
+
+/** Shows the signed-out screens and removes the token and everything fetched with it. */
+async function deactivateSession({ hasExpired }: { hasExpired: boolean }): Promise<void> {
+  useSessionStore.setState({ session: null, hasExpired });
+  setLocked(false);
+  await Promise.all([
+    getAdapters().secureStorage.removeItem(SESSION_KEY),
+    clearQueryCache(),
+    Image.clearMemoryCache(),
+  ]);
+}
+
+/** Starts the session of a verify or register response, which must not be a registration token. */
+export async function signIn(response: ResponseBody<'post', '/auth/verify'>): Promise<void> {
+  const session = sessionSchema.parse(response);
+  const previousSession = useSessionStore.getState().session;
+  await getAdapters().secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
+  await activateSession(session);
+  if (previousSession) await enqueueRevocation(previousSession.token);
+}
+
+/** Wipes everything of the user's, unsent items included: warn with `useUnsentCount` first. */
+export async function signOut(): Promise<void> {
+  const { session } = useSessionStore.getState();
+  unloadOutboxes();
+  await Promise.all([
+    deactivateSession({ hasExpired: false }),
+    wipeUserStorage(),
+    session && enqueueRevocation(session.token),
+  ]);
+}
+
+/** Ends a session that the server no longer accepts. Unsent items wait for the same user. */
+export function expireSession(): Promise<void> {
+  return deactivateSession({ hasExpired: true });
+}
+
+/** Applies the expiry without the server, so that cached data cannot outlive it offline. */
+export async function enforceSessionExpiry(): Promise<void> {
+  const { session } = useSessionStore.getState();
+  if (session && isExpired(session)) await expireSession();
+}
+
+async function loadDeviceId(): Promise<string> {
+  const { secureStorage } = getAdapters();
+  const storedId = await secureStorage.getItem(DEVICE_ID_KEY);
+  if (storedId !== null) return storedId;
+  const deviceId = randomUUID();
+  await secureStorage.setItem(DEVICE_ID_KEY, deviceId);
+  return deviceId;
+}
+
+/** Resumes the stored session at launch. Call it after the query cache has been restored. */
+export async function restoreSession(): Promise<void> {
+  const { secureStorage, encryptedStorage } = getAdapters();
+  let session = parseStoredJson(await secureStorage.getItem(SESSION_KEY), sessionSchema);
+
+  // The iOS keychain survives a reinstall, which must not sign the previous user back in.
+  if (await encryptedStorage.consumeFirstLaunch()) {
+    await secureStorage.removeItem(SESSION_KEY);
+    await secureStorage.removeItem(DEVICE_ID_KEY);
+    if (session) await enqueueRevocation(session.token);
+    session = null;
+  }
+
+  useSessionStore.setState({ deviceId: await loadDeviceId() });
+  if (session === null) {
+    removeUserQueries();
+  } else if (isExpired(session)) {
+    await expireSession();
+  } else {
+    await activateSession(session);
+  }
+}
