@@ -40,6 +40,10 @@ export function getErrorCode(error: unknown): string {
   return error instanceof ApiError ? error.code : 'unknown';
 }
 
+export function isOfflineError(error: unknown): boolean {
+  return getErrorCode(error) === 'offline';
+}
+
 export function isForbiddenError(error: unknown): boolean {
   return error instanceof ApiError && error.status === 403;
 }

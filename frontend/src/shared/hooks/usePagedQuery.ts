@@ -22,7 +22,7 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>, Cursor>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }
 
-/** A list that is paged by cursor. `data` is every loaded item; `loadMore` suits `onEndReached`. */
+/** A cursor-paged list. `data` is every loaded item. Pass it to `CardList` as `pagination`. */
 export function usePagedQuery<Item>({ fetchPage, ...options }: PagedQueryOptions<Item>) {
   const query = useInfiniteQuery({
     ...options,
@@ -32,12 +32,11 @@ export function usePagedQuery<Item>({ fetchPage, ...options }: PagedQueryOptions
     select: flattenPages<Item>,
   });
 
-  async function loadMore(): Promise<void> {
-    if (!query.hasNextPage || query.isFetchingNextPage) return;
-    // fetchNextPage would cancel a running refetch and leave the earlier pages stale.
+  async function fetchNextPage(): Promise<void> {
+    // By default this would cancel a running refetch and leave the earlier pages stale.
     if (query.isRefetching) await query.refetch({ cancelRefetch: false });
     await query.fetchNextPage({ cancelRefetch: false });
   }
 
-  return { ...query, loadMore: () => void loadMore() };
+  return { ...query, fetchNextPage };
 }
