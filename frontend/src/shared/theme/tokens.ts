@@ -84,7 +84,7 @@ const sharedTokens = {
   typography,
   spacing: { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
   radii: { small: 6, input: 14, card: 20, sheet: 28, full: 999 },
-  sizes: { touchTarget: 44, control: 52, badge: 20, dot: 8, track: 8 },
+  sizes: { touchTarget: 44, control: 52, avatar: 48, avatarLarge: 72, badge: 20, dot: 8, track: 8 },
   iconSizes: { xs: 14, sm: 18, md: 22, lg: 28, xl: 40 },
   borderWidths: { thin: 1, thick: 2 },
   opacity: { pressed: 0.7, disabled: 0.45 },

@@ -1,0 +1,119 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsOnline } from '../shared/hooks/useIsOnline';
+import { createStyles, useTheme, type ColorName } from '../shared/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { TONES } from './tones';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { foreground: 'onPrimary', background: 'primary' },
+  secondary: TONES.primary,
+  text: { foreground: 'primary', background: 'transparent' },
+  danger: { foreground: 'onPrimary', background: 'danger' },
+  dangerSoft: TONES.danger,
+} satisfies Record<string, { foreground: ColorName; background: ColorName }>;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  size?: 'regular' | 'small';
+  icon?: IconName;
+  /** Shows a spinner and ignores presses. */
+  busy?: boolean;
+  disabled?: boolean;
+  /** Shown under the button while it is disabled. */
+  disabledReason?: string;
+  /** Called for a press on the disabled button, for example to show what is missing. */
+  onDisabledPress?: () => void;
+  /** Disables the button, with the reason, while the app is offline. */
+  requiresConnection?: boolean;
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = variant === 'text' ? 'small' : 'regular',
+  icon,
+  busy = false,
+  disabled = false,
+  disabledReason,
+  onDisabledPress,
+  requiresConnection = false,
+  'aria-label': accessibleName = label,
+  style,
+}: ButtonProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const isMissingConnection = requiresConnection && !isOnline && !busy;
+  const isDisabled = disabled || isMissingConnection;
+  const reason = isMissingConnection ? t('common.offline.actionReason') : disabledReason;
+  const { foreground, background } = VARIANTS[variant];
+
+  const button = (
+    <Touchable
+      aria-label={accessibleName}
+      aria-busy={busy}
+      accessibilityHint={isDisabled ? reason : undefined}
+      disabled={isDisabled}
+      onPress={busy ? undefined : () => onPress()}
+      style={[
+        styles.button,
+        styles[size],
+        { backgroundColor: colors[background] },
+        isDisabled && styles.disabled,
+      ]}
+    >
+      {busy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {icon && !busy && <Icon name={icon} size="sm" color={foreground} />}
+      <Text
+        variant={size === 'small' ? 'labelStrong' : 'bodyStrong'}
+        color={foreground}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <View style={[styles.container, style]}>
+      {isDisabled && onDisabledPress ? (
+        <Pressable accessible={false} tabIndex={-1} onPress={onDisabledPress}>
+          {button}
+        </Pressable>
+      ) : (
+        button
+      )}
+      {isDisabled && reason ? (
+        <Text variant="caption" color="textMuted" align="center">
+          {reason}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ opacity, radii, sizes, spacing }) => ({
+  container: { gap: spacing.xs },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.full,
+  },
+  regular: { minHeight: sizes.control, paddingHorizontal: spacing.xl },
+  small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  disabled: { opacity: opacity.disabled, pointerEvents: 'none' },
+  label: { flexShrink: 1 },
+}));

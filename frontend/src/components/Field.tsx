@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { createStyles } from '../shared/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+export interface FieldProps {
+  label: string;
+  /** Keeps `label` as the accessible name only, when a heading already shows it. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  error?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Puts the label above a control, and its hint or error below. */
+export function Field({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  style,
+  counter,
+  children,
+}: FieldProps & { counter?: string; children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && <Text variant="labelStrong">{label}</Text>}
+      {children}
+      {error || hint || counter ? (
+        <View style={styles.footer}>
+          <View style={styles.message}>
+            <FieldError message={error} />
+            {hint && !error ? (
+              <Text variant="label" color="textMuted">
+                {hint}
+              </Text>
+            ) : null}
+          </View>
+          {counter ? (
+            <Text variant="caption" color="textMuted">
+              {counter}
+            </Text>
+          ) : null}
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+export function FieldError({ message }: { message: string | undefined }) {
+  const styles = useStyles();
+  useAnnouncement(message);
+  if (!message) return null;
+  return (
+    <View accessible role="alert" style={styles.error}>
+      <Icon name="alert-circle-outline" size="sm" color="danger" />
+      <Text variant="label" color="danger" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  field: { gap: spacing.sm },
+  footer: { flexDirection: 'row', gap: spacing.md },
+  error: { flexDirection: 'row', gap: spacing.xs + spacing.xxs },
+  message: { flex: 1 },
+}));

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles } from '../shared/theme';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import type { Tone } from './tones';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** Truncates the subtitle to this many lines. */
+  subtitleLines?: number;
+  icon?: IconName;
+  /** Colours the icon tile; `danger` also colours the title. */
+  tone?: Tone;
+  /** Replaces the icon tile, for example with an `Avatar`. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Extra lines under the subtitle. */
+  children?: ReactNode;
+  onPress?: () => void;
+  disabled?: boolean;
+  /** Defaults to true for a pressable row without `trailing`. */
+  hasChevron?: boolean;
+  'aria-label'?: string;
+}
+
+/** A row without horizontal padding, for `RowGroup`, `CardList` and `BottomSheet`. */
+export function ListRow({
+  title,
+  subtitle,
+  subtitleLines,
+  icon,
+  tone,
+  leading,
+  trailing,
+  children,
+  onPress,
+  disabled,
+  hasChevron = onPress !== undefined && !trailing,
+  'aria-label': accessibleName,
+}: ListRowProps) {
+  const styles = useStyles();
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <View style={styles.text}>
+        <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="label" color="textMuted" numberOfLines={subtitleLines}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {hasChevron && <Icon name="chevron-right" color="textMuted" />}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      aria-label={accessibleName}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.row, disabled && styles.disabled]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ opacity, sizes, spacing }) => ({
+  row: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  disabled: { opacity: opacity.disabled },
+  text: { flex: 1, gap: spacing.xxs },
+  trailing: { maxWidth: '50%', alignItems: 'flex-end', gap: spacing.xs },
+}));

@@ -1,0 +1,63 @@
+import { NavigationContext } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage, isForbiddenError, isOfflineError } from '../shared/api/errors';
+import { EmptyState } from './EmptyState';
+import { Spinner } from './Spinner';
+
+interface QueryBoundaryProps<Data> {
+  query: Pick<UseQueryResult, 'error' | 'fetchStatus'> & {
+    data: Data | undefined;
+    refetch: () => unknown;
+  };
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders cached data when there is any, and otherwise the loading, offline or error state. */
+export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data>) {
+  const { t } = useTranslation();
+  const { data, error, fetchStatus, refetch } = query;
+  const retryAction = { label: t('common.actions.tryAgain'), onPress: refetch };
+
+  // A refusal takes precedence over the cache, because access may have been withdrawn.
+  if (isForbiddenError(error)) return <NoAccessState />;
+  if (data !== undefined) return children(data);
+  if (fetchStatus === 'fetching') return <Spinner />;
+  if (fetchStatus === 'paused' || isOfflineError(error)) {
+    return (
+      <EmptyState
+        illustration="offline"
+        title={t('common.offline.title')}
+        message={t('common.offline.message')}
+        action={error ? retryAction : undefined}
+      />
+    );
+  }
+  if (!error) return <Spinner />;
+  return (
+    <EmptyState
+      illustration="error"
+      title={t('common.loadError.title')}
+      message={getErrorMessage(error)}
+      action={retryAction}
+    />
+  );
+}
+
+function NoAccessState() {
+  const { t } = useTranslation();
+  const navigation = use(NavigationContext);
+  return (
+    <EmptyState
+      illustration="lock"
+      title={t('common.noAccess.title')}
+      message={t('common.noAccess.message')}
+      action={
+        navigation?.canGoBack()
+          ? { label: t('common.actions.goBack'), onPress: navigation.goBack }
+          : undefined
+      }
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { createStyles, useTheme } from '../shared/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { TONES, type Tone } from './tones';
+
+interface StatusBadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function StatusBadge({ label, tone = 'neutral', icon }: StatusBadgeProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { foreground, background } = TONES[tone];
+  // The outer row keeps the pill at its content width in both column and row parents.
+  return (
+    <View style={styles.container}>
+      <View style={[styles.badge, { backgroundColor: colors[background] }]}>
+        {icon && <Icon name={icon} size="xs" color={foreground} />}
+        <Text variant="captionStrong" color={foreground} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radii, spacing }) => ({
+  container: { flexDirection: 'row', maxWidth: '100%' },
+  badge: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm + spacing.xxs,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.input,
+  },
+  label: { flexShrink: 1 },
+}));

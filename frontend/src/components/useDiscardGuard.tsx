@@ -1,0 +1,40 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { DiscardDialog } from './DiscardDialog';
+
+interface DiscardGuard {
+  /** Render this anywhere in the screen. */
+  discardDialog: ReactElement;
+  /** Call this after a successful save, before navigating away. */
+  disableGuard: () => void;
+}
+
+/** Asks before the screen is removed while `isDirty`. For a sheet, use its `isDirty` prop. */
+export function useDiscardGuard(isDirty: boolean): DiscardGuard {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const isDisabledRef = useRef(false);
+
+  usePreventRemove(isDirty, ({ data }) => {
+    if (isDisabledRef.current) navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
+  });
+
+  function disableGuard() {
+    isDisabledRef.current = true;
+  }
+
+  function discardChanges() {
+    setBlockedAction(null);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  const discardDialog = (
+    <DiscardDialog
+      visible={blockedAction !== null}
+      onDiscard={discardChanges}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+  return { discardDialog, disableGuard };
+}
