@@ -1,5 +1,9 @@
+import { useTranslation } from 'react-i18next';
+import { createStyles } from '../shared/theme';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useInputStyles } from './useInputStyles';
@@ -10,6 +14,7 @@ interface PickerFieldProps extends FieldProps {
   icon: IconName;
   disabled?: boolean;
   onPress: () => void;
+  onClear?: () => void;
 }
 
 /** A field that looks like a text input and opens a picker. */
@@ -19,27 +24,48 @@ export function PickerField({
   icon,
   disabled,
   onPress,
+  onClear,
   ...fieldProps
 }: PickerFieldProps) {
-  const styles = useInputStyles();
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const inputStyles = useInputStyles();
+  const { label, error } = fieldProps;
   const text = displayValue ?? placeholder;
+
   return (
     <Field {...fieldProps}>
-      <Touchable
-        aria-label={`${fieldProps.label}, ${text}`}
-        disabled={disabled}
-        onPress={onPress}
-        style={[
-          styles.box,
-          Boolean(fieldProps.error) && styles.invalid,
-          disabled && styles.disabled,
-        ]}
-      >
-        <Text color={displayValue ? 'text' : 'textMuted'} style={styles.value}>
-          {text}
-        </Text>
-        <Icon name={icon} color="textMuted" />
-      </Touchable>
+      <Row gap="xs">
+        <Touchable
+          aria-label={`${label}, ${text}`}
+          disabled={disabled}
+          onPress={onPress}
+          style={[
+            inputStyles.box,
+            styles.box,
+            Boolean(error) && inputStyles.invalid,
+            disabled && inputStyles.disabled,
+          ]}
+        >
+          <Text color={displayValue ? 'text' : 'textMuted'} style={styles.value}>
+            {text}
+          </Text>
+          <Icon name={icon} color="textMuted" />
+        </Touchable>
+        {onClear && displayValue && !disabled ? (
+          <IconButton
+            icon="close"
+            variant="plain"
+            label={t('common.fields.clear', { label })}
+            onPress={onClear}
+          />
+        ) : null}
+      </Row>
     </Field>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  box: { flex: 1 },
+  value: { flex: 1, paddingVertical: spacing.sm },
+}));

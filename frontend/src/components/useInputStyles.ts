@@ -42,6 +42,5 @@ export const useInputStyles = createStyles(
       lineHeight: typography.body.lineHeight,
       textAlignVertical: 'top',
     },
-    value: { flex: 1, paddingVertical: spacing.sm },
   }),
 );
