@@ -16,7 +16,10 @@ export function Avatar({ name, tone = 'primary', size = 'regular' }: AvatarProps
   const styles = useStyles();
   const { foreground, background } = TONES[tone];
   return (
-    <View aria-hidden style={[styles.circle, styles[size], { backgroundColor: colors[background] }]}>
+    <View
+      aria-hidden
+      style={[styles.circle, styles[size], { backgroundColor: colors[background] }]}
+    >
       <Text
         variant={size === 'large' ? 'title' : 'bodyStrong'}
         color={foreground}

@@ -14,7 +14,11 @@ export function SosButton() {
   if (!openEmergencySheet) throw new Error('SosButton must be rendered inside a SosContext.');
 
   return (
-    <Touchable aria-label={t('common.sos.label')} onPress={openEmergencySheet} style={styles.button}>
+    <Touchable
+      aria-label={t('common.sos.label')}
+      onPress={openEmergencySheet}
+      style={styles.button}
+    >
       <Text variant="labelStrong" color="danger" allowFontScaling={false}>
         {t('common.sos.text')}
       </Text>

@@ -63,7 +63,7 @@ interface TabProps {
   onPress: () => void;
 }
 
-function Tab({ options: { title, tabBarIcon, tabBarBadge }, isFocused, onPress }: TabProps) {
+function Tab({ options: { title = '', tabBarIcon, tabBarBadge }, isFocused, onPress }: TabProps) {
   const { t } = useTranslation();
   const { colors, compactFontScale, iconSizes } = useTheme();
   const styles = useStyles();

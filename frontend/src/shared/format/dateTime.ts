@@ -115,7 +115,8 @@ export function formatRelativeTime(value: DateInput): string {
   const dayOffset = getDaysFromToday(value);
   if (minuteCount < 1) return i18n.t('common.time.justNow');
   if (minuteCount < 60) return i18n.t('common.time.minutesAgo', { count: minuteCount });
-  if (dayOffset === 0) return i18n.t('common.time.hoursAgo', { count: Math.floor(minuteCount / 60) });
+  if (dayOffset === 0)
+    return i18n.t('common.time.hoursAgo', { count: Math.floor(minuteCount / 60) });
   return dayOffset === -1 ? i18n.t('common.time.yesterday') : formatDate(value, 'short');
 }
 
@@ -126,7 +127,9 @@ export function formatCompactRelativeTime(value: DateInput): string {
   if (minuteCount < 1) return i18n.t('common.time.now');
   if (minuteCount < 60) return i18n.t('common.time.minutes', { count: minuteCount });
   if (dayOffset === 0) return i18n.t('common.time.hours', { count: Math.floor(minuteCount / 60) });
-  return dayOffset > -DAYS_PER_WEEK ? toZonedMoment(value).format('ddd') : formatDate(value, 'short');
+  return dayOffset > -DAYS_PER_WEEK
+    ? toZonedMoment(value).format('ddd')
+    : formatDate(value, 'short');
 }
 
 /**
@@ -147,7 +150,8 @@ export function formatClinicTime(
 /** Names a time zone by its place: "UK", "India" or the zone's city, such as "New York". */
 export function formatTimeZonePlace(timeZone = getDeviceTimeZone()): string {
   if (timeZone === 'Europe/London') return i18n.t('common.time.places.uk');
-  if (['Asia/Kolkata', 'Asia/Calcutta'].includes(timeZone)) return i18n.t('common.time.places.india');
+  if (['Asia/Kolkata', 'Asia/Calcutta'].includes(timeZone))
+    return i18n.t('common.time.places.india');
   return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
 

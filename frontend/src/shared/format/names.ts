@@ -14,10 +14,17 @@ export function getInitials(fullName: string): string {
   const [firstWord = '', ...otherWords] = splitName(fullName);
   const lastWord = otherWords.pop() ?? '';
   // Array.from splits by code point, so a surrogate pair stays whole.
-  return [firstWord, lastWord].map((word) => Array.from(word)[0] ?? '').join('').toUpperCase();
+  return [firstWord, lastWord]
+    .map((word) => Array.from(word)[0] ?? '')
+    .join('')
+    .toUpperCase();
 }
 
 /** Removes case, accents and outer spaces, for comparing search text. */
 export function normalizeSearchText(text: string): string {
-  return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase().trim();
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .trim();
 }

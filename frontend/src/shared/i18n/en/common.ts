@@ -83,7 +83,7 @@ export const common = {
   errors: {
     offline: 'You’re offline, or we can’t reach the clinic. Check your connection and try again.',
     unknown: 'Something went wrong on our side. Please try again.',
-    tooLarge: 'That is too large to send. Try something smaller.',
+    payload_too_large: 'That is too large to send. Try something smaller.',
     forbidden: 'You don’t have access to this.',
   },
 } as const;
