@@ -1,0 +1,3 @@
+import typer
+
+cli = typer.Typer(help="Manage the intake form.", no_args_is_help=True)

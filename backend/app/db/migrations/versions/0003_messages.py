@@ -1,0 +1,82 @@
+"""Create the tables for messages."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+from app.db.migrations.policies import enable_patient_policy
+
+revision = "0003"
+down_revision = "0002"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "thread",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("patient_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("needs_reply_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["patient_id"],
+            ["patient_profile.patient_id"],
+            name=op.f("fk_thread_patient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_thread")),
+        sa.UniqueConstraint("patient_id", name=op.f("uq_thread_patient_id")),
+    )
+    op.create_table(
+        "message",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("patient_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_role", sa.String(32), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("attachment_id", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_by", postgresql.JSONB(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["patient_id"],
+            ["patient_profile.patient_id"],
+            name=op.f("fk_message_patient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"],
+            ["user_account.id"],
+            name=op.f("fk_message_sender_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_message")),
+        sa.UniqueConstraint("patient_id", "sent_at", name=op.f("uq_message_patient_id_sent_at")),
+        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_message_sender_id_client_id")),
+    )
+    op.create_table(
+        "read_cursor",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("patient_id", sa.Uuid(), nullable=False),
+        sa.Column("reader_id", sa.Uuid(), nullable=False),
+        sa.Column("read_until", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["patient_id"],
+            ["patient_profile.patient_id"],
+            name=op.f("fk_read_cursor_patient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reader_id"],
+            ["user_account.id"],
+            name=op.f("fk_read_cursor_reader_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_read_cursor")),
+        sa.UniqueConstraint(
+            "patient_id", "reader_id", name=op.f("uq_read_cursor_patient_id_reader_id")
+        ),
+    )
+    enable_patient_policy("thread")
+    enable_patient_policy("message")
+    enable_patient_policy("read_cursor")

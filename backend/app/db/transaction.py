@@ -1,0 +1,53 @@
+"""The unit of work that services receive."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+from datetime import datetime
+
+from sqlalchemy import text
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+
+from app.core.actor import Actor
+from app.core.context import AppContext
+from app.core.realtime import SocketEvent, emit_event
+
+RESET_ROLE = text("SET LOCAL ROLE NONE")
+
+
+@dataclass
+class Transaction:
+    context: AppContext
+    now: datetime
+    db: AsyncSession
+    connection: AsyncConnection
+    """The session's connection, for Core statements on busy paths. It does not autoflush `db`."""
+    events: list[SocketEvent]
+    """Socket events to emit after the commit. A rollback discards them."""
+
+
+@dataclass
+class ActorTransaction(Transaction):
+    """A transaction that row-level security limits to the patients of `actor`."""
+
+    actor: Actor
+
+
+@asynccontextmanager
+async def begin_restricted_transaction(context: AppContext) -> AsyncIterator[Transaction]:
+    """Begin a transaction that sees no patient rows, and commit it when the block succeeds."""
+    events: list[SocketEvent] = []
+    async with context.engine.begin() as connection:
+        db = AsyncSession(connection, expire_on_commit=False)
+        yield Transaction(context, context.clock(), db, connection, events)
+        await db.flush()
+    for event in events:
+        await emit_event(context.socket_server, event)
+
+
+@asynccontextmanager
+async def begin_system_transaction(context: AppContext) -> AsyncIterator[Transaction]:
+    """Begin a transaction without row-level security. The caller audits what it touches."""
+    async with begin_restricted_transaction(context) as transaction:
+        await transaction.connection.execute(RESET_ROLE)
+        yield transaction

@@ -1,0 +1,3 @@
+from app.core.scheduler import Job
+
+JOBS: list[Job] = []

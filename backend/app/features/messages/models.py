@@ -1,0 +1,57 @@
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import BaseModel
+from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.core.actor import Role
+from app.db.base import PatientRecord
+from app.db.encrypted import Encrypted
+
+
+class MessageContent(BaseModel):
+    body: str
+    # The staff member's name when they wrote. Null for the patient.
+    sender_name: str | None
+
+
+class Thread(PatientRecord):
+    """A patient's one thread. Its members are the patient and their current care team."""
+
+    __tablename__ = "thread"
+    __table_args__ = (UniqueConstraint("patient_id"),)
+
+    last_message_at: Mapped[datetime | None]
+    # The sent_at of the patient's latest message, until staff reply or resolve it.
+    needs_reply_at: Mapped[datetime | None]
+
+
+class Message(PatientRecord):
+    __tablename__ = "message"
+    __table_args__ = (
+        UniqueConstraint("sender_id", "client_id"),
+        UniqueConstraint("patient_id", "sent_at"),
+    )
+
+    thread_id: Mapped[UUID]
+    sender_id: Mapped[UUID] = mapped_column(ForeignKey("user_account.id", ondelete="CASCADE"))
+    sender_role: Mapped[Role]
+    client_id: Mapped[str]
+    content: Mapped[MessageContent] = mapped_column(Encrypted(MessageContent))
+    # No foreign key: the id remains after the document is deleted, so the thread can say so.
+    attachment_id: Mapped[UUID | None]
+    sent_at: Mapped[datetime]
+    # ISO 8601 timestamps by reader id.
+    read_by: Mapped[dict[str, str]] = mapped_column(JSONB)
+
+
+class ReadCursor(PatientRecord):
+    """How far one member has read one thread."""
+
+    __tablename__ = "read_cursor"
+    __table_args__ = (UniqueConstraint("patient_id", "reader_id"),)
+
+    reader_id: Mapped[UUID] = mapped_column(ForeignKey("user_account.id", ondelete="CASCADE"))
+    read_until: Mapped[datetime]

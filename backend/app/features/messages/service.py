@@ -1,0 +1,270 @@
+"""Reads and writes a patient's thread."""
+
+from datetime import UTC, datetime, timedelta
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlalchemy import Row, bindparam, func, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from app.core.actor import STAFF_ROLES, Role
+from app.core.error_codes import ErrorCode
+from app.core.errors import ConflictError, InvalidInputError
+from app.core.realtime import SocketEvent
+from app.db.pagination import EPOCH, decode_cursor, encode_cursor
+from app.db.rate_limits import RateLimit, enforce_rate_limit
+from app.db.transaction import ActorTransaction, Transaction
+from app.features.accounts.access import authorize_patient_access
+from app.features.accounts.events import get_session_room, get_thread_room, list_member_session_ids
+from app.features.accounts.models import PatientProfile
+from app.features.audit.models import AuditAction, AuditResource
+from app.features.documents.models import Document, DocumentStatus
+from app.features.messages.models import Message, MessageContent, ReadCursor, Thread
+from app.features.messages.queries import UNREAD_COUNT
+from app.features.messages.schemas import (
+    AttachmentResponse,
+    MessageCreate,
+    MessagePage,
+    MessageResponse,
+    ThreadResponse,
+)
+from app.features.notifications.models import LinkType, NotificationCategory
+from app.features.notifications.schemas import Link
+from app.features.notifications.service import create_notifications
+
+SEND_LIMIT = RateLimit("messages_per_user", 60, timedelta(minutes=1))
+MILLISECOND = timedelta(milliseconds=1)
+END_OF_TIME = datetime(9999, 1, 1, tzinfo=UTC)
+
+SELECT_MESSAGES = select(
+    *Message.__table__.columns, Document.title, Document.mime_type, Document.size_bytes
+).outerjoin_from(Message, Document, Document.id == Message.attachment_id)
+SELECT_MESSAGE_PAGE = (
+    SELECT_MESSAGES.where(
+        Message.patient_id == bindparam("patient_id"),
+        Message.sent_at > bindparam("after"),
+        Message.sent_at < bindparam("before"),
+    )
+    .order_by(Message.sent_at.desc())
+    .limit(bindparam("limit"))
+)
+SELECT_MESSAGE_BY_CLIENT_ID = SELECT_MESSAGES.where(
+    Message.patient_id == bindparam("patient_id"),
+    Message.sender_id == bindparam("sender_id"),
+    Message.client_id == bindparam("client_id"),
+)
+SELECT_THREAD = (
+    select(
+        *Thread.__table__.columns, PatientProfile.assigned_doctor_id, PatientProfile.coordinator_id
+    )
+    .join_from(Thread, PatientProfile)
+    .where(Thread.patient_id == bindparam("patient_id"))
+)
+SELECT_THREAD_WITH_UNREAD = SELECT_THREAD.add_columns(UNREAD_COUNT.label("unread_count"))
+LOCK_THREAD = SELECT_THREAD.with_for_update(of=Thread)
+INSERT_MESSAGE = insert(Message).on_conflict_do_nothing(index_elements=["sender_id", "client_id"])
+UPDATE_THREAD = update(Thread).where(Thread.id == bindparam("thread_id"))
+
+AnyRow = Row[*tuple[Any, ...]]
+
+
+def create_message_response(row: AnyRow) -> MessageResponse:
+    return MessageResponse(
+        id=row.id,
+        thread_id=row.thread_id,
+        sender_id=row.sender_id,
+        sender_role=row.sender_role,
+        sender_name=row.content.sender_name,
+        body=row.content.body,
+        attachment_id=row.attachment_id,
+        attachment=AttachmentResponse.model_validate(row) if row.mime_type else None,
+        client_id=row.client_id,
+        sent_at=row.sent_at,
+        read_by=row.read_by,
+    )
+
+
+def get_staff_ids(thread: AnyRow) -> list[UUID]:
+    return [staff_id for staff_id in (thread.assigned_doctor_id, thread.coordinator_id) if staff_id]
+
+
+async def publish_thread_events(
+    transaction: Transaction, patient_id: UUID, payload_by_name: dict[str, dict[str, str]]
+) -> None:
+    """Send `payload_by_name` to the thread's room, and thread:update to each member."""
+    session_ids = await list_member_session_ids(transaction, patient_id)
+    reference = {"patientId": str(patient_id)}
+    thread_rooms = [get_thread_room(patient_id, session_id) for session_id in session_ids]
+    for name, payload in payload_by_name.items():
+        transaction.events.append(SocketEvent(name, reference | payload, thread_rooms))
+    session_rooms = list(map(get_session_room, session_ids))
+    transaction.events.append(SocketEvent("thread:update", reference, session_rooms))
+
+
+async def get_thread(transaction: ActorTransaction, patient_id: UUID) -> ThreadResponse:
+    await authorize_patient_access(transaction, patient_id, AuditAction.READ, AuditResource.MESSAGE)
+    result = await transaction.connection.execute(
+        SELECT_THREAD_WITH_UNREAD,
+        {"patient_id": patient_id, "reader_id": transaction.actor.user_id},
+    )
+    thread = result.one()
+    cursors = await transaction.db.scalars(select(ReadCursor).filter_by(patient_id=patient_id))
+    return ThreadResponse(
+        id=thread.id,
+        patient_id=patient_id,
+        member_ids=[patient_id, *get_staff_ids(thread)],
+        last_message_at=thread.last_message_at,
+        unread_count=thread.unread_count,
+        needs_reply=transaction.actor.role in STAFF_ROLES and thread.needs_reply_at is not None,
+        read_until={cursor.reader_id: cursor.read_until for cursor in cursors},
+    )
+
+
+async def list_messages(
+    transaction: ActorTransaction,
+    patient_id: UUID,
+    cursor: str | None,
+    after: datetime | None,
+    limit: int,
+) -> MessagePage:
+    await authorize_patient_access(transaction, patient_id, AuditAction.READ, AuditResource.MESSAGE)
+    result = await transaction.connection.execute(
+        SELECT_MESSAGE_PAGE,
+        {
+            "patient_id": patient_id,
+            "after": after or EPOCH,
+            "before": decode_cursor(cursor)[0] if cursor else END_OF_TIME,
+            "limit": limit + 1,
+        },
+    )
+    rows = result.all()
+    items = [create_message_response(row) for row in rows[:limit]]
+    next_cursor = encode_cursor(items[-1].sent_at, items[-1].id) if len(rows) > limit else None
+    return MessagePage(items=items, next_cursor=next_cursor)
+
+
+async def validate_attachment(
+    transaction: Transaction, patient_id: UUID, document_id: UUID
+) -> None:
+    document = await transaction.db.get(Document, document_id)
+    if (
+        not document
+        or document.patient_id != patient_id
+        or document.status != DocumentStatus.STORED
+    ):
+        raise InvalidInputError(
+            ErrorCode.INVALID_ATTACHMENT, "attachmentId is not a stored document of this patient"
+        )
+
+
+def get_next_sent_at(now: datetime, last_message_at: datetime | None) -> datetime:
+    """Return a whole millisecond after `last_message_at`, because JavaScript dates hold no less."""
+    rounded_now = now.replace(microsecond=now.microsecond // 1000 * 1000)
+    return max(rounded_now, (last_message_at or EPOCH) + MILLISECOND)
+
+
+async def send_message(
+    transaction: ActorTransaction, patient_id: UUID, request: MessageCreate
+) -> MessageResponse:
+    """Store a message. Repeating a clientId returns the stored message and changes nothing."""
+    actor, connection = transaction.actor, transaction.connection
+    message_id = uuid4()
+    await authorize_patient_access(
+        transaction, patient_id, AuditAction.CREATE, AuditResource.MESSAGE, message_id
+    )
+    await enforce_rate_limit(transaction, SEND_LIMIT, str(actor.user_id))
+
+    # FOR UPDATE serializes sends, so messages commit in sent_at order and `after` misses none.
+    thread = (await connection.execute(LOCK_THREAD, {"patient_id": patient_id})).one()
+    sent_at = get_next_sent_at(transaction.now, thread.last_message_at)
+    key = {"patient_id": patient_id, "sender_id": actor.user_id, "client_id": request.client_id}
+    insertion = await connection.execute(
+        INSERT_MESSAGE,
+        {
+            **key,
+            "id": message_id,
+            "thread_id": thread.id,
+            "sender_role": actor.role,
+            "content": MessageContent(body=request.body, sender_name=actor.staff_name),
+            "attachment_id": request.attachment_id,
+            "sent_at": sent_at,
+            "read_by": {},
+        },
+    )
+    if insertion.rowcount:
+        if request.attachment_id:
+            await validate_attachment(transaction, patient_id, request.attachment_id)
+        await announce_message(transaction, thread, message_id, sent_at)
+
+    row = (await connection.execute(SELECT_MESSAGE_BY_CLIENT_ID, key)).first()
+    if row is None:
+        raise ConflictError(ErrorCode.INVALID_REQUEST, "clientId was used in another thread")
+    return create_message_response(row)
+
+
+async def announce_message(
+    transaction: ActorTransaction, thread: AnyRow, message_id: UUID, sent_at: datetime
+) -> None:
+    is_from_patient = transaction.actor.role is Role.PATIENT
+    await transaction.connection.execute(
+        UPDATE_THREAD,
+        {
+            "thread_id": thread.id,
+            "last_message_at": sent_at,
+            "needs_reply_at": sent_at if is_from_patient else None,
+        },
+    )
+    await create_notifications(
+        transaction,
+        thread.patient_id,
+        get_staff_ids(thread) if is_from_patient else [thread.patient_id],
+        NotificationCategory.MESSAGES,
+        Link(type=LinkType.THREAD, id=thread.patient_id),
+    )
+    payload = {"messageId": str(message_id), "sentAt": sent_at.isoformat()}
+    await publish_thread_events(transaction, thread.patient_id, {"message:new": payload})
+
+
+async def mark_messages_read(
+    transaction: ActorTransaction, patient_id: UUID, sent_at: datetime
+) -> None:
+    reader_id = transaction.actor.user_id
+    await authorize_patient_access(transaction, patient_id, AuditAction.READ, AuditResource.MESSAGE)
+    thread = (await transaction.connection.execute(LOCK_THREAD, {"patient_id": patient_id})).one()
+    read_until = min(sent_at, thread.last_message_at or EPOCH)
+    cursor = await transaction.db.scalar(
+        select(ReadCursor).filter_by(patient_id=patient_id, reader_id=reader_id)
+    ) or ReadCursor(patient_id=patient_id, reader_id=reader_id, read_until=EPOCH)
+    if read_until <= cursor.read_until:
+        return
+
+    receipt = func.jsonb_build_object(str(reader_id), transaction.now.isoformat())
+    await transaction.connection.execute(
+        update(Message)
+        .where(
+            Message.patient_id == patient_id,
+            Message.sent_at > cursor.read_until,
+            Message.sent_at <= read_until,
+            Message.sender_id != reader_id,
+        )
+        .values(read_by=Message.read_by.concat(receipt))
+    )
+    cursor.read_until = read_until
+    transaction.db.add(cursor)
+    payload = {"readerId": str(reader_id), "readUntil": read_until.isoformat()}
+    await publish_thread_events(transaction, patient_id, {"message:read": payload})
+
+
+async def resolve_thread(
+    transaction: ActorTransaction, patient_id: UUID, sent_at: datetime
+) -> None:
+    """Clear "Needs reply", unless the patient wrote again after `sent_at`."""
+    await authorize_patient_access(
+        transaction, patient_id, AuditAction.UPDATE, AuditResource.MESSAGE, roles=STAFF_ROLES
+    )
+    await transaction.connection.execute(
+        update(Thread)
+        .where(Thread.patient_id == patient_id, Thread.needs_reply_at <= sent_at)
+        .values(needs_reply_at=None)
+    )
+    await publish_thread_events(transaction, patient_id, {})

@@ -1,0 +1,10 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Any
+
+from fastapi import APIRouter
+
+
+@asynccontextmanager
+async def run_push_stand_in(api_url: str, dev_router: APIRouter) -> AsyncIterator[dict[str, Any]]:
+    yield {}

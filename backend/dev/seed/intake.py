@@ -1,0 +1,6 @@
+from app.db.transaction import Transaction
+from dev.seed.people import SampleClinic
+
+
+async def seed_intake(transaction: Transaction, clinic: SampleClinic) -> None:
+    pass

@@ -1,0 +1,14 @@
+from datetime import UTC, datetime, timedelta
+
+START_TIME = datetime(2027, 1, 11, 9, 0, tzinfo=UTC)
+
+
+class FakeClock:
+    def __init__(self):
+        self.now = START_TIME
+
+    def __call__(self):
+        return self.now
+
+    def advance(self, **duration):
+        self.now += timedelta(**duration)

@@ -1,0 +1,31 @@
+"""Reads and writes rows directly, without row-level security."""
+
+from sqlalchemy import select, update
+
+from app.db.transaction import begin_system_transaction
+from app.features.accounts.models import PatientProfile
+from app.features.audit.models import AuditEntry
+
+
+async def list_rows(context, model, **filters):
+    async with begin_system_transaction(context) as transaction:
+        return list(await transaction.db.scalars(select(model).filter_by(**filters)))
+
+
+async def add_rows(context, *rows):
+    async with begin_system_transaction(context) as transaction:
+        for row in rows:
+            transaction.db.add(row)
+            await transaction.db.flush()
+
+
+async def update_profile(context, patient_id, **values):
+    async with begin_system_transaction(context) as transaction:
+        await transaction.db.execute(
+            update(PatientProfile).filter_by(patient_id=patient_id).values(**values)
+        )
+
+
+async def list_audit_entries(context, patient_id, **filters):
+    entries = await list_rows(context, AuditEntry, patient_id=patient_id, **filters)
+    return sorted(entries, key=lambda entry: entry.id)
