@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { createStyles, useTheme } from '../shared/theme';
 import { Field, type FieldProps } from './Field';
@@ -8,14 +8,12 @@ import { useInputStyles } from './useInputStyles';
 export const CODE_LENGTH = 6;
 
 interface CodeFieldProps extends FieldProps {
-  ref?: Ref<TextInput>;
   value: string;
   onChangeText: (digits: string) => void;
-  editable?: boolean;
 }
 
 /** One input drawn as a box per digit, so that paste and one-time-code autofill work. */
-export function CodeField({ ref, value, onChangeText, editable, ...fieldProps }: CodeFieldProps) {
+export function CodeField({ value, onChangeText, ...fieldProps }: CodeFieldProps) {
   const { colors, compactFontScale } = useTheme();
   const styles = useStyles();
   const inputStyles = useInputStyles();
@@ -34,7 +32,6 @@ export function CodeField({ ref, value, onChangeText, editable, ...fieldProps }:
                 styles.box,
                 isFocused && index === activeIndex && inputStyles.focused,
                 Boolean(fieldProps.error) && inputStyles.invalid,
-                editable === false && inputStyles.disabled,
               ]}
             >
               <Text variant="title" maxFontSizeMultiplier={compactFontScale}>
@@ -45,10 +42,8 @@ export function CodeField({ ref, value, onChangeText, editable, ...fieldProps }:
         </View>
         {/* No maxLength: it would truncate a pasted "123 456" before the space is removed. */}
         <TextInput
-          ref={ref}
           aria-label={fieldProps.label}
           value={value}
-          editable={editable}
           onChangeText={(text) => onChangeText(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

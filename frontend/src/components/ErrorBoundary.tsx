@@ -1,8 +1,9 @@
-import { Component, type ReactNode } from 'react';
+import { Component, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
+import { SosContext } from './SosButton';
 
 /** Replaces a tree that threw during rendering with a screen that can remount it. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
@@ -20,8 +21,10 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
 
 function CrashScreen({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
+  // The header needs the emergency sheet, which is not mounted above the outermost boundary.
+  const hasHeader = use(SosContext) !== null;
   return (
-    <Screen header={<ScreenHeader title={t('common.appName')} />}>
+    <Screen header={hasHeader && <ScreenHeader title={t('common.appName')} />}>
       <EmptyState
         illustration="error"
         title={t('common.crash.title')}

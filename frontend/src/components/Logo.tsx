@@ -6,7 +6,7 @@ const SEED_PATH = 'M50 54c-3-4-6.5-7-6.5-11.5a6.5 6.5 0 0 1 13 0c0 4.5-3.5 7.5-6
 const SEED_ANGLES = [0, 72, 144, 216, 288];
 
 interface LogoProps {
-  size: number;
+  size: number | `${number}%`;
   color?: ColorName;
   seedColor?: ColorName;
 }

@@ -12,6 +12,16 @@ const DATE_KEY_FORMAT = 'YYYY-MM-DD';
 const TIME_FORMAT = 'h:mm a';
 const DAYS_PER_WEEK = 7;
 
+/** Former names that phones still report. */
+const TIME_ZONE_ALIASES: Record<string, string> = {
+  'America/Indianapolis': 'America/Indiana/Indianapolis',
+  'America/Louisville': 'America/Kentucky/Louisville',
+  'Asia/Calcutta': 'Asia/Kolkata',
+  'Asia/Katmandu': 'Asia/Kathmandu',
+  'Asia/Saigon': 'Asia/Ho_Chi_Minh',
+  'Europe/Kiev': 'Europe/Kyiv',
+};
+
 /** The second format of a pair applies outside the current year. */
 const DATE_FORMATS = {
   medium: ['D MMM YYYY'],
@@ -147,15 +157,20 @@ export function formatClinicTime(
   return isSameDate ? formatTime(value, clinicTimeZone) : formatDateTime(value, clinicTimeZone);
 }
 
-/** Names a time zone by its place: "UK", "India" or the zone's city, such as "New York". */
-export function formatTimeZonePlace(timeZone = getDeviceTimeZone()): string {
-  if (timeZone === 'Europe/London') return i18n.t('common.time.places.uk');
-  if (['Asia/Kolkata', 'Asia/Calcutta'].includes(timeZone))
-    return i18n.t('common.time.places.india');
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+function getCanonicalTimeZone(timeZone: string): string {
+  return TIME_ZONE_ALIASES[timeZone] ?? timeZone;
 }
 
-/** Returns the IANA time zones of an ISO 3166-1 alpha-2 country code. */
-export function getCountryTimeZones(countryCode: string): string[] {
-  return moment.tz.zonesForCountry(countryCode) ?? [];
+/** Names a time zone by its place: "UK", "India" or the zone's city, such as "New York". */
+export function formatTimeZonePlace(timeZone = getDeviceTimeZone()): string {
+  const name = getCanonicalTimeZone(timeZone);
+  if (name === 'Europe/London') return i18n.t('common.time.places.uk');
+  if (name === 'Asia/Kolkata') return i18n.t('common.time.places.india');
+  return name.slice(name.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
+/** Whether any part of the ISO 3166-1 alpha-2 `countryCode` uses `timeZone`. */
+export function isTimeZoneInCountry(timeZone: string, countryCode: string): boolean {
+  const countryTimeZones = moment.tz.zonesForCountry(countryCode) ?? [];
+  return countryTimeZones.includes(getCanonicalTimeZone(timeZone));
 }

@@ -28,6 +28,7 @@ export const common = {
   tabBadgeLabel: '{{title}}, {{count}} waiting',
   sos: { text: 'SOS', label: 'SOS, emergency help' },
   loading: 'Loading',
+  pageUnavailable: 'We couldn’t open that page. Please try again.',
   offline: {
     banner: 'You’re offline. Showing what’s saved on this phone.',
     actionReason: 'You need a connection for this.',
