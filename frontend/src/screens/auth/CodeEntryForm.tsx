@@ -40,7 +40,7 @@ export function CodeEntryForm({ email, onVerified }: CodeEntryFormProps) {
   const requestCode = useRequestCodeMutation();
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const { error } = verifyCode;
-  const isWrongCode = getErrorCode(error) === 'code_invalid';
+  const isWrongCode = getErrorCode(error) === 'invalid_code';
   const finalRefusalTitle = FINAL_REFUSAL_TITLES[getErrorCode(error)];
   const resentMessage = requestCode.isSuccess ? t('auth.code.resent') : undefined;
   useAnnouncement(resentMessage);

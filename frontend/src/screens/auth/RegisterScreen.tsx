@@ -68,7 +68,7 @@ export function RegisterScreen({ navigation, route }: AuthScreenProps<'Register'
       { ...values, registrationToken, timeZone },
       {
         onError: (error) => {
-          if (getErrorCode(error) === 'underage') navigation.navigate('Underage');
+          if (getErrorCode(error) === 'under_age') navigation.navigate('Underage');
         },
       },
     );

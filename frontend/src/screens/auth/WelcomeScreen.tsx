@@ -57,7 +57,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
             <Text color="textMuted">{t('auth.welcome.subtitle')}</Text>
           </Stack>
           <Stack>
-            {hasSessionExpired && <Banner message={t('auth.welcome.sessionExpired')} />}
+            {hasSessionExpired && <Banner message={t('errors.unauthenticated')} />}
             {isOnline ? (
               <ErrorBanner error={requestCode.error} />
             ) : (

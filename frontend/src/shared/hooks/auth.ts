@@ -1,11 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
-import { useAdapters } from '../adapters';
+import { getAdapters } from '../adapterRegistry';
 import { sendRequest } from '../api/client';
-import type { RequestParameters, ResponseBody } from '../api/types';
+import type { Schemas } from '../api/types';
 import { signIn } from '../session/lifecycle';
 import { getDeviceId } from '../stores/session';
 
-export type VerifyResponse = ResponseBody<'post', '/auth/verify'>;
+export type VerifyResponse = Schemas['TokenResponse'];
+
+type Registration = Omit<Schemas['RegistrationRequest'], 'deviceId' | 'deviceName'>;
+
+function getDeviceFields() {
+  return { deviceId: getDeviceId(), deviceName: getAdapters().device.name };
+}
 
 export function useRequestCodeMutation() {
   return useMutation({
@@ -15,12 +21,9 @@ export function useRequestCodeMutation() {
 
 /** The mutation stays pending until `onVerified` settles, and fails if that rejects. */
 export function useVerifyCodeMutation(onVerified: (response: VerifyResponse) => unknown) {
-  const { device } = useAdapters();
   return useMutation({
     mutationFn: (credentials: { email: string; code: string }) =>
-      sendRequest('post', '/auth/verify', {
-        body: { ...credentials, deviceId: getDeviceId(), deviceName: device.name },
-      }),
+      sendRequest('post', '/auth/verify', { body: { ...credentials, ...getDeviceFields() } }),
     onSuccess: (response) => onVerified(response),
   });
 }
@@ -28,8 +31,8 @@ export function useVerifyCodeMutation(onVerified: (response: VerifyResponse) => 
 /** Creates the account and signs in to it. */
 export function useRegisterMutation() {
   return useMutation({
-    mutationFn: (body: RequestParameters<'post', '/auth/register'>['body']) =>
-      sendRequest('post', '/auth/register', { body }),
+    mutationFn: (registration: Registration) =>
+      sendRequest('post', '/auth/register', { body: { ...registration, ...getDeviceFields() } }),
     onSuccess: (response) => signIn(response),
   });
 }

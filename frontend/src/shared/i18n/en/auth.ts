@@ -8,7 +8,6 @@ export const auth = {
     emailInvalid: 'Enter an email address like name@example.com',
     submit: 'Email me a code',
     offline: 'You’re offline. Connect to the internet to sign in.',
-    sessionExpired: 'You’ve been signed out. Sign in again to carry on.',
     footnote: 'Anara is for adults aged 18 and over. It is not for emergencies.',
   },
   code: {
@@ -58,11 +57,13 @@ export const auth = {
     leave: 'Back to the start',
   },
   errors: {
-    code_invalid: 'That code isn’t right. Check your latest email and try again.',
+    account_deactivated: 'This account is no longer active. Please contact the clinic.',
+    email_in_use: 'There is already an account with this email address.',
+    invalid_code: 'That code isn’t right. Check your latest email and try again.',
     code_expired: 'Each code works once, for 10 minutes. Ask for a new one.',
     too_many_attempts: 'To keep your account safe, that code no longer works. Ask for a new one.',
     mail_unavailable: 'We couldn’t send the email just now. Please try again in a few minutes.',
     registration_expired: 'This took a little too long. Start again and we’ll send a new code.',
-    underage: 'You need to be 18 or over to use Anara.',
+    under_age: 'You need to be 18 or over to use Anara.',
   },
 } as const;

@@ -84,7 +84,14 @@ export const common = {
   errors: {
     offline: 'You’re offline, or we can’t reach the clinic. Check your connection and try again.',
     unknown: 'Something went wrong on our side. Please try again.',
-    payload_too_large: 'That is too large to send. Try something smaller.',
-    forbidden: 'You don’t have access to this.',
+    date_in_future: 'That date is in the future. Choose today or an earlier day.',
+    internal_error: 'Something went wrong on our side. Please try again.',
+    invalid_request: 'Something you entered wasn’t accepted. Check it and try again.',
+    no_access: 'You don’t have access to this.',
+    not_found: 'This is no longer available. It may have been removed.',
+    rate_limited: 'That’s a lot of requests in a short time. Wait a few minutes and try again.',
+    request_too_large: 'That is too large to send. Try something smaller.',
+    service_unavailable: 'Anara is unavailable just now. Please try again in a few minutes.',
+    unauthenticated: 'You’ve been signed out. Sign in again to carry on.',
   },
 } as const;

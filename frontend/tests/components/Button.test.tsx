@@ -1,0 +1,32 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Button } from '../../src/components/Button';
+import { device } from '../support/adapters';
+import { renderWithProviders } from '../support/render';
+
+test('a busy button ignores presses', async () => {
+  const onPress = jest.fn();
+  await renderWithProviders(<Button label="Save" busy onPress={onPress} />);
+
+  fireEvent.press(screen.getByText('Save'));
+
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test('requiresConnection disables the button offline and gives the reason', async () => {
+  await renderWithProviders(<Button label="Save" requiresConnection onPress={jest.fn()} />);
+
+  act(() => device.setConnected(false));
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  expect(screen.getByText('You need a connection for this.')).toBeVisible();
+});
+
+test('a press on a disabled button calls onDisabledPress instead of onPress', async () => {
+  const handlers = { onPress: jest.fn(), onDisabledPress: jest.fn() };
+  await renderWithProviders(<Button label="Submit" disabled {...handlers} />);
+
+  fireEvent.press(screen.getByText('Submit'));
+
+  expect(handlers.onDisabledPress).toHaveBeenCalledTimes(1);
+  expect(handlers.onPress).not.toHaveBeenCalled();
+});

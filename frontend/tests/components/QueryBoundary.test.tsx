@@ -1,0 +1,47 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { ComponentProps } from 'react';
+import { QueryBoundary } from '../../src/components/QueryBoundary';
+import { Text } from '../../src/components/Text';
+import { createApiError } from '../support/api';
+import { renderWithProviders } from '../support/render';
+
+function renderBoundary(state: Partial<ComponentProps<typeof QueryBoundary<string>>['query']>) {
+  const query = { data: undefined, error: null, fetchStatus: 'idle', refetch: jest.fn() } as const;
+  return renderWithProviders(
+    <QueryBoundary query={{ ...query, ...state }}>{(data) => <Text>{data}</Text>}</QueryBoundary>,
+  );
+}
+
+test('shows a spinner during the first fetch', async () => {
+  await renderBoundary({ fetchStatus: 'fetching' });
+
+  expect(screen.getByLabelText('Loading')).toBeVisible();
+});
+
+test('keeps cached data after a failed refetch', async () => {
+  await renderBoundary({ data: 'Cached result', error: createApiError(500, 'internal_error') });
+
+  expect(screen.getByText('Cached result')).toBeVisible();
+});
+
+test('replaces cached data with "No access" after a refusal', async () => {
+  await renderBoundary({ data: 'Cached result', error: createApiError(403, 'no_access') });
+
+  expect(screen.getByText('No access')).toBeVisible();
+  expect(screen.queryByText('Cached result')).toBeNull();
+});
+
+test('explains a paused query that has no cached data', async () => {
+  await renderBoundary({ fetchStatus: 'paused' });
+
+  expect(screen.getByText('Not saved on this phone yet')).toBeVisible();
+});
+
+test('Try again refetches after an error', async () => {
+  const refetch = jest.fn();
+  await renderBoundary({ error: createApiError(500, 'internal_error'), refetch });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(refetch).toHaveBeenCalledTimes(1);
+});
