@@ -96,8 +96,8 @@ module.exports = defineConfig([
     message: 'Components know no feature: pass data in through props.',
   }),
   {
-    // Playwright's fixture callback parameter is not React's `use`.
+    // A Playwright fixture must destructure its first parameter, and its `use` is not React's.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
 ]);

@@ -1,0 +1,64 @@
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import moment from 'moment-timezone';
+import { useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
+import type { DateTimePickerProps } from '../src/shared/adapters';
+
+const VALUE_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
+
+/** Converts wall time strings to and from the local `Date` values of the native pickers. */
+function getNativeOptions({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+}: DateTimePickerProps) {
+  // A time gets a fixed winter date, on which no clock change removes an hour.
+  const wallTime = mode === 'date' ? `${value}T12:00` : `2001-01-15T${value}`;
+  return {
+    mode,
+    value: new Date(wallTime),
+    minimumDate: minimumDate ? new Date(`${minimumDate}T00:00`) : undefined,
+    maximumDate: maximumDate ? new Date(`${maximumDate}T23:59`) : undefined,
+    onValueChange: (_event: unknown, date: Date) =>
+      onChange(moment(date).local().format(VALUE_FORMATS[mode])),
+  };
+}
+
+function InlinePicker(props: DateTimePickerProps) {
+  return (
+    <NativeDateTimePicker
+      {...getNativeOptions(props)}
+      display="spinner"
+      accessibilityLabel={props.accessibilityLabel}
+    />
+  );
+}
+
+/** Opens the dialog once. The library's component reopens it whenever a callback changes. */
+function DialogPicker(props: DateTimePickerProps) {
+  const { mode } = props;
+  const openDialog = useEffectEvent(() => {
+    const options = getNativeOptions(props);
+    DateTimePickerAndroid.open({
+      ...options,
+      onValueChange(event, date) {
+        options.onValueChange(event, date);
+        props.onClose();
+      },
+      onDismiss: props.onClose,
+    });
+  });
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
+}
+
+export const DateTimePicker = Platform.OS === 'ios' ? InlinePicker : DialogPicker;

@@ -1,0 +1,20 @@
+import NetInfo from '@react-native-community/netinfo';
+import type { ConnectivityAdapter } from '../src/shared/adapters';
+
+export function createConnectivity(apiUrl: string): ConnectivityAdapter {
+  // By default NetInfo polls a Google address, which says nothing about the clinic's server.
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async (response) => response.ok,
+    useNativeReachability: false,
+  });
+
+  return {
+    subscribe: (listener) =>
+      NetInfo.addEventListener(({ isInternetReachable }) => {
+        // The value is null or undefined while a check is in flight.
+        if (typeof isInternetReachable === 'boolean') listener(isInternetReachable);
+      }),
+  };
+}

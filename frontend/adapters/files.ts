@@ -1,0 +1,93 @@
+import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, UploadType } from 'expo-file-system';
+import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import type { FilesAdapter, QueuedFile } from '../src/shared/adapters';
+import type { EncryptedFileStore } from './encryptedFileStore';
+import { toPermissionState } from './permissions';
+import { deleteIfExists, describePickedFile, withTemporaryFile } from './temporaryFiles';
+
+const A4_SIZE_POINTS = { width: 595, height: 842 };
+
+export function createFiles(store: EncryptedFileStore): FilesAdapter {
+  function withDecryptedCopy<Result>(file: QueuedFile, operation: (copy: File) => Promise<Result>) {
+    return withTemporaryFile(file.name, async (copy) => {
+      const bytes = await store.read('uploads', file.id);
+      if (bytes === null) throw new Error(`queued file id=${file.id} is missing or unreadable`);
+      copy.write(bytes);
+      return operation(copy);
+    });
+  }
+
+  return {
+    async pickDocument(mimeTypes) {
+      const asset = (await getDocumentAsync({ type: [...mimeTypes] })).assets?.[0];
+      if (!asset) return { status: 'cancelled' };
+      return { status: 'picked', file: describePickedFile(asset.uri, asset.name, asset.mimeType) };
+    },
+
+    async pickPhoto() {
+      // The system picker needs no access to the library, so none is requested. An explicit
+      // refusal in the system settings is still respected.
+      if (toPermissionState(await getMediaLibraryPermissionsAsync()) === 'blocked') {
+        return { status: 'denied' };
+      }
+      const asset = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0];
+      if (!asset) return { status: 'cancelled' };
+      const file = describePickedFile(asset.uri, asset.fileName, asset.mimeType);
+      return { status: 'picked', file };
+    },
+
+    deletePickedFile: async (file) => deleteIfExists(new File(file.uri)),
+
+    async enqueueFile({ uri, ...metadata }) {
+      const id = randomUUID();
+      const source = new File(uri);
+      await store.write('uploads', id, await source.bytes());
+      // Not in `finally`: after a failed write the user can retry with the same copy.
+      source.delete();
+      return { id, ...metadata };
+    },
+
+    deleteQueuedFile: (file) => store.remove('uploads', file.id),
+
+    getPreviewSource: (file) =>
+      withDecryptedCopy(file, async (copy) => ({
+        uri: `data:${file.mimeType};base64,${await copy.base64()}`,
+      })),
+
+    uploadFile: ({ file, url, headers, fields, onProgress, signal }) =>
+      withDecryptedCopy(file, async (copy) => {
+        const { status, body } = await copy.upload(url, {
+          uploadType: UploadType.MULTIPART,
+          fieldName: 'file',
+          mimeType: file.mimeType,
+          parameters: fields,
+          headers,
+          // An iOS background session waits for a connection for days instead of failing, and
+          // keeps the plaintext body on disk meanwhile.
+          sessionType: 'foreground',
+          signal,
+          onProgress: ({ bytesSent, totalBytes }) => {
+            if (totalBytes > 0) onProgress?.(bytesSent / totalBytes);
+          },
+        });
+        return { status, body };
+      }),
+
+    downloadAndShareFile: ({ url, headers, fileName, mimeType }) =>
+      withTemporaryFile(fileName, async (copy) => {
+        await File.downloadFileAsync(url, copy, { headers });
+        await shareAsync(copy.uri, { mimeType });
+      }),
+
+    shareHtmlAsPdf: ({ html, fileName }) =>
+      withTemporaryFile(fileName, async (copy) => {
+        const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS });
+        await new File(uri).move(copy);
+        await shareAsync(copy.uri, { mimeType: 'application/pdf' });
+      }),
+  };
+}
