@@ -11,8 +11,8 @@ import { EXPO_ENVIRONMENT } from './scripts/commands';
 
 const shouldReuse = Boolean(process.env.E2E_REUSE);
 
-const EXPORT_COMMAND = 'npx expo export dev --platform web --no-minify';
-const SERVE_COMMAND = `python3 -m http.server ${PREVIEW_PORT} --bind 127.0.0.1 --directory dev/dist 2>/dev/null`;
+const EXPORT_COMMAND = 'npx expo export --platform web --no-minify';
+const SERVE_COMMAND = `python3 -m http.server ${PREVIEW_PORT} --bind 127.0.0.1 --directory dist 2>/dev/null`;
 
 export default defineConfig({
   fullyParallel: true,
@@ -52,6 +52,7 @@ export default defineConfig({
     {
       name: 'preview',
       command: shouldReuse ? SERVE_COMMAND : `${EXPORT_COMMAND} && ${SERVE_COMMAND}`,
+      cwd: 'dev',
       env: EXPO_ENVIRONMENT,
       url: PREVIEW_URL,
       reuseExistingServer: shouldReuse,

@@ -2,11 +2,10 @@
 import assert from 'node:assert/strict';
 import { cpSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
-import { ROOT_DIRECTORY, runExpo } from './commands';
+import { FRONTEND_DIRECTORY, ROOT_DIRECTORY, runExpo } from './commands';
 
 // A copy, so that a developer's own frontend/ios and frontend/android stay untouched.
 const PROJECT_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache/prebuild');
-const FRONTEND_DIRECTORY = path.join(ROOT_DIRECTORY, 'frontend');
 
 const EXPECTED_ANDROID_PERMISSIONS = [
   'CAMERA',
@@ -23,6 +22,8 @@ const EXPECTED_IOS_USAGE_KEYS = [
   'NSCalendarsUsageDescription',
   'NSCameraUsageDescription',
   'NSFaceIDUsageDescription',
+  // Added by expo-dev-client, which removes it from release builds.
+  'NSLocalNetworkUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 
@@ -34,7 +35,7 @@ function generateProjects(): void {
       recursive: true,
     });
   }
-  runExpo(['prebuild', PROJECT_DIRECTORY, '--no-install']);
+  runExpo(['prebuild', '--no-install'], PROJECT_DIRECTORY);
 }
 
 function readProjectFile(file: string): string {

@@ -2,12 +2,12 @@
 import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { ROOT_DIRECTORY, runExpo } from './commands';
+import { FRONTEND_DIRECTORY, runExpo } from './commands';
 
 const PLATFORMS = ['ios', 'android'] as const;
 const MAX_BYTECODE_BYTES = 7_000_000;
 const MAX_ASSET_BYTES = 2_000_000;
-const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'frontend/dist');
+const OUTPUT_DIRECTORY = path.join(FRONTEND_DIRECTORY, 'dist');
 // Source map paths start at the workspace root.
 const FORBIDDEN_SOURCE =
   /^\/(dev|e2e|frontend\/tests)\/|\/node_modules\/(react-dom|react-native-web)\//;

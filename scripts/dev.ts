@@ -42,12 +42,12 @@ const api = {
 };
 const phone = {
   name: 'phone',
-  command: `expo start frontend --port ${PHONE_PORT} ${lanHost ? '--lan' : '--localhost'}`,
+  command: `npm exec -w frontend -- expo start --port ${PHONE_PORT} ${lanHost ? '--lan' : '--localhost'}`,
   env: { ...metroEnvironment, REACT_NATIVE_PACKAGER_HOSTNAME: host },
 };
 const preview = {
   name: 'preview',
-  command: `expo start dev --port ${PREVIEW_PORT} --localhost`,
+  command: `npm exec -w dev -- expo start --port ${PREVIEW_PORT} --localhost`,
   env: metroEnvironment,
 };
 

@@ -47,7 +47,9 @@ def configure_dev_logging() -> None:
     """Log warnings and errors with their messages, which production redacts."""
     logging.basicConfig(level=logging.WARNING)
     structlog.configure(
-        processors=[structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)],
+        processors=[
+            structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)
+        ],
         wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING),
         logger_factory=structlog.PrintLoggerFactory(sys.stderr),
     )
@@ -98,7 +100,9 @@ async def serve(listener: socket.socket, database_url: str, data_directory: Path
 
     await create_database(database_url)
     async with run_stand_ins(api_url, smtp_server, dev_router) as overrides:
-        settings = create_dev_settings(database_url, data_directory, public_url=api_url, **overrides)
+        settings = create_dev_settings(
+            database_url, data_directory, public_url=api_url, **overrides
+        )
         app = create_app(settings)
         for router in (dev_router, create_mailbox_router(smtp_server), fixture_routes.router):
             app.include_router(router, include_in_schema=False)

@@ -3,6 +3,7 @@ import {
   expect,
   type APIRequestContext,
   type BrowserContext,
+  type ConsoleMessage,
   type Page,
 } from '@playwright/test';
 import { STORAGE_KEYS, type DeviceSettings } from '../../dev/protocol';
@@ -38,6 +39,11 @@ async function createSignedInStorage(email: string) {
   return { items, timeZone };
 }
 
+/** Prints what an error boundary caught. Chromium's own network messages have no arguments. */
+function printAppError(message: ConsoleMessage): void {
+  if (message.type() === 'error' && message.args().length > 0) console.error(message.text());
+}
+
 export const test = base.extend<Fixtures>({
   careTeam: async ({}, use) => use(await createCareTeam()),
 
@@ -60,6 +66,7 @@ export const test = base.extend<Fixtures>({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error));
+      page.on('console', printAppError);
       forwardAppRedirects(page);
       await options.beforeLoad?.(page);
       await page.goto('/');

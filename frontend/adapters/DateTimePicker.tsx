@@ -1,12 +1,16 @@
 import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import moment from 'moment-timezone';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 import type { DateTimePickerProps } from '../src/shared/adapters';
 
-const VALUE_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
+function formatWallTime(date: Date, mode: DateTimePickerProps['mode']): string {
+  const pad = (part: number) => String(part).padStart(2, '0');
+  return mode === 'date'
+    ? `${date.getFullYear()}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`
+    : `${pad(date.getHours())}:${pad(date.getMinutes())}`;
+}
 
 /** Converts wall time strings to and from the local `Date` values of the native pickers. */
 function getNativeOptions({
@@ -23,8 +27,7 @@ function getNativeOptions({
     value: new Date(wallTime),
     minimumDate: minimumDate ? new Date(`${minimumDate}T00:00`) : undefined,
     maximumDate: maximumDate ? new Date(`${maximumDate}T23:59`) : undefined,
-    onValueChange: (_event: unknown, date: Date) =>
-      onChange(moment(date).local().format(VALUE_FORMATS[mode])),
+    onValueChange: (_event: unknown, date: Date) => onChange(formatWallTime(date, mode)),
   };
 }
 
