@@ -28,7 +28,7 @@ interface DevSession {
   timeZone: string;
 }
 
-async function requestDevRoute<Body>(path: string, body?: object): Promise<Body> {
+export async function requestDevRoute<Body>(path: string, body?: object): Promise<Body> {
   const response = await fetch(`${API_URL}/dev${path}`, {
     method: body ? 'POST' : 'GET',
     headers: { 'Content-Type': 'application/json' },
