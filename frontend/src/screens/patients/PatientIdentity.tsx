@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { formatDate } from '../../shared/format/dateTime';
+import { usePatientQuery } from '../../shared/hooks/patient';
+import { createStyles } from '../../shared/theme';
+
+/** Names the patient on a staff form, so that nothing is saved to the wrong record. */
+export function PatientIdentity({ patientId }: { patientId: string }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { data: patient, isFetching } = usePatientQuery(patientId);
+
+  return (
+    <Row accessible gap="md" style={styles.container}>
+      <Avatar name={patient?.fullName ?? ''} />
+      {patient ? (
+        <Stack gap="xxs" fill>
+          <Text variant="bodyStrong">{patient.fullName}</Text>
+          <Text variant="label" color="textMuted">
+            {t('patients.identity.born', { date: formatDate(patient.dateOfBirth, 'long') })}
+          </Text>
+        </Stack>
+      ) : (
+        <Stack fill>
+          <Text variant="label" color="textMuted">
+            {t(isFetching ? 'patients.identity.loading' : 'patients.identity.unavailable')}
+          </Text>
+        </Stack>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  container: {
+    padding: spacing.md,
+    borderRadius: radii.input,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));
