@@ -30,9 +30,7 @@ def configure_logging() -> None:
         redact_exception,
     ]
     renderer = structlog.processors.JSONRenderer()
-    structlog.configure(
-        processors=[*processors, renderer], logger_factory=structlog.WriteLoggerFactory()
-    )
+    structlog.configure(processors=[*processors, renderer])
 
     handler = logging.StreamHandler(sys.stdout)
     handler.setFormatter(

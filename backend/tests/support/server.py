@@ -7,6 +7,7 @@ import pytest
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import delete
 
+from app.core.logging import configure_logging
 from app.db.transaction import begin_system_transaction
 from app.features.intake.models import IntakeForm
 from app.features.tables import metadata
@@ -19,6 +20,11 @@ from tests.support.clock import START_TIME, FakeClock
 
 # Audit entries cannot be deleted, so tests filter them by patient id.
 PERSISTENT_TABLES = {"audit_entry", "intake_form"}
+
+
+@pytest.fixture(scope="session", autouse=True)
+def production_logging():
+    configure_logging()
 
 
 @pytest.fixture(scope="session")

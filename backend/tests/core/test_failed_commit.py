@@ -1,0 +1,47 @@
+import pytest
+from sqlalchemy import text
+
+from app.db.transaction import begin_system_transaction
+from tests.messages.factories import list_bodies, post_message
+from tests.support.responses import get_error
+
+
+async def execute_statements(context, *statements):
+    async with begin_system_transaction(context) as transaction:
+        for statement in statements:
+            await transaction.db.execute(text(statement))
+
+
+@pytest.fixture
+async def failing_commit(context):
+    """Make COMMIT fail after a message insert. The error text quotes the row."""
+    await execute_statements(
+        context,
+        """CREATE FUNCTION fail_commit() RETURNS trigger LANGUAGE plpgsql
+           AS $$ BEGIN RAISE EXCEPTION 'row value %', NEW.client_id; END $$""",
+        """CREATE CONSTRAINT TRIGGER fail_commit AFTER INSERT ON message
+           INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION fail_commit()""",
+    )
+    yield
+    await execute_statements(context, "DROP FUNCTION fail_commit CASCADE")
+
+
+async def test_failed_commit_gives_error_response(failing_commit, patient):
+    assert get_error(await post_message(patient, patient)) == (500, "internal_error")
+    assert await list_bodies(patient, patient) == []
+
+
+async def test_failed_commit_emits_no_event(failing_commit, patient, connect_socket):
+    socket = await connect_socket(patient)
+
+    await post_message(patient, patient)
+
+    assert await socket.drain_events() == []
+
+
+async def test_error_log_omits_exception_message(failing_commit, patient, capsys):
+    response = await post_message(patient, patient, clientId="private-value")
+
+    log = capsys.readouterr().out
+    assert "request_failed" in log
+    assert "private-value" not in log + response.text
