@@ -57,13 +57,17 @@ export function Button({
   const reason = isMissingConnection ? t('common.offline.actionReason') : disabledReason;
   const { foreground, background } = VARIANTS[variant];
 
+  function handlePress() {
+    if (!busy) onPress();
+  }
+
   const button = (
     <Touchable
       aria-label={accessibleName}
       aria-busy={busy}
       accessibilityHint={isDisabled ? reason : undefined}
       disabled={isDisabled}
-      onPress={busy ? undefined : () => onPress()}
+      onPress={handlePress}
       style={[
         styles.button,
         styles[size],
