@@ -1,19 +1,19 @@
 import { getSignInCode } from './support/api';
-import { getDeviceLog } from './support/device';
-import { expect, test } from './support/fixtures';
 import {
   createUnknownEmail,
   exhaustCodeAttempts,
   fillRegistration,
   getWrongCode,
   requestCode,
-  signInWithCode,
-} from './support/signIn';
+} from './support/authSteps';
+import { getDeviceLog } from './support/device';
+import { expect, test } from './support/fixtures';
+import { signInThroughUi } from './support/signIn';
 
 test('acceptance 1: a 17-year-old is blocked and no account is created', async ({ openApp }) => {
   const email = createUnknownEmail();
   const page = await openApp();
-  await signInWithCode(page, email);
+  await signInThroughUi(page, email);
 
   await fillRegistration(page, 17);
   await page.getByRole('button', { name: 'Create my account' }).click();
@@ -21,13 +21,13 @@ test('acceptance 1: a 17-year-old is blocked and no account is created', async (
   await expect(page.getByRole('heading', { name: 'Anara is for adults' })).toBeVisible();
   // An existing account would skip Age and terms.
   await page.getByRole('button', { name: 'Back to the start' }).click();
-  await signInWithCode(page, email);
+  await signInThroughUi(page, email);
   await expect(page.getByLabel('Date of birth')).toBeEmpty();
 });
 
 test('an adult in India registers and reaches the patient tabs', async ({ openApp }) => {
   const page = await openApp(undefined, { timeZone: 'Asia/Calcutta' });
-  await signInWithCode(page, createUnknownEmail());
+  await signInThroughUi(page, createUnknownEmail());
 
   await fillRegistration(page, 34);
   await page.getByRole('button', { name: 'Country where you live' }).click();
@@ -41,7 +41,7 @@ test('an adult in India registers and reaches the patient tabs', async ({ openAp
 test('a doctor’s code opens staff mode', async ({ openApp, careTeam }) => {
   const page = await openApp();
 
-  await signInWithCode(page, careTeam.doctor.email);
+  await signInThroughUi(page, careTeam.doctor.email);
 
   await expect(page.getByRole('tab', { name: 'Inbox' })).toBeVisible();
 });

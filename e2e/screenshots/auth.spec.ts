@@ -1,13 +1,13 @@
-import { expect, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
 import {
   createUnknownEmail,
   exhaustCodeAttempts,
   fillRegistration,
   getWrongCode,
   requestCode,
-  signInWithCode,
-} from '../support/signIn';
+} from '../support/authSteps';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+import { signInThroughUi } from '../support/signIn';
 
 test('welcome', async ({ openApp }) => {
   const page = await openApp();
@@ -51,7 +51,7 @@ test('code entry', async ({ openApp }) => {
 
 test('age and terms', async ({ openApp }) => {
   const page = await openApp();
-  await signInWithCode(page, createUnknownEmail());
+  await signInThroughUi(page, createUnknownEmail());
   await expect(page.getByLabel('Full name')).toBeVisible();
   await captureScreen(page, 'auth-register');
 
