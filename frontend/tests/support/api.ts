@@ -32,8 +32,8 @@ export function stubRoute<M extends Method, P extends Path<M>>(
 }
 
 /** An error response for `stubRoute`. */
-export function createApiError(status: number, code: string) {
-  return new ApiError(status, { code, detail: '' });
+export function createApiError(status: number, code: string, values: string[] = []) {
+  return new ApiError(status, { code, values });
 }
 
 /** A request that gets no response, for `stubRoute`. */
@@ -62,10 +62,12 @@ export function resetApiStubs() {
     const response = { config, headers: {}, statusText: '' };
     if (!(result instanceof ApiError)) return { ...response, status: 200, data: result };
     if (result.status === null) throw new AxiosError('No response', AxiosError.ERR_NETWORK, config);
+    const body = { code: result.code, detail: '', values: result.values };
+    const isBinary = config.responseType === 'arraybuffer';
     throw new AxiosError(result.message, AxiosError.ERR_BAD_RESPONSE, config, undefined, {
       ...response,
       status: result.status,
-      data: result.body,
+      data: isBinary ? Uint8Array.from(Buffer.from(JSON.stringify(body))).buffer : body,
     });
   };
 }

@@ -2,13 +2,18 @@ import { z } from 'zod';
 import { i18n } from '../i18n';
 import { en } from '../i18n/en';
 
-const errorBodySchema = z.object({ code: z.string(), detail: z.string().catch('') });
+const errorBodySchema = z.object({
+  code: z.string(),
+  detail: z.string().catch(''),
+  values: z.array(z.string()).catch([]),
+});
 
 /** A failed request. `status` is null and `code` is "offline" when no response arrived. */
 export class ApiError extends Error {
   readonly status: number | null;
   readonly code: string;
-  readonly body: unknown;
+  /** What the refusal refers to, such as field names or dates. */
+  readonly values: string[];
 
   constructor(status: number | null, body?: unknown) {
     const parsedBody = errorBodySchema.safeParse(body).data;
@@ -17,7 +22,7 @@ export class ApiError extends Error {
     this.name = 'ApiError';
     this.status = status;
     this.code = code;
-    this.body = body;
+    this.values = parsedBody?.values ?? [];
   }
 
   /** For a response that was not parsed as JSON, such as an upload's. */
@@ -33,7 +38,7 @@ export class ApiError extends Error {
 /** A reverse proxy answers with its own body, which has no `code`. */
 function getFallbackCode(status: number | null): string {
   if (status === null) return 'offline';
-  return status === 413 ? 'payload_too_large' : 'unknown';
+  return status === 413 ? 'request_too_large' : 'unknown';
 }
 
 export function getErrorCode(error: unknown): string {

@@ -30,14 +30,14 @@ export function useUpdateProfileMutation() {
   });
 }
 
-/** Copies the device's time zone to the profile, which emails and the care team's view use. */
+/** Copies the device's time zone to a patient's profile, which emails and the care team's view use. */
 export function useTimeZoneSync(): void {
   const { device } = useAdapters();
   const { data: user } = useCurrentUser();
   const { mutate: updateProfile } = useUpdateProfileMutation();
   const isAppActive = useIsAppActive();
   const isOnline = useIsOnline();
-  const profileTimeZone = user?.timeZone;
+  const profileTimeZone = user?.patient?.timeZone;
 
   useEffect(() => {
     if (!isAppActive || !isOnline || profileTimeZone === undefined) return;

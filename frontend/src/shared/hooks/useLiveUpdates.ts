@@ -7,7 +7,8 @@ import {
   queryClient,
 } from '../api/queryClient';
 import { getQueryPatientId, hasScope, queryKeys } from '../api/queryKeys';
-import { openSocket } from '../api/socket';
+import { closeSocket, openSocket } from '../api/socket';
+import { scheduleThreadRefetch } from '../offline/threadCache';
 import { useIsAppActive } from '../stores/activity';
 import { useConnectivityStore } from '../stores/connectivity';
 import { useSessionStore } from '../stores/session';
@@ -41,11 +42,14 @@ function handlePatientUpdate({ patientId }: { patientId: string }): void {
   void evictUnassignedPatients(getCachedPatientIds().filter((id) => id === patientId));
 }
 
-async function handleMessageEvent({ patientId }: { patientId: string }): Promise<void> {
-  const queryKey = queryKeys.patient(patientId, 'messages');
-  // An invalidation does not restart a first fetch, whose response may predate this event.
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
+function handleMessageEvent({ patientId }: { patientId: string }): void {
+  scheduleThreadRefetch(patientId);
+}
+
+/** Unlike the message events, this one also arrives for a thread whose room is not joined. */
+function handleThreadUpdate({ patientId }: { patientId: string }): void {
+  scheduleThreadRefetch(patientId);
+  void invalidateListQueries();
 }
 
 /** Keeps a socket open while the app is active, and turns its events into refetches. */
@@ -72,13 +76,13 @@ export function useLiveUpdates(): void {
     socket.on('disconnect', handleConnectionLoss);
     socket.on('message:new', handleMessageEvent);
     socket.on('message:read', handleMessageEvent);
-    socket.on('thread:update', invalidateListQueries);
+    socket.on('thread:update', handleThreadUpdate);
     socket.on('update:new', ({ patientId }) => invalidatePatientQueries(patientId));
     socket.on('patient:update', handlePatientUpdate);
 
     return () => {
       clearTimeout(retryTimer);
-      socket.off().disconnect();
+      closeSocket(socket);
     };
   }, [token, isConnected, isAppActive]);
 }

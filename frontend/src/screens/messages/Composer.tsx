@@ -1,0 +1,93 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/Toast';
+import { useMessageDraft } from '../../shared/hooks/messageDraft';
+import { enqueueMessage } from '../../shared/hooks/messages';
+import { createStyles, useTheme } from '../../shared/theme';
+
+const MAX_BODY_LENGTH = 4_000;
+const COUNTER_THRESHOLD = 3_500;
+const MAX_VISIBLE_LINES = 5;
+
+/** Owns the draft, so that a keystroke renders nothing but this component. */
+export function Composer({ patientId }: { patientId: string }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const [draft, setDraft] = useMessageDraft(patientId);
+  const body = draft.trim();
+  // The input has no maxLength, which would cut pasted text without notice.
+  const isTooLong = body.length > MAX_BODY_LENGTH;
+
+  function sendMessage() {
+    void impactAsync(ImpactFeedbackStyle.Light);
+    enqueueMessage({ patientId, body }).catch(() =>
+      showToast(t('messages.composer.notSaved'), 'error'),
+    );
+    setDraft('');
+  }
+
+  return (
+    <Stack gap="xs">
+      {body.length >= COUNTER_THRESHOLD && (
+        <Row justify="flex-end">
+          {isTooLong && (
+            <Text role="alert" variant="captionStrong" color="danger" style={styles.warning}>
+              {t('messages.composer.tooLong')}
+            </Text>
+          )}
+          <Text variant="caption" color={isTooLong ? 'danger' : 'textMuted'}>
+            {t('common.fields.counter', { length: body.length, maxLength: MAX_BODY_LENGTH })}
+          </Text>
+        </Row>
+      )}
+      <Row align="flex-end">
+        <TextInput
+          multiline
+          aria-label={t('messages.composer.label')}
+          placeholder={t('messages.composer.label')}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.primary}
+          maxFontSizeMultiplier={2}
+          autoComplete="off"
+          value={draft}
+          onChangeText={setDraft}
+          style={styles.input}
+        />
+        <IconButton
+          icon="arrow-up"
+          variant="primary"
+          label={t('messages.composer.send')}
+          disabled={body === '' || isTooLong}
+          onPress={sendMessage}
+        />
+      </Row>
+    </Stack>
+  );
+}
+
+const useStyles = createStyles(({ colors, sizes, spacing, typography }) => {
+  const verticalPadding = (sizes.touchTarget - typography.body.lineHeight) / 2;
+  return {
+    warning: { flex: 1 },
+    input: {
+      ...typography.body,
+      flex: 1,
+      minHeight: sizes.touchTarget,
+      maxHeight: typography.body.lineHeight * MAX_VISIBLE_LINES + verticalPadding * 2,
+      paddingHorizontal: spacing.lg,
+      // iOS ignores paddingVertical on a multiline input.
+      paddingTop: verticalPadding,
+      paddingBottom: verticalPadding,
+      borderRadius: sizes.touchTarget / 2,
+      backgroundColor: colors.background,
+      color: colors.text,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
+  };
+});

@@ -1,0 +1,91 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useEffect } from 'react';
+import { sendRequest } from '../api/client';
+import { invalidateListQueries } from '../api/queryClient';
+import { useSocketStore } from '../api/socket';
+import { messageOutbox, type UnsentMessage } from '../offline/messageOutbox';
+import {
+  fetchOlderMessages,
+  fetchThread,
+  getThreadKey,
+  scheduleThreadRefetch,
+  type Thread,
+} from '../offline/threadCache';
+import { useIsAppActive } from '../stores/activity';
+import { useSession } from '../stores/session';
+import { useIsOnline } from './useIsOnline';
+
+/** The patient's messages, kept current through the thread's socket room. */
+export function useThreadQuery(patientId: string) {
+  const socket = useSocketStore((state) => state.socket);
+
+  useEffect(() => {
+    socket?.emit('thread:join', { patientId });
+    return () => {
+      if (socket?.connected) socket.emit('thread:leave', { patientId });
+    };
+  }, [socket, patientId]);
+
+  return useQuery({
+    queryKey: getThreadKey(patientId),
+    queryFn: ({ signal }) => fetchThread(patientId, signal),
+    // Adding an older page or a sent message must not make the thread count as fresh.
+    staleTime: 0,
+  });
+}
+
+export function useOlderMessagesMutation(patientId: string) {
+  return useMutation({ mutationFn: (cursor: string) => fetchOlderMessages(patientId, cursor) });
+}
+
+export function useUnsentMessages(patientId: string) {
+  return messageOutbox.useItems().filter(({ payload }) => payload.patientId === patientId);
+}
+
+export function enqueueMessage(message: Omit<UnsentMessage, 'clientId'>): Promise<void> {
+  const clientId = randomUUID();
+  return messageOutbox.enqueue(clientId, { ...message, clientId });
+}
+
+function useThreadPositionMutation(patientId: string, action: 'read' | 'resolve') {
+  return useMutation({
+    mutationFn: (sentAt: string) =>
+      sendRequest('post', `/patients/{patientId}/messages/${action}`, {
+        path: { patientId },
+        body: { sentAt },
+      }),
+    onSuccess: () => {
+      scheduleThreadRefetch(patientId);
+      void invalidateListQueries();
+    },
+  });
+}
+
+/** Marks the thread read while its end is on screen and the app is unlocked and in front. */
+export function useMarkThreadRead(patientId: string, thread: Thread, isEndVisible: boolean): void {
+  const { userId } = useSession();
+  const isAppActive = useIsAppActive();
+  const isOnline = useIsOnline();
+  const { mutate: markRead } = useThreadPositionMutation(patientId, 'read');
+
+  const lastReceived = thread.messages.findLast((message) => message.senderId !== userId);
+  const unreadSentAt = lastReceived && !lastReceived.readBy[userId] ? lastReceived.sentAt : null;
+
+  useEffect(() => {
+    if (unreadSentAt && isEndVisible && isAppActive && isOnline) markRead(unreadSentAt);
+  }, [unreadSentAt, isEndVisible, isAppActive, isOnline, markRead]);
+}
+
+/** "No reply needed", for the patient's messages up to the given `sentAt`. */
+export function useResolveThreadMutation(patientId: string) {
+  return useThreadPositionMutation(patientId, 'resolve');
+}
+
+export function useThreadStatusQuery(patientId: string) {
+  return useQuery({
+    queryKey: [...getThreadKey(patientId), 'status'],
+    queryFn: ({ signal }) =>
+      sendRequest('get', '/patients/{patientId}/thread', { path: { patientId }, signal }),
+  });
+}

@@ -1,0 +1,75 @@
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { App } from '../../src/app/App';
+import { queryClient } from '../../src/shared/api/queryClient';
+import { queryKeys } from '../../src/shared/api/queryKeys';
+import { signOut } from '../../src/shared/session/lifecycle';
+import { adapters, device } from '../support/adapters';
+import { stubRoute } from '../support/api';
+import { API_URL } from '../support/app';
+import { patient } from '../support/fixtures';
+import { renderApp } from '../support/renderApp';
+import { emitSocketEvent, getOpenSocketCount } from '../support/socket';
+
+test.each([
+  ['patient', 'Messages', 'Inbox'],
+  ['doctor', 'Inbox', 'Messages'],
+] as const)('a %s gets the %s tab and not %s', async (role, expectedTab, otherTab) => {
+  await renderApp(role);
+
+  expect(await screen.findByRole('tab', { name: expectedTab })).toBeOnTheScreen();
+  expect(screen.queryByRole('tab', { name: otherTab })).not.toBeOnTheScreen();
+});
+
+test('signing out shows the welcome screen and closes the socket', async () => {
+  await renderApp('patient');
+
+  await act(signOut);
+
+  expect(await screen.findByLabelText(/email/i)).toBeOnTheScreen();
+  expect(getOpenSocketCount()).toBe(0);
+});
+
+test('the socket is closed in the background and opened again in the foreground', async () => {
+  await renderApp('patient');
+
+  act(() => device.setAppState('background'));
+  expect(getOpenSocketCount()).toBe(0);
+
+  act(() => device.setAppState('active'));
+  expect(getOpenSocketCount()).toBe(1);
+});
+
+test('a handover that happened while the socket was closed evicts that patient', async () => {
+  stubRoute('post', '/me/patient-access', { patientIds: ['patient-2'] });
+  await renderApp('doctor');
+  queryClient.setQueryData(queryKeys.patient('patient-1'), 'former patient');
+  queryClient.setQueryData(queryKeys.patient('patient-2'), 'current patient');
+
+  await emitSocketEvent('connect');
+
+  await waitFor(() =>
+    expect(queryClient.getQueryData(queryKeys.patient('patient-1'))).toBeUndefined(),
+  );
+  expect(queryClient.getQueryData(queryKeys.patient('patient-2'))).toBe('current patient');
+});
+
+test("the device's time zone is copied to the profile", async () => {
+  const user = { ...patient, role: 'patient', email: '', createdAt: '', patient } as const;
+  stubRoute('get', '/me', user);
+  const updateProfile = stubRoute('patch', '/me', user);
+  jest.mocked(adapters.device.getTimeZone).mockReturnValue('Asia/Calcutta');
+
+  await renderApp('patient');
+
+  await waitFor(() => expect(updateProfile).toHaveBeenCalled());
+  expect(updateProfile.mock.calls[0]?.[0].body).toEqual({ timeZone: 'Asia/Calcutta' });
+});
+
+test('a storage failure at launch shows the error screen', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(adapters.secureStorage, 'getItem').mockRejectedValue(new Error('keychain is locked'));
+
+  render(<App adapters={adapters} apiUrl={API_URL} />);
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});

@@ -1,0 +1,154 @@
+import { waitFor } from '@testing-library/react-native';
+import { sendRequest } from '../../src/shared/api/client';
+import { queryClient } from '../../src/shared/api/queryClient';
+import { queryKeys } from '../../src/shared/api/queryKeys';
+import { messageOutbox } from '../../src/shared/offline/messageOutbox';
+import { userStorage } from '../../src/shared/offline/userStorage';
+import { signIn, signOut } from '../../src/shared/session/lifecycle';
+import { getDeviceId, useSessionStore } from '../../src/shared/stores/session';
+import { adapters, device } from '../support/adapters';
+import { createApiError, stubRoute } from '../support/api';
+import { createSession, launchServices, storeSession, terminateApp } from '../support/app';
+
+const RECORD_KEY = queryKeys.patient('patient-1', 'profile');
+
+const getSession = () => useSessionStore.getState().session;
+const getStoredText = () => [...device.encryptedValues.values()].join();
+
+function signInAs(userId: string) {
+  return signIn({ ...createSession('patient', { userId, token: 'new-token' }), invitedName: null });
+}
+
+/** Leaves a cached record and an unsent message on the device, which stays offline. */
+async function launchWithUserData() {
+  await launchServices('patient');
+  device.setConnected(false);
+  queryClient.setQueryData(RECORD_KEY, 'cached record');
+  await messageOutbox.enqueue('client-1', {
+    clientId: 'client-1',
+    patientId: 'patient-1',
+    body: 'unsent text',
+  });
+  await waitFor(() => expect(getStoredText()).toContain('cached record'));
+}
+
+async function receiveUnauthorized() {
+  stubRoute('post', '/patients/{patientId}/messages', createApiError(401, 'unauthenticated'));
+  device.setConnected(true);
+  await waitFor(() => expect(getSession()).toBeNull());
+  device.setConnected(false);
+}
+
+test('the session, the device id and the cache survive a restart', async () => {
+  await launchWithUserData();
+  const deviceId = getDeviceId();
+
+  terminateApp();
+  await launchServices();
+
+  expect(getSession()?.userId).toBe('patient-1');
+  expect(getDeviceId()).toBe(deviceId);
+  expect(queryClient.getQueryData(RECORD_KEY)).toBe('cached record');
+});
+
+test('sign-out leaves nothing in memory or on disk', async () => {
+  await launchWithUserData();
+
+  await signOut();
+
+  expect([...device.encryptedValues.keys()]).toEqual([]);
+  expect(device.secureValues.has('session')).toBe(false);
+  expect(queryClient.getQueryCache().getAll()).toEqual([]);
+  expect(messageOutbox.getItems()).toEqual([]);
+});
+
+test('a write that arrives after sign-out is ignored', async () => {
+  await launchServices('patient');
+  await signOut();
+
+  await userStorage.setItem('draft', 'late text');
+
+  expect(getStoredText()).toBe('');
+});
+
+test('a sign-out while offline revokes the session after a restart and a reconnect', async () => {
+  const revoke = stubRoute('post', '/auth/sign-out', undefined);
+  await launchWithUserData();
+  await signOut();
+  terminateApp();
+  await launchServices();
+
+  device.setConnected(true);
+
+  await waitFor(() => expect(device.secureValues.has('pendingRevocations')).toBe(false));
+  expect(revoke).toHaveBeenCalledWith(expect.objectContaining({ token: 'patient-1-token' }));
+});
+
+test('a 401 wipes the cache', async () => {
+  await launchWithUserData();
+
+  await receiveUnauthorized();
+
+  expect(queryClient.getQueryData(RECORD_KEY)).toBeUndefined();
+  expect(getStoredText()).not.toContain('cached record');
+});
+
+test('after a 401 the same user gets the outbox back', async () => {
+  await launchWithUserData();
+  await receiveUnauthorized();
+
+  await signInAs('patient-1');
+
+  expect(messageOutbox.getItems()).toMatchObject([{ id: 'client-1', status: 'pending' }]);
+});
+
+test('after a 401 another user signing in wipes the outbox', async () => {
+  await launchWithUserData();
+  await receiveUnauthorized();
+
+  await signInAs('patient-2');
+
+  expect(messageOutbox.getItems()).toEqual([]);
+  expect(getStoredText()).not.toContain('unsent text');
+});
+
+test('a 401 for an earlier token does not end the current session', async () => {
+  stubRoute('get', '/me', createApiError(401, 'unauthenticated'));
+  await launchServices('patient');
+
+  await expect(sendRequest('get', '/me', { token: 'earlier-token' })).rejects.toThrow('401');
+
+  expect(getSession()).not.toBeNull();
+});
+
+test('a session that expired offline wipes the cache at launch and keeps the outbox', async () => {
+  await launchWithUserData();
+  terminateApp();
+  storeSession(createSession('patient', { expiresAt: '2020-01-01T00:00:00Z' }));
+
+  await launchServices();
+
+  expect(useSessionStore.getState()).toMatchObject({ session: null, hasExpired: true });
+  expect(getStoredText()).not.toContain('cached record');
+  expect(getStoredText()).toContain('unsent text');
+});
+
+test('a session that expired in the background ends on return to the foreground', async () => {
+  await launchServices('patient');
+  useSessionStore.setState({
+    session: createSession('patient', { expiresAt: '2020-01-01T00:00:00Z' }),
+  });
+
+  device.setAppState('active');
+
+  expect(getSession()).toBeNull();
+});
+
+test('a keychain token that survived a reinstall is discarded', async () => {
+  jest.mocked(adapters.encryptedStorage.consumeFirstLaunch).mockResolvedValue(true);
+
+  await launchServices('patient');
+
+  expect(getSession()).toBeNull();
+  expect(device.secureValues.has('session')).toBe(false);
+});
