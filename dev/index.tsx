@@ -2,6 +2,7 @@ import { App } from '@anara/frontend/src/app/App';
 import { registerRootComponent } from 'expo';
 import { createPreviewAdapters } from './adapters';
 import { previewDevice } from './adapters/previewDevice';
+import './preview.css';
 import { STORAGE_KEYS } from './protocol';
 
 // Playwright sets the address at run time, so that one export serves any port.
