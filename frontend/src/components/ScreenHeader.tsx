@@ -83,13 +83,16 @@ function BackButton({ onPress }: { onPress?: () => void }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   header: {
     gap: spacing.md,
     padding: spacing.lg,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
     backgroundColor: colors.surface,
+    // Separates the header from a card of the same colour that scrolls under it.
+    boxShadow: shadows.header,
+    zIndex: 1,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },

@@ -92,6 +92,20 @@ function OptionRow<Value extends string>({
   );
 }
 
+/** Returns the options that match `searchText`, first those with a name that starts with it. */
+function searchOptions<Value extends string>(
+  options: readonly SelectOption<Value>[],
+  searchText: string,
+): SelectOption<Value>[] {
+  const searchTerm = normalizeSearchText(searchText);
+  const filterByName = (isMatch: (name: string) => boolean) =>
+    options.filter(({ label, keywords = [] }) =>
+      [label, ...keywords].map(normalizeSearchText).some(isMatch),
+    );
+  const prefixMatches = filterByName((name) => name.startsWith(searchTerm));
+  return [...new Set([...prefixMatches, ...filterByName((name) => name.includes(searchTerm))])];
+}
+
 function SearchableOptionList<Value extends string>({
   options,
   value,
@@ -99,10 +113,7 @@ function SearchableOptionList<Value extends string>({
 }: OptionListProps<Value>) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const searchTerm = normalizeSearchText(searchText);
-  const matches = options.filter(({ label, keywords = [] }) =>
-    [label, ...keywords].some((name) => normalizeSearchText(name).includes(searchTerm)),
-  );
+  const matches = searchOptions(options, searchText);
 
   return (
     <>

@@ -4,7 +4,8 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CODE_LENGTH, CodeField } from '../../components/CodeField';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { Stack } from '../../components/Stack';
+import { IconTile } from '../../components/IconTile';
+import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { getErrorCode, getErrorMessage, isTransientError } from '../../shared/api/errors';
@@ -13,6 +14,7 @@ import {
   useVerifyCodeMutation,
   type VerifyResponse,
 } from '../../shared/hooks/auth';
+import { createStyles } from '../../shared/theme';
 import { useCountdown } from './useCountdown';
 
 const RESEND_DELAY_SECONDS = 30;
@@ -35,6 +37,7 @@ interface CodeEntryFormProps {
 /** Takes a sign-in code and submits it on the last digit. */
 export function CodeEntryForm({ email, onVerified }: CodeEntryFormProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [code, setCode] = useState('');
   const verifyCode = useVerifyCodeMutation(onVerified);
   const requestCode = useRequestCodeMutation();
@@ -75,24 +78,33 @@ export function CodeEntryForm({ email, onVerified }: CodeEntryFormProps) {
     });
   }
 
-  const resendProps = { busy: requestCode.isPending, onPress: resendCode };
+  const resendProps = {
+    label: t('auth.code.resend'),
+    busy: requestCode.isPending,
+    onPress: resendCode,
+  };
 
   if (finalRefusalTitle) {
     return (
       <Stack gap="lg">
         <Banner tone="danger" title={t(finalRefusalTitle)} message={getErrorMessage(error)} />
         <ErrorBanner error={requestCode.error} />
-        <Button label={t('auth.code.resend')} {...resendProps} />
+        <Button {...resendProps} />
       </Stack>
     );
   }
 
   return (
     <Stack gap="lg">
-      <Stack gap="xxs">
-        <Text color="textMuted">{t('auth.code.sentTo')}</Text>
-        <Text variant="bodyStrong">{email}</Text>
-      </Stack>
+      <Row gap="md">
+        <IconTile icon="email-outline" />
+        <Stack fill gap="xxs">
+          <Text variant="label" color="textMuted">
+            {t('auth.code.sentTo')}
+          </Text>
+          <Text variant="bodyStrong">{email}</Text>
+        </Stack>
+      </Row>
       {resentMessage && <Banner tone="success" message={resentMessage} />}
       <CodeField
         label={t('auth.code.label')}
@@ -110,17 +122,16 @@ export function CodeEntryForm({ email, onVerified }: CodeEntryFormProps) {
           disabled={code.length < CODE_LENGTH}
           onPress={() => submitCode(code)}
         />
-        <Button
-          variant="text"
-          label={
-            remainingSeconds > 0
-              ? t('auth.code.resendCountdown', { seconds: remainingSeconds })
-              : t('auth.code.resend')
-          }
-          disabled={remainingSeconds > 0}
-          {...resendProps}
-        />
+        {remainingSeconds > 0 ? (
+          <Text variant="label" color="textMuted" align="center" style={styles.countdown}>
+            {t('auth.code.resendCountdown', { seconds: remainingSeconds })}
+          </Text>
+        ) : (
+          <Button variant="text" {...resendProps} />
+        )}
       </Stack>
     </Stack>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({ countdown: { paddingVertical: spacing.md } }));

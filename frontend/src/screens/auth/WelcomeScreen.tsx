@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/Banner';
@@ -20,11 +20,15 @@ import type { AuthScreenProps } from './routes';
 import { emailFormSchema } from './schemas';
 import { WelcomeArtwork } from './WelcomeArtwork';
 
+/** The narrowest window in which the display type sets the title on two lines. */
+const MIN_DISPLAY_WIDTH = 375;
+
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const { compactFontScale, sizes, spacing } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const isOnline = useIsOnline();
   const hasSessionExpired = useSessionStore((state) => state.hasExpired);
   const requestCode = useRequestCodeMutation();
@@ -51,7 +55,11 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
         <WelcomeArtwork />
         <Stack gap="xl" style={styles.body}>
           <Stack gap="sm">
-            <Text role="heading" variant="display" maxFontSizeMultiplier={compactFontScale}>
+            <Text
+              role="heading"
+              variant={width < MIN_DISPLAY_WIDTH ? 'title' : 'display'}
+              maxFontSizeMultiplier={compactFontScale}
+            >
               {t('auth.welcome.title')}
             </Text>
             <Text color="textMuted">{t('auth.welcome.subtitle')}</Text>

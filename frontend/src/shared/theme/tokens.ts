@@ -97,7 +97,11 @@ export const lightTheme = {
   ...sharedTokens,
   isDark: false,
   colors: lightColors,
-  shadows: { card: '0 1px 4px #42161F0F', raised: '0 6px 20px #42161F33' },
+  shadows: {
+    card: '0 1px 4px #42161F0F',
+    header: '0 2px 6px #42161F12',
+    raised: '0 6px 20px #42161F33',
+  },
 };
 
 export type Theme = typeof lightTheme;
@@ -106,5 +110,9 @@ export const darkTheme: Theme = {
   ...sharedTokens,
   isDark: true,
   colors: darkColors,
-  shadows: { card: '0 1px 4px #00000033', raised: '0 6px 20px #00000080' },
+  shadows: {
+    card: '0 1px 4px #00000033',
+    header: '0 2px 6px #00000066',
+    raised: '0 6px 20px #00000080',
+  },
 };

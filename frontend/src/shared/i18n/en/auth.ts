@@ -18,7 +18,7 @@ export const auth = {
     expiredTitle: 'Code expired',
     tooManyAttemptsTitle: 'Too many attempts',
     resend: 'Send a new code',
-    resendCountdown: 'Send a new code in {{seconds}} s',
+    resendCountdown: 'You can ask for a new code in {{seconds}} s',
     resent: 'We’ve sent a new code. Earlier ones no longer work.',
   },
   register: {
@@ -30,7 +30,7 @@ export const auth = {
     dateOfBirthLabel: 'Date of birth',
     dateOfBirthPlaceholder: 'DD / MM / YYYY',
     dateOfBirthHint: 'You need to be 18 or over',
-    dateOfBirthInvalid: 'Enter a real date as day, month and year, like 24 / 03 / 1990',
+    dateOfBirthInvalid: 'Enter a real date as day, month and year, like 24/03/1990',
     dateOfBirthFuture: 'Your date of birth needs to be in the past',
     countryLabel: 'Country where you live',
     countryHint: 'We’ll show times in {{place}} time, as set on your phone.',

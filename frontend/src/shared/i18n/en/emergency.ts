@@ -18,7 +18,7 @@ export const emergency = {
   },
   hospitalTitle: 'Or go to the nearest hospital',
   hospitalAdvice: 'Tell them about any fertility treatment and medicines you are taking.',
-  outOfHoursTitle: 'The clinic’s out-of-hours line',
+  outOfHoursTitle: 'Clinic out-of-hours line',
   outOfHoursLabel: 'Call the clinic’s out-of-hours line, {{phoneNumber}}',
   errors: {},
 } as const;
