@@ -25,7 +25,7 @@ test('signing out shows the welcome screen and closes the socket', async () => {
 
   await act(signOut);
 
-  expect(await screen.findByLabelText(/email/i)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
   expect(getOpenSocketCount()).toBe(0);
 });
 

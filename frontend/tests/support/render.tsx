@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { AppProviders } from '../../src/app/AppProviders';
 import { OverlayProvider } from '../../src/components/OverlayProvider';
@@ -50,5 +50,7 @@ export async function renderWithProviders(
       </OverlayProvider>
     </AppProviders>,
   );
+  // Settles the storage reads that start on mount.
+  await act(async () => {});
   return { onNavigate };
 }
