@@ -65,6 +65,7 @@ class ErrorCode(StrEnum):
     UNSUPPORTED_FILE_TYPE = "unsupported_file_type"
 
     # Billing
+    DUE_DATE_PASSED = "due_date_passed"
     INVALID_SIGNATURE = "invalid_signature"
     INVOICE_NOT_EDITABLE = "invoice_not_editable"
     INVOICE_NOT_PAYABLE = "invoice_not_payable"
