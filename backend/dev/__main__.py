@@ -86,9 +86,14 @@ def create_server(app: FastAPI) -> uvicorn.Server:
     )
     config = uvicorn.Config(preview_app, log_config=None, timeout_graceful_shutdown=2)
     server = EmbeddedServer(config)
-    # uvicorn's own handlers raise the signal again, which would skip the caller's cleanup.
-    for signal_number in (signal.SIGINT, signal.SIGTERM):
-        signal.signal(signal_number, server.handle_exit)
+
+    # uvicorn's own handlers raise the signal again, which would skip the caller's cleanup, and
+    # force an exit on the second SIGINT, which npm sends when it forwards Ctrl-C.
+    def request_exit(*_: object) -> None:
+        server.should_exit = True
+
+    signal.signal(signal.SIGINT, request_exit)
+    signal.signal(signal.SIGTERM, request_exit)
     return server
 
 
