@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from app.db.base import PatientRecord
+from app.db.base import Base, PatientRecord
 from app.db.encrypted import Encrypted
 
 
@@ -41,3 +41,12 @@ class Document(PatientRecord):
     created_at: Mapped[datetime]
     # When a member of the care team first opened it. Null means that it is new to them.
     reviewed_at: Mapped[datetime | None]
+
+
+class FileDeletion(Base):
+    """A file that no document refers to. The row commits before the file can become an orphan."""
+
+    __tablename__ = "file_deletion"
+
+    storage_key: Mapped[str] = mapped_column(primary_key=True)
+    due_at: Mapped[datetime]

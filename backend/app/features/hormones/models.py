@@ -23,11 +23,17 @@ class ResultSource(StrEnum):
     PATIENT = "patient"
 
 
+Comparator = Literal["<", ">"]
+Unit = Literal["pmol/L", "ng/mL", "IU/L", "mIU/mL", "count"]
+
+
 class Measurement(BaseModel):
+    """A value as it was entered."""
+
     marker: Marker
-    comparator: Literal["<", ">"] | None
+    comparator: Comparator | None
     value: Decimal
-    unit: str
+    unit: Unit
     taken_on: date
 
 
@@ -41,6 +47,8 @@ class HormoneResult(PatientRecord):
     document_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("document.id", ondelete="SET NULL"), index=True
     )
+    # Increases with each edit, so that a doctor verifies only the value that they saw.
+    version: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
     removed_at: Mapped[datetime | None]

@@ -49,6 +49,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "file_deletion",
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("storage_key", name=op.f("pk_file_deletion")),
+    )
+    op.create_table(
         "hormone_result",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("patient_id", sa.Uuid(), nullable=False),
@@ -56,6 +62,7 @@ def upgrade() -> None:
         sa.Column("source", sa.String(32), nullable=False),
         sa.Column("verified_by", sa.Uuid(), nullable=True),
         sa.Column("document_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),

@@ -1,0 +1,86 @@
+"""Renders pages and thumbnails outside the event loop, holding no database connection."""
+
+from base64 import b64encode
+from datetime import timedelta
+from uuid import UUID
+
+import anyio
+from anyio import to_process, to_thread
+
+from app.core.context import AppContext
+from app.core.error_codes import ErrorCode
+from app.core.errors import ConflictError, InvalidInputError
+from app.db.rate_limits import RateLimit, enforce_rate_limit
+from app.features.accounts.authentication import begin_actor_transaction
+from app.features.documents import storage
+from app.features.documents.models import Document
+from app.features.documents.rendering import RenderedPage, RenderError, RenderOptions, render_page
+from app.features.documents.schemas import RenderRequest, RenderResponse, ThumbnailResponse
+from app.features.documents.service import authorize_stored_document
+
+PAGE_EDGE_PIXELS = 2600
+THUMBNAIL_EDGE_PIXELS = 240
+RENDER_TIMEOUT_SECONDS = 30
+RENDER_LIMIT = RateLimit("page_renders_per_user", 240, timedelta(minutes=1))
+
+render_limiter = anyio.CapacityLimiter(2)
+
+
+def create_data_uri(jpeg: bytes) -> str:
+    return f"data:image/jpeg;base64,{b64encode(jpeg).decode()}"
+
+
+async def render_in_worker(
+    context: AppContext, document: Document, options: RenderOptions
+) -> RenderedPage:
+    # The file is read inside the limiter, so that waiting requests hold none in memory.
+    async with render_limiter:
+        try:
+            content = await to_thread.run_sync(context.file_store.read_file, document.storage_key)
+        except FileNotFoundError:
+            raise ConflictError(ErrorCode.DOCUMENT_NOT_STORED, "the file was deleted") from None
+        try:
+            with anyio.fail_after(RENDER_TIMEOUT_SECONDS):
+                return await to_process.run_sync(
+                    render_page, content, document.mime_type, options, cancellable=True
+                )
+        except (TimeoutError, anyio.BrokenWorkerProcess):
+            raise InvalidInputError(
+                ErrorCode.RENDER_LIMIT_EXCEEDED,
+                f"the worker exited or exceeded RENDER_TIMEOUT_SECONDS={RENDER_TIMEOUT_SECONDS}",
+            ) from None
+
+
+async def render_document_page(
+    context: AppContext, token: str, document_id: UUID, request: RenderRequest
+) -> RenderResponse:
+    async with begin_actor_transaction(context, token) as transaction:
+        document = await authorize_stored_document(transaction, document_id)
+        await enforce_rate_limit(transaction, RENDER_LIMIT, str(transaction.actor.user_id))
+    options = RenderOptions(PAGE_EDGE_PIXELS, request.page_number, request.password)
+    try:
+        page = await render_in_worker(context, document, options)
+    except RenderError as error:
+        raise InvalidInputError(error.code, error.detail) from None
+    return RenderResponse(
+        page_count=page.page_count,
+        width=page.width,
+        height=page.height,
+        data_uri=create_data_uri(page.jpeg),
+    )
+
+
+async def get_thumbnail(context: AppContext, token: str, document_id: UUID) -> ThumbnailResponse:
+    async with begin_actor_transaction(context, token) as transaction:
+        document = await authorize_stored_document(transaction, document_id)
+    file_store, storage_key = context.file_store, document.storage_key
+    jpeg = await to_thread.run_sync(storage.read_thumbnail, file_store, storage_key)
+    if jpeg is None:
+        try:
+            page = await render_in_worker(context, document, RenderOptions(THUMBNAIL_EDGE_PIXELS))
+            jpeg = page.jpeg
+        except RenderError:
+            # An empty thumbnail records that the file has no preview, so it is decoded only once.
+            jpeg = b""
+        await to_thread.run_sync(storage.write_thumbnail, file_store, storage_key, jpeg)
+    return ThumbnailResponse(data_uri=create_data_uri(jpeg) if jpeg else None)
