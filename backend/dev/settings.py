@@ -4,7 +4,7 @@ import json
 from pathlib import Path
 from typing import Any
 
-from app.core.encryption import generate_key_settings
+from app.core.keysets import generate_key_settings
 from app.core.settings import Settings
 
 SAMPLE_TEXT_DIRECTORY = Path(__file__).parent / "sample_text"

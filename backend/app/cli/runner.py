@@ -1,11 +1,16 @@
 """Runs a command's coroutine, and turns expected failures into a message and an exit code."""
 
 import asyncio
-from collections.abc import Awaitable, Callable
+import sys
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import contextmanager
 from typing import NoReturn, TypeVar
 
 import typer
+from asyncpg import PostgresError
 from pydantic import ValidationError
+from sqlalchemy.exc import DBAPIError
+from tink import TinkError
 
 from app.core.context import AppContext, create_context
 from app.core.errors import DomainError
@@ -21,16 +26,32 @@ def exit_with_error(*messages: str) -> NoReturn:
     raise typer.Exit(1)
 
 
+@contextmanager
+def report_errors() -> Iterator[None]:
+    try:
+        yield
+    except DomainError as error:
+        exit_with_error(error.detail)
+    except TinkError:
+        exit_with_error("DATA_KEYSET or FILE_KEYSET is malformed or does not match the stored data")
+    except (OSError, PostgresError, DBAPIError) as error:
+        exit_with_error(f"{str(error).splitlines()[0]}; run `anara check`")
+
+
+@contextmanager
+def create_progress_bar(label: str, length: int) -> Iterator[Callable[[int], None]]:
+    """Yield a function that advances a bar on standard error."""
+    with typer.progressbar(length=length, label=label, file=sys.stderr) as bar:
+        yield bar.update
+
+
 def load_settings() -> Settings:
     try:
         return Settings()
     except ValidationError as error:
-        exit_with_error(
-            *(
-                f"{'_'.join(map(str, item['loc'])).upper()}: {item['msg']}"
-                for item in error.errors()
-            )
-        )
+        names = ["_".join(map(str, item["loc"])).upper() for item in error.errors()]
+        messages = [item["msg"].removeprefix("Value error, ") for item in error.errors()]
+        exit_with_error(*map("{}: {}".format, names, messages))
 
 
 def run_with_context(function: Callable[[AppContext], Awaitable[Result]]) -> Result:
@@ -40,10 +61,8 @@ def run_with_context(function: Callable[[AppContext], Awaitable[Result]]) -> Res
         finally:
             await context.engine.dispose()
 
-    try:
+    with report_errors():
         return asyncio.run(run_and_dispose(create_context(load_settings())))
-    except DomainError as error:
-        exit_with_error(error.detail)
 
 
 def run_in_transaction(function: Callable[[Transaction], Awaitable[Result]]) -> Result:

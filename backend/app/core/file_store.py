@@ -61,6 +61,13 @@ class EncryptedFileStore:
         with self.open_reader(key) as stream:
             return stream.read()
 
+    def list_keys(self) -> list[str]:
+        return [
+            path.relative_to(self.directory).as_posix()
+            for path in self.directory.glob("*/**/*")
+            if path.is_file() and path.suffix != PARTIAL_SUFFIX
+        ]
+
     def delete_file(self, key: str) -> None:
         """Delete the file and any partial copy that a killed process left."""
         path = self.directory / key

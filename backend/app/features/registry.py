@@ -18,6 +18,7 @@ from app.features.notifications.router import router as notifications_router
 from app.features.patients.router import router as patients_router
 from app.features.privacy.jobs import JOBS as PRIVACY_JOBS
 from app.features.privacy.router import router as privacy_router
+from app.features.registration.jobs import JOBS as REGISTRATION_JOBS
 from app.features.registration.router import router as registration_router
 from app.features.support.router import router as support_router
 from app.features.tasks.router import router as tasks_router
@@ -49,4 +50,5 @@ JOBS = [
     *DOCUMENTS_JOBS,
     *NOTIFICATIONS_JOBS,
     *PRIVACY_JOBS,
+    *REGISTRATION_JOBS,
 ]

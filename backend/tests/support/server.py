@@ -54,8 +54,8 @@ async def create_test_app(database_url, smtp_server, clock, tmp_path_factory):
     apps = []
 
     def create(**overrides):
-        defaults = {"smtp": create_smtp_settings(smtp_server.port), "database_pool_size": 10}
-        settings = create_dev_settings(database_url, data_directory, **defaults | overrides)
+        defaults = {"database_url": database_url, "smtp": create_smtp_settings(smtp_server.port)}
+        settings = create_dev_settings(data_directory=data_directory, **defaults | overrides)
         apps.append(create_app(settings, clock))
         return apps[-1]
 

@@ -34,6 +34,9 @@ class AuditResource(StrEnum):
     SESSION = "session"
     SUMMARY = "summary"
     UPDATE = "update"
+    # These concern no patient.
+    INVITATION = "invitation"
+    KEYS = "keys"
     # The patient appeared in a list of many patients.
     INBOX = "inbox"
     SCHEDULE = "schedule"

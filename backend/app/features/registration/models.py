@@ -20,3 +20,5 @@ class Invitation(Base):
     doctor_id: Mapped[UUID] = mapped_column(ForeignKey("user_account.id"))
     coordinator_id: Mapped[UUID] = mapped_column(ForeignKey("user_account.id"))
     created_at: Mapped[datetime]
+    # When to mail the invitation. Null once it is sent, or if it needs no email.
+    mail_due_at: Mapped[datetime | None]

@@ -1,6 +1,7 @@
 from typing import Literal
+from uuid import UUID
 
-from app.core.schemas import CalendarDate, FullName, RequestModel
+from app.core.schemas import CalendarDate, Email, FullName, RequestModel
 from app.core.time import TimeZoneName
 from app.features.accounts.schemas import CountryCode, Device
 
@@ -16,3 +17,13 @@ class RegistrationRequest(PatientDetails, Device):
     registration_token: str
     accepts_terms: Literal[True]
     accepts_disclaimer: Literal[True]
+
+
+class InvitationRequest(RequestModel):
+    email: Email
+    full_name: FullName
+    doctor_id: UUID
+
+
+class InvitationDetails(InvitationRequest):
+    coordinator_id: UUID

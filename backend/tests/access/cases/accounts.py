@@ -1,4 +1,4 @@
-from tests.access.case import Scope, define_case
+from tests.access.case import RouteCase, Scope, define_case
 
 PUBLIC_OPERATIONS = {
     "check_health",
@@ -9,7 +9,14 @@ PUBLIC_OPERATIONS = {
     "verify_code",
 }
 
+
+async def create_invitation_case(scenario):
+    body = {"email": "new@example.com", "fullName": "New", "doctorId": str(scenario.doctor.id)}
+    return RouteCase(scenario.coordinator, request={"json": body}, scope=Scope.NO_PATIENT_DATA)
+
+
 CASES = {
+    "invite_patient": create_invitation_case,
     "sign_out": define_case("patient", Scope.NO_PATIENT_DATA),
     "get_current_user": define_case("patient", Scope.ACTOR),
     "update_profile": define_case("patient", Scope.ACTOR, json={"country": "GB"}),

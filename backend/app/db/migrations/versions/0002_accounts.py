@@ -97,6 +97,7 @@ def upgrade() -> None:
         sa.Column("doctor_id", sa.Uuid(), nullable=False),
         sa.Column("coordinator_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("mail_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["coordinator_id"], ["user_account.id"], name=op.f("fk_invitation_coordinator_id")
         ),
