@@ -1,1 +1,6 @@
-pytest_plugins = ["tests.support.server", "tests.support.users", "tests.support.events"]
+pytest_plugins = [
+    "tests.support.server",
+    "tests.support.users",
+    "tests.support.events",
+    "tests.support.cli",
+]

@@ -2,23 +2,18 @@
 
 import typer
 
-from app.cli import forms, keys, staff
-from app.cli.runner import load_settings
-from app.db.migrate import upgrade_database
+from app.cli import accounts, forms, keys, patients, server, staff
 
 cli = typer.Typer(
     help="Operate an Anara server. Settings come from environment variables.",
+    epilog="Exit codes: 0 for success, 1 for a failure, 2 for wrong usage.",
     no_args_is_help=True,
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+cli.add_typer(server.cli)
 cli.add_typer(keys.cli, name="keys")
 cli.add_typer(staff.cli, name="staff")
+cli.add_typer(patients.cli, name="patients")
+cli.add_typer(accounts.cli, name="accounts")
 cli.add_typer(forms.cli, name="forms")
-
-
-@cli.command("migrate")
-def migrate_database() -> None:
-    """Create or upgrade the database schema."""
-    upgrade_database(load_settings().database_url.get_secret_value())
-    typer.echo("The database schema is current.")

@@ -46,7 +46,7 @@ async def audit_invitation(transaction: Transaction, invitation_id: UUID | None)
 
 
 async def save_invitation(transaction: Transaction, details: InvitationDetails) -> bool:
-    """Create or replace the invitation and queue its email. Return False for an existing account."""
+    """Create or replace the invitation and queue its email. Return False if an account exists."""
     await get_active_staff_member(transaction, details.doctor_id, Role.DOCTOR)
     await get_active_staff_member(transaction, details.coordinator_id, Role.COORDINATOR)
     if await find_account(transaction, details.email):

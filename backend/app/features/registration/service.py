@@ -117,17 +117,14 @@ async def register_patient(context: AppContext, request: RegistrationRequest) ->
         return await create_session(transaction, account, request)
 
 
-async def add_staff_member(
-    transaction: Transaction, role: Role, email: str, full_name: str, accepts_new_patients: bool
-) -> UserAccount:
-    """Create a staff account. One that accepts new patients gets those who have no such member."""
-    account = await create_account(transaction, role, email, full_name)
+async def activate_staff_member(
+    transaction: Transaction, account: UserAccount, accepts_new_patients: bool
+) -> None:
+    """Activate the account. If it accepts new patients, it gets those who have no such member."""
+    account.deactivated_at = None
     account.accepts_new_patients = accepts_new_patients
-    await write_audit_entries(
-        transaction, [None], Access(AuditAction.CREATE, AuditResource.ACCOUNT, account.id)
-    )
     if accepts_new_patients:
-        column = ASSIGNMENT_COLUMN_BY_ROLE[role]
+        column = ASSIGNMENT_COLUMN_BY_ROLE[account.role]
         patient_ids = await transaction.db.scalars(
             update(PatientProfile)
             .where(column.is_(None))
@@ -137,4 +134,14 @@ async def add_staff_member(
         await write_audit_entries(
             transaction, patient_ids.all(), Access(AuditAction.UPDATE, AuditResource.CARE_TEAM)
         )
+
+
+async def add_staff_member(
+    transaction: Transaction, role: Role, email: str, full_name: str, accepts_new_patients: bool
+) -> UserAccount:
+    account = await create_account(transaction, role, email, full_name)
+    await write_audit_entries(
+        transaction, [None], Access(AuditAction.CREATE, AuditResource.ACCOUNT, account.id)
+    )
+    await activate_staff_member(transaction, account, accepts_new_patients)
     return account

@@ -5,6 +5,7 @@ import io
 import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
@@ -107,7 +108,8 @@ def parse_row(
             f"row {row_number}: has more cells than the header; "
             f"quote a value that contains {header.delimiter!r}"
         )
-    values, messages = {}, []
+    values: dict[str, Any] = {}
+    messages = []
     for column, index in header.index_by_column.items():
         value = " ".join(cells[index].split()) if index < len(cells) else ""
         try:

@@ -1,0 +1,105 @@
+"""Checks that the settings work. A check raises on failure, and otherwise returns a remark."""
+
+from collections.abc import Awaitable, Callable, Iterable
+from tempfile import TemporaryFile
+
+import anyio
+import typer
+from redis.asyncio import Redis
+from sqlalchemy import select, text
+from tink import TinkError
+
+from app.core.context import AppContext
+from app.core.mail import create_smtp_client
+from app.db.migrate import get_head_revision
+from app.db.transaction import begin_system_transaction
+from app.features.accounts.models import UserAccount
+from app.features.documents.models import Document, DocumentStatus
+
+CHECK_TIMEOUT_SECONDS = 30
+NOT_CONFIGURED = "not configured"
+
+Check = Callable[[AppContext], Awaitable[str | None]]
+
+
+class CheckError(Exception):
+    pass
+
+
+async def check_database(context: AppContext) -> None:
+    async with begin_system_transaction(context) as transaction:
+        revision = await transaction.db.scalar(text("SELECT version_num FROM alembic_version"))
+    if revision != get_head_revision():
+        raise CheckError(
+            f"schema is at {revision=}, not {get_head_revision()}; run `anara migrate`"
+        )
+
+
+async def check_keys(context: AppContext) -> None:
+    """Refuse keys that differ from those of the stored data, before they write anything."""
+    try:
+        async with begin_system_transaction(context) as transaction:
+            account = await transaction.db.scalar(select(UserAccount).limit(1))
+            storage_key = await transaction.db.scalar(
+                select(Document.storage_key).filter_by(status=DocumentStatus.STORED).limit(1)
+            )
+    except TinkError as error:
+        raise CheckError("DATA_KEYSET does not decrypt the database") from error
+    if account and account.email_hash != context.keys.compute_lookup_hash(account.email):
+        raise CheckError("LOOKUP_KEY is not the key of this database")
+    # A missing file says nothing about the key, and must not stop the server from starting.
+    if storage_key and (context.file_store.directory / storage_key).exists():
+        try:
+            context.file_store.read_file(storage_key)
+        except TinkError as error:
+            raise CheckError("FILE_KEYSET does not decrypt the stored files") from error
+
+
+async def check_files(context: AppContext) -> None:
+    settings = context.settings
+    for directory in (settings.storage_directory, settings.purge_log_file.parent):
+        directory.mkdir(mode=0o700, parents=True, exist_ok=True)
+        TemporaryFile(dir=directory).close()
+    for text_file in (settings.clinic.terms_file, settings.clinic.privacy_file):
+        text_file.read_text(encoding="utf-8")
+
+
+async def check_documents(context: AppContext) -> None:
+    async with begin_system_transaction(context) as transaction:
+        storage_keys = await transaction.db.scalars(
+            select(Document.storage_key).filter_by(status=DocumentStatus.STORED)
+        )
+    if missing_keys := set(storage_keys) - set(context.file_store.list_keys()):
+        raise CheckError(f"{len(missing_keys)} files are missing, such as {min(missing_keys)}")
+
+
+async def check_smtp(context: AppContext) -> None:
+    async with create_smtp_client(context.settings.smtp) as client:
+        await client.noop()
+
+
+async def check_redis(context: AppContext) -> str | None:
+    if not context.settings.redis_url:
+        return NOT_CONFIGURED
+    async with Redis.from_url(context.settings.redis_url.get_secret_value()) as client:
+        await client.ping()
+    return None
+
+
+STARTUP_CHECKS: list[Check] = [check_database, check_keys, check_files]
+ALL_CHECKS: list[Check] = [*STARTUP_CHECKS, check_documents, check_smtp, check_redis]
+
+
+async def run_checks(context: AppContext, checks: Iterable[Check]) -> None:
+    """Print one line per check, and exit with code 1 if any failed."""
+    has_failure = False
+    for check in checks:
+        try:
+            with anyio.fail_after(CHECK_TIMEOUT_SECONDS):
+                result = await check(context) or "ok"
+        except Exception as error:
+            has_failure = True
+            result = f"FAILED: {(str(error) or type(error).__name__).splitlines()[0]}"
+        typer.echo(f"{check.__name__.removeprefix('check_')}: {result}")
+    if has_failure:
+        raise typer.Exit(1)

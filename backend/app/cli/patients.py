@@ -1,0 +1,8 @@
+"""Commands for patients' records."""
+
+import typer
+
+from app.cli import invitations
+
+cli = typer.Typer(help="Invite, reassign and export patients.", no_args_is_help=True)
+cli.add_typer(invitations.cli)

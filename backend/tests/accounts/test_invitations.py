@@ -1,0 +1,77 @@
+import pytest
+
+from app.features.registration.jobs import mail_invitations
+from app.features.registration.models import Invitation
+from tests.accounts.conftest import EMAIL
+from tests.support.database import list_rows
+from tests.support.responses import get_error, get_json
+
+
+@pytest.fixture
+def invite(coordinator, other_doctor):
+    async def send(email=EMAIL, sender=coordinator, doctor=other_doctor):
+        body = {"email": email, "fullName": "Alex Morgan", "doctorId": str(doctor.id)}
+        return await sender.client.post("/invitations", json=body)
+
+    return send
+
+
+async def test_invitation_sets_care_team(
+    invite, register, create_client, other_doctor, coordinator
+):
+    await invite()
+
+    token = get_json(await register())["token"]
+
+    profile = get_json(await create_client(token).get("/me"))["patient"]
+    team_ids = (profile["doctor"]["id"], profile["coordinator"]["id"])
+    assert team_ids == (str(other_doctor.id), str(coordinator.id))
+
+
+async def test_registration_deletes_invitation(invite, register, context):
+    await invite()
+
+    await register()
+
+    assert await list_rows(context, Invitation) == []
+
+
+async def test_verify_returns_invited_name(invite, request_code, verify_code):
+    await invite()
+
+    assert get_json(await verify_code(await request_code()))["invitedName"] == "Alex Morgan"
+
+
+async def test_invitation_neither_reveals_nor_changes_account(invite, patient, other_doctor):
+    assert (await invite(patient.email)).status_code == 204
+    assert (await other_doctor.client.get(f"/patients/{patient.id}")).status_code == 403
+
+
+async def test_doctor_cannot_invite(invite, doctor):
+    assert get_error(await invite(sender=doctor)) == (403, "no_access")
+
+
+async def test_invitation_needs_a_doctor(invite, coordinator):
+    assert get_error(await invite(doctor=coordinator)) == (422, "invalid_staff_member")
+
+
+async def test_invitation_is_mailed_once(invite, context, clock, smtp_server):
+    await invite()
+
+    await mail_invitations(context)
+    clock.advance(hours=1)
+    await mail_invitations(context)
+
+    assert [mail.to for mail in smtp_server.mails] == [EMAIL]
+
+
+async def test_invitation_mail_is_retried(invite, context, clock, smtp_server):
+    await invite()
+    smtp_server.is_available = False
+    await mail_invitations(context)
+    smtp_server.is_available = True
+    clock.advance(minutes=15)
+
+    await mail_invitations(context)
+
+    assert [mail.to for mail in smtp_server.mails] == [EMAIL]
