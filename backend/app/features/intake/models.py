@@ -3,6 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
+from pydantic import BaseModel
 from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
@@ -10,6 +11,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from app.db.base import Base, PatientRecord
 from app.db.encrypted import Encrypted
 from app.features.cycles.models import CycleType
+
+AnswerValue = bool | int | float | str | list[str]
 
 
 class IntakeStatus(StrEnum):
@@ -21,6 +24,12 @@ class EditRequestStatus(StrEnum):
     OPEN = "open"
     APPROVED = "approved"
     DECLINED = "declined"
+
+
+class StoredAnswer(BaseModel):
+    # None is a cleared answer. It keeps its timestamp, so that an older edit cannot restore it.
+    value: AnswerValue | None
+    updated_at: datetime
 
 
 class IntakeForm(Base):
@@ -36,11 +45,12 @@ class IntakeResponse(PatientRecord):
     __table_args__ = (UniqueConstraint("patient_id"),)
 
     form_version: Mapped[int] = mapped_column(ForeignKey("intake_form.version"))
-    answers: Mapped[dict[str, Any]] = mapped_column(Encrypted(dict[str, Any]))
+    answers: Mapped[dict[str, StoredAnswer]] = mapped_column(Encrypted(dict[str, StoredAnswer]))
     status: Mapped[IntakeStatus]
     updated_at: Mapped[datetime]
+    # The latest submission. It stays set while an approved edit request has reopened the form.
     submitted_at: Mapped[datetime | None]
-    # When the doctor first opened the submitted answers.
+    # When the doctor marked the latest submission as reviewed.
     reviewed_at: Mapped[datetime | None]
 
 

@@ -1,3 +1,26 @@
 from fastapi import APIRouter
 
-router = APIRouter(tags=["patients"])
+from app.core.context import Context
+from app.features.accounts.authentication import PatientId, RequestTransaction, SessionToken
+from app.features.patients import care_team
+from app.features.patients.schemas import HandoverRequest
+
+router = APIRouter(prefix="/patients/{patientId}", tags=["patients"])
+
+
+@router.post("/handover", status_code=204)
+async def hand_over_patient(
+    context: Context, token: SessionToken, patient_id: PatientId, body: HandoverRequest
+) -> None:
+    """Replace the patient's doctor or coordinator. The former member loses access at once."""
+    await care_team.hand_over_patient(context, token, patient_id, body)
+
+
+@router.post("/discharge", status_code=204)
+async def discharge_patient(transaction: RequestTransaction, patient_id: PatientId) -> None:
+    await care_team.discharge_patient(transaction, patient_id)
+
+
+@router.post("/reactivate", status_code=204)
+async def reactivate_patient(transaction: RequestTransaction, patient_id: PatientId) -> None:
+    await care_team.reactivate_patient(transaction, patient_id)

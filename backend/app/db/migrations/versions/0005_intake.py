@@ -1,4 +1,7 @@
-"""Create the tables for intake."""
+"""Create the tables for intake, with the first form."""
+
+import json
+from importlib.resources import files
 
 import sqlalchemy as sa
 from alembic import op
@@ -11,7 +14,7 @@ down_revision = "0004"
 
 
 def upgrade() -> None:
-    op.create_table(
+    form_table = op.create_table(
         "intake_form",
         sa.Column("version", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("sections", postgresql.JSONB(), nullable=False),
@@ -96,3 +99,10 @@ def upgrade() -> None:
     enable_patient_policy("intake_response")
     enable_patient_policy("prior_treatment")
     enable_patient_policy("intake_edit_request")
+
+    first_form = json.loads(files("app.db.migrations").joinpath("intake_form_1.json").read_bytes())
+    op.execute(
+        form_table.insert().values(
+            version=1, sections=first_form["sections"], published_at=sa.func.now()
+        )
+    )
