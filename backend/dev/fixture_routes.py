@@ -15,8 +15,10 @@ from app.features.accounts.service import find_account
 from app.features.accounts.sessions import create_session
 from app.features.registration.schemas import PatientDetails
 from app.features.registration.service import add_staff_member, create_patient
+from dev import appointment_routes
 
 router = APIRouter(prefix="/dev")
+router.include_router(appointment_routes.router)
 
 
 class FixtureUser(ResponseModel):

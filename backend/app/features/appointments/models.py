@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.core.actor import Role
@@ -33,6 +33,8 @@ ACTIVE_STATUSES = (AppointmentStatus.REQUESTED, AppointmentStatus.CONFIRMED)
 
 
 class Slot(Base):
+    """A doctor's availability. The constraint ex_slot_overlap is defined in the migration."""
+
     __tablename__ = "slot"
     __table_args__ = (Index(None, "doctor_id", "start"),)
 
@@ -50,13 +52,11 @@ class Slot(Base):
 
 class Appointment(PatientRecord):
     __tablename__ = "appointment"
-    __table_args__ = (
-        Index(None, "patient_id", "start"),
-        Index(None, "slot_id", unique=True, postgresql_where=text("status <> 'cancelled'")),
-    )
+    __table_args__ = (Index(None, "patient_id", "start"), Index(None, "status", "start"))
 
     doctor_id: Mapped[UUID] = mapped_column(ForeignKey("user_account.id"))
-    slot_id: Mapped[UUID | None] = mapped_column(ForeignKey("slot.id", ondelete="SET NULL"))
+    # Null once cancelled, so the constraint allows one live appointment per slot.
+    slot_id: Mapped[UUID | None] = mapped_column(ForeignKey("slot.id"), unique=True)
     start: Mapped[datetime]
     end: Mapped[datetime]
     mode: Mapped[AppointmentMode]
@@ -65,5 +65,6 @@ class Appointment(PatientRecord):
     video_url: Mapped[str | None] = mapped_column(Encrypted(str))
     cancelled_by: Mapped[Role | None]
     cancellation_reason: Mapped[str | None] = mapped_column(Encrypted(str))
-    reminded_at: Mapped[datetime | None]
+    # The value of `start` for which a reminder was queued.
+    reminded_start: Mapped[datetime | None]
     updated_at: Mapped[datetime]

@@ -31,6 +31,12 @@ def upgrade() -> None:
         sa.UniqueConstraint("holder_id", name=op.f("uq_slot_holder_id")),
     )
     op.create_index(op.f("ix_slot_doctor_id_start"), "slot", ["doctor_id", "start"], unique=False)
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
+    # Ranges are half-open, so adjacent slots do not conflict.
+    op.execute("""
+        ALTER TABLE slot ADD CONSTRAINT ex_slot_overlap
+        EXCLUDE USING gist (doctor_id WITH =, tstzrange(start, "end") WITH &&)
+    """)
     op.create_table(
         "appointment",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -45,7 +51,7 @@ def upgrade() -> None:
         sa.Column("video_url", sa.LargeBinary(), nullable=True),
         sa.Column("cancelled_by", sa.String(32), nullable=True),
         sa.Column("cancellation_reason", sa.LargeBinary(), nullable=True),
-        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reminded_start", sa.DateTime(timezone=True), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["doctor_id"], ["user_account.id"], name=op.f("fk_appointment_doctor_id")
@@ -56,10 +62,9 @@ def upgrade() -> None:
             name=op.f("fk_appointment_patient_id"),
             ondelete="CASCADE",
         ),
-        sa.ForeignKeyConstraint(
-            ["slot_id"], ["slot.id"], name=op.f("fk_appointment_slot_id"), ondelete="SET NULL"
-        ),
+        sa.ForeignKeyConstraint(["slot_id"], ["slot.id"], name=op.f("fk_appointment_slot_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_appointment")),
+        sa.UniqueConstraint("slot_id", name=op.f("uq_appointment_slot_id")),
     )
     op.create_index(
         op.f("ix_appointment_patient_id_start"),
@@ -67,11 +72,5 @@ def upgrade() -> None:
         ["patient_id", "start"],
         unique=False,
     )
-    op.create_index(
-        op.f("ix_appointment_slot_id"),
-        "appointment",
-        ["slot_id"],
-        unique=True,
-        postgresql_where=sa.text("status <> 'cancelled'"),
-    )
+    op.create_index(op.f("ix_appointment_status_start"), "appointment", ["status", "start"])
     enable_patient_policy("appointment")
