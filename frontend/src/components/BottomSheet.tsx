@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -16,6 +16,7 @@ import { createStyles, useTheme } from '../shared/theme';
 import { DiscardDialog } from './DiscardDialog';
 import { IconButton } from './IconButton';
 import { Overlay, OverlayTitle } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const DISMISS_DRAG_DISTANCE = 80;
@@ -125,9 +126,7 @@ function SheetPanel({
             </View>
           </GestureDetector>
           {scrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>
           ) : (
             <View style={[styles.content, styles.fullHeight]}>{children}</View>
           )}

@@ -89,7 +89,9 @@ export function CardList<Item>({
   }
 
   function fetchNextPage() {
-    if (pagination?.hasNextPage && !pagination.isFetchingNextPage) pagination.fetchNextPage();
+    // After a failure only the retry button fetches, so a list at its end cannot loop.
+    if (!pagination?.hasNextPage || pagination.isFetchNextPageError) return;
+    if (!pagination.isFetchingNextPage) pagination.fetchNextPage();
   }
 
   return (

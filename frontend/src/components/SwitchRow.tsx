@@ -1,7 +1,9 @@
-import { Switch } from 'react-native';
-import { useTheme } from '../shared/theme';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { createStyles, useTheme } from '../shared/theme';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
+import { Touchable } from './Touchable';
 
 interface SwitchRowProps {
   title: string;
@@ -12,23 +14,50 @@ interface SwitchRowProps {
   disabled?: boolean;
 }
 
+/** The whole row is the switch, so its touch target and its accessible name include the title. */
 export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowProps) {
-  const { colors, spacing } = useTheme();
+  const { durations, sizes } = useTheme();
+  const styles = useStyles();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(value ? sizes.switchThumb : 0, { duration: durations.short }) },
+    ],
+  }));
+
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          hitSlop={spacing.md}
-          trackColor={{ false: colors.inputBorder, true: colors.primary }}
-          ios_backgroundColor={colors.inputBorder}
-          thumbColor={colors.onHero}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+    >
+      <ListRow
+        {...rowProps}
+        trailing={
+          <View style={[styles.track, value && styles.checkedTrack, disabled && styles.disabled]}>
+            <Animated.View style={[styles.thumb, thumbStyle]} />
+          </View>
+        }
+      />
+    </Touchable>
   );
 }
+
+const useStyles = createStyles(({ colors, opacity, radii, sizes, spacing }) => ({
+  track: {
+    width: sizes.switchThumb * 2 + spacing.xs * 2,
+    padding: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.inputBorder,
+  },
+  checkedTrack: { backgroundColor: colors.primary },
+  disabled: { opacity: opacity.disabled },
+  thumb: {
+    width: sizes.switchThumb,
+    height: sizes.switchThumb,
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+  },
+}));

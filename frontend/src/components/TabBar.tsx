@@ -102,6 +102,7 @@ function Tab({ options: { title = '', tabBarIcon, tabBarBadge }, isFocused, onPr
 const useStyles = createStyles(({ borderWidths, colors, radii, sizes, spacing }) => ({
   bar: {
     flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
     borderTopWidth: borderWidths.thin,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
@@ -115,7 +116,7 @@ const useStyles = createStyles(({ borderWidths, colors, radii, sizes, spacing })
     paddingVertical: spacing.sm,
   },
   pill: {
-    width: sizes.control + spacing.xs,
+    width: sizes.control,
     height: spacing.xxl,
     alignItems: 'center',
     justifyContent: 'center',

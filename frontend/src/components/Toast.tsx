@@ -1,7 +1,8 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { createStyles, useTheme } from '../shared/theme';
@@ -41,14 +42,18 @@ export function ToastHost() {
   }, [toast]);
   useEffect(() => hideToast, []);
 
-  // Below the header's first row, a toast covers neither the SOS button nor the keyboard's area.
-  const top = insets.top + sizes.touchTarget + spacing.xxl;
+  // Clears a tab bar with a footer button above it.
+  const bottom = insets.bottom + sizes.control * 2 + spacing.xxl + spacing.md;
   return (
-    <View style={[styles.container, { top }]}>
+    <KeyboardStickyView
+      pointerEvents="none"
+      offset={{ opened: bottom - sizes.control * 2 }}
+      style={[styles.container, { bottom }]}
+    >
       {toast && (
         <Animated.View
           role="status"
-          entering={FadeInUp.duration(durations.medium)}
+          entering={FadeInDown.duration(durations.medium)}
           exiting={FadeOut.duration(durations.short)}
           style={styles.toast}
         >
@@ -62,7 +67,7 @@ export function ToastHost() {
           </Text>
         </Animated.View>
       )}
-    </View>
+    </KeyboardStickyView>
   );
 }
 
@@ -72,7 +77,6 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     left: spacing.lg,
     right: spacing.lg,
     alignItems: 'center',
-    pointerEvents: 'none',
   },
   toast: {
     maxWidth: '100%',

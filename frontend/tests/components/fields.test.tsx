@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DateField } from '../../src/components/DateField';
 import { SelectField } from '../../src/components/SelectField';
+import { SwitchRow } from '../../src/components/SwitchRow';
 import { COUNTRY_OPTIONS } from '../../src/shared/format/countries';
 import { renderWithProviders } from '../support/render';
 
@@ -40,4 +41,13 @@ test.each([
   fireEvent.press(await screen.findByRole('radio', { name }));
 
   expect(onChange).toHaveBeenCalledWith(expectedCode);
+});
+
+test('a press anywhere on a SwitchRow toggles it', async () => {
+  const onChange = jest.fn();
+  await renderWithProviders(<SwitchRow title="Messages" value onChange={onChange} />);
+
+  fireEvent.press(screen.getByText('Messages'));
+
+  expect(onChange).toHaveBeenCalledWith(false);
 });
