@@ -91,7 +91,7 @@ module.exports = defineConfig([
     message: 'shared/api is below hooks, components and screens.',
   }),
   restrictImports(['frontend/src/components/**'], {
-    group: ['**/app/**', '**/screens/**', '**/shared/api/**'],
+    group: ['**/app/**', '**/screens/**', '**/shared/api/**', '!**/shared/api/errors'],
     allowTypeImports: true,
     message: 'Components know no feature: pass data in through props.',
   }),

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { useOpenPage } from '../../components/useOpenPage';
+import { useOpenPage } from '../../shared/hooks/useOpenPage';
 
 export function HelpButton() {
   const { t } = useTranslation();

@@ -13,7 +13,6 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Row, Stack } from '../../components/Stack';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
-import { useOpenPage } from '../../components/useOpenPage';
 import { useAdapters } from '../../shared/adapters';
 import { getErrorCode } from '../../shared/api/errors';
 import { COUNTRY_OPTIONS } from '../../shared/format/countries';
@@ -24,6 +23,7 @@ import {
   isTimeZoneInCountry,
 } from '../../shared/format/dateTime';
 import { useRegisterMutation } from '../../shared/hooks/auth';
+import { useOpenPage } from '../../shared/hooks/useOpenPage';
 import type { AuthScreenProps } from './routes';
 import {
   dateOfBirthSchema,

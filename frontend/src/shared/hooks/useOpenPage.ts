@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useAdapters } from '../shared/adapters';
-import { getApiUrl } from '../shared/api/client';
-import { showToast } from './Toast';
+import { showToast } from '../../components/Toast';
+import { useAdapters } from '../adapters';
+import { getApiUrl } from '../api/client';
 
 /** Returns a function that opens one of the server's public pages in the in-app browser. */
 export function useOpenPage(): (path: '/help' | '/terms' | '/privacy') => void {
