@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Fragment, type ReactElement } from 'react';
 import { DeletionOffer } from '../screens/privacy/DeletionOffer';
 import { useTimeZoneSync } from '../shared/hooks/currentUser';
 import { useLiveUpdates } from '../shared/hooks/useLiveUpdates';
@@ -7,6 +8,15 @@ import { getScreens } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
+
+/**
+ * Navigating to the focused route replaces its params. The key remounts the screen when an id
+ * changes, so that text typed for one patient is never sent to another.
+ */
+function renderScreen({ route, children }: { route: { params?: object }; children: ReactElement }) {
+  const ids = Object.entries(route.params ?? {}).filter(([name]) => name.endsWith('Id'));
+  return <Fragment key={ids.join()}>{children}</Fragment>;
+}
 
 export function SignedInNavigator() {
   const isPatient = useSession().role === 'patient';
@@ -19,13 +29,7 @@ export function SignedInNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {Object.entries(getScreens(isPatient ? 'patient' : 'staff')).map(([name, component]) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component}
-            // A link to another record opens a new screen, so typed text never changes patient.
-            getId={({ params }) => JSON.stringify(params)}
-          />
+          <Stack.Screen key={name} name={name} component={component} layout={renderScreen} />
         ))}
       </Stack.Navigator>
       {isPatient && <DeletionOffer />}

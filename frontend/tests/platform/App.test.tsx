@@ -1,7 +1,8 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../src/app/App';
 import { queryClient } from '../../src/shared/api/queryClient';
 import { queryKeys } from '../../src/shared/api/queryKeys';
+import { navigationRef } from '../../src/shared/navigation';
 import { signOut } from '../../src/shared/session/lifecycle';
 import { adapters, device } from '../support/adapters';
 import { stubRoute } from '../support/api';
@@ -51,6 +52,16 @@ test('a handover that happened while the socket was closed evicts that patient',
     expect(queryClient.getQueryData(queryKeys.patient('patient-1'))).toBeUndefined(),
   );
   expect(queryClient.getQueryData(queryKeys.patient('patient-2'))).toBe('current patient');
+});
+
+test("a draft does not follow a link to another patient's thread", async () => {
+  await renderApp('doctor');
+  await act(async () => navigationRef.navigate('Thread', { patientId: 'patient-1' }));
+  fireEvent.changeText(screen.getByLabelText('Write a message'), 'For the first patient');
+
+  await act(async () => navigationRef.navigate('Thread', { patientId: 'patient-2' }));
+
+  expect(screen.getByLabelText('Write a message')).toHaveDisplayValue('');
 });
 
 test("the device's time zone is copied to the profile", async () => {

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Spinner } from '../../components/Spinner';
 import { useMarkThreadRead, useOlderMessagesMutation } from '../../shared/hooks/messages';
+import { usePatientQuery } from '../../shared/hooks/patient';
 import type { UnsentMessage } from '../../shared/offline/messageOutbox';
 import type { OutboxItem } from '../../shared/offline/outbox';
 import type { Thread } from '../../shared/offline/threadCache';
@@ -40,6 +41,7 @@ export function MessageList({ patientId, thread, unsentMessages, empty }: Messag
   const { t } = useTranslation();
   const styles = useStyles();
   const { userId } = useSession();
+  const patientName = usePatientQuery(patientId).data?.fullName;
   const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const [isAtEnd, setIsAtEnd] = useState(true);
@@ -85,7 +87,12 @@ export function MessageList({ patientId, thread, unsentMessages, empty }: Messag
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         renderItem={({ item }) => (
-          <MessageRow row={item} patientId={patientId} onShowReceipts={setReceiptMessageId} />
+          <MessageRow
+            row={item}
+            patientId={patientId}
+            patientName={patientName}
+            onShowReceipts={setReceiptMessageId}
+          />
         )}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         onStartReached={loadOlderMessages}

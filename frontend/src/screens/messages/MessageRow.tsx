@@ -14,10 +14,12 @@ import { UnsentMessageView } from './UnsentMessageView';
 interface MessageRowProps {
   row: ThreadRow;
   patientId: string;
+  /** A patient's message does not carry its sender's name. */
+  patientName: string | undefined;
   onShowReceipts: (messageId: string) => void;
 }
 
-export function MessageRow({ row, patientId, onShowReceipts }: MessageRowProps) {
+export function MessageRow({ row, patientId, patientName, onShowReceipts }: MessageRowProps) {
   const styles = useStyles();
   return (
     <View style={[styles.row, row.type === 'received' ? styles.received : styles.own]}>
@@ -29,7 +31,9 @@ export function MessageRow({ row, patientId, onShowReceipts }: MessageRowProps) 
         </View>
       )}
       {row.type === 'unsent' && <UnsentMessageView key={row.key} item={row.item} />}
-      {row.type === 'received' && <ReceivedMessage message={row.message} />}
+      {row.type === 'received' && (
+        <ReceivedMessage message={row.message} senderName={row.message.senderName ?? patientName} />
+      )}
       {row.type === 'own' && (
         <OwnMessage
           message={row.message}
@@ -41,16 +45,16 @@ export function MessageRow({ row, patientId, onShowReceipts }: MessageRowProps) 
   );
 }
 
-function ReceivedMessage({ message }: { message: Message }) {
+function ReceivedMessage({ message, senderName }: { message: Message; senderName?: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const role = t(`common.roles.${message.senderRole}`);
   return (
     <>
       <Text variant="caption" color="textMuted" style={styles.caption}>
-        {message.senderName ? (
+        {senderName ? (
           <>
-            <Text variant="captionStrong">{message.senderName}</Text> · {role}
+            <Text variant="captionStrong">{senderName}</Text> · {role}
           </>
         ) : (
           role

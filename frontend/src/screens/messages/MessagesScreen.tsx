@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -11,6 +11,9 @@ import { i18n } from '../../shared/i18n';
 import { useSession } from '../../shared/stores/session';
 import { createStyles } from '../../shared/theme';
 import { Conversation } from './Conversation';
+
+/** On a narrower screen the avatars would make the title wrap. */
+const MIN_WIDTH_FOR_AVATARS = 360;
 
 type CareTeam = Pick<Schemas['PatientResponse'], 'doctor' | 'coordinator'>;
 
@@ -48,7 +51,8 @@ export function MessagesScreen() {
 
 function CareTeamAvatars({ doctor, coordinator }: CareTeam) {
   const styles = useStyles();
-  if (!doctor && !coordinator) return null;
+  const { width } = useWindowDimensions();
+  if (width < MIN_WIDTH_FOR_AVATARS || (!doctor && !coordinator)) return null;
   return (
     <View style={styles.avatars}>
       {doctor && <Avatar name={doctor.fullName} />}

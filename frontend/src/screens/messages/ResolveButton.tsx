@@ -25,8 +25,7 @@ export function ResolveButton({ patientId, lastSentAt }: ResolveButtonProps) {
 
   return (
     <Button
-      variant="secondary"
-      size="small"
+      variant="text"
       icon="check"
       label={t('messages.staffThread.noReplyNeeded')}
       busy={resolveMutation.isPending}
