@@ -19,6 +19,8 @@ def create_parser(value_type: Any) -> Callable[[str], str]:
     return parse_value
 
 
-EmailArgument = Annotated[str, typer.Argument(parser=create_parser(Email))]
-StaffEmailOption = Annotated[str, typer.Option(parser=create_parser(Email), metavar="EMAIL")]
+parse_email = create_parser(Email)
+
+EmailArgument = Annotated[str, typer.Argument(parser=parse_email)]
+StaffEmailOption = Annotated[str, typer.Option(parser=parse_email, metavar="EMAIL")]
 NameOption = Annotated[str, typer.Option(parser=create_parser(FullName), metavar="TEXT")]
