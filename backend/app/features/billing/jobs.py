@@ -1,3 +1,6 @@
-from app.core.scheduler import Job
+from datetime import timedelta
 
-JOBS: list[Job] = []
+from app.core.scheduler import Job
+from app.features.billing.reconciliation import reconcile_payments
+
+JOBS = [Job(reconcile_payments, timedelta(seconds=15))]

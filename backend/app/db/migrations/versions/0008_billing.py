@@ -24,6 +24,8 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("issued_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("void_reason", sa.LargeBinary(), nullable=True),
         sa.Column("exception_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["patient_id"],
@@ -41,3 +43,54 @@ def upgrade() -> None:
         unique=False,
     )
     enable_patient_policy("invoice")
+
+    op.create_table(
+        "payment_intent",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("patient_id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_number", sa.Integer(), nullable=False),
+        sa.Column("payment_id", sa.Text(), nullable=False),
+        sa.Column("state", sa.String(32), nullable=False),
+        sa.Column("state_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("decline_reason", sa.LargeBinary(), nullable=True),
+        sa.Column("charge", sa.LargeBinary(), nullable=True),
+        sa.Column("exception_kind", sa.String(32), nullable=True),
+        sa.Column("exception_resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["patient_id"],
+            ["patient_profile.patient_id"],
+            name=op.f("fk_payment_intent_patient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"],
+            ["invoice.id"],
+            name=op.f("fk_payment_intent_invoice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_intent")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_payment_intent_payment_id")),
+        sa.UniqueConstraint(
+            "invoice_id", "attempt_number", name=op.f("uq_payment_intent_invoice_id_attempt_number")
+        ),
+    )
+    op.create_index(op.f("ix_payment_intent_patient_id"), "payment_intent", ["patient_id"])
+    op.create_index(op.f("ix_payment_intent_next_check_at"), "payment_intent", ["next_check_at"])
+    # At most one intent per invoice can still charge a card.
+    op.create_index(
+        op.f("ix_payment_intent_invoice_id"),
+        "payment_intent",
+        ["invoice_id"],
+        unique=True,
+        postgresql_where=sa.text("state IN ('open', 'authenticating', 'confirming')"),
+    )
+    enable_patient_policy("payment_intent")
+
+    op.create_table(
+        "invoice_counter",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoice_counter")),
+    )
