@@ -21,6 +21,7 @@ from app.features.billing.models import (
     PaymentState,
 )
 from app.features.billing.payment_client import (
+    RETURN_URL,
     Payment,
     PaymentServiceError,
     create_payment,
@@ -98,13 +99,13 @@ async def record_progress(
 
 
 def build_progress(intent: PaymentIntent, payment: Payment | None) -> PaymentProgress:
+    is_authenticating = intent.state is PaymentState.AUTHENTICATING
     return PaymentProgress(
         payment_id=intent.payment_id,
         state=intent.state,
         decline_reason=intent.decline_reason,
-        authentication_url=payment.redirect_url
-        if payment and intent.state in LIVE_STATES
-        else None,
+        authentication_url=payment.redirect_url if payment and is_authenticating else None,
+        return_url=RETURN_URL,
     )
 
 

@@ -109,6 +109,8 @@ class PaymentProgress(ResponseModel):
     decline_reason: str | None
     authentication_url: str | None
     """The 3-D Secure page, while the state is authenticating."""
+    return_url: str
+    """The URL to which the 3-D Secure page redirects when it is complete."""
 
 
 class PaymentSession(PaymentProgress):
