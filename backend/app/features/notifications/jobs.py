@@ -1,3 +1,6 @@
-from app.core.scheduler import Job
+from datetime import timedelta
 
-JOBS: list[Job] = []
+from app.core.scheduler import Job
+from app.features.notifications.delivery import deliver_notifications
+
+JOBS = [Job(deliver_notifications, timedelta(seconds=5))]

@@ -7,6 +7,7 @@ from sqlalchemy import insert
 
 from app.db.transaction import Transaction
 from app.features.notifications.models import (
+    LinkType,
     Notification,
     NotificationCategory,
     NotificationChannel,
@@ -23,6 +24,9 @@ async def create_notifications(
     category: NotificationCategory,
     link: Link,
     channels: Collection[NotificationChannel] = (NotificationChannel.PUSH,),
+    *,
+    update_id: UUID | None = None,
+    is_reminder: bool = False,
 ) -> None:
     rows = [
         {
@@ -32,6 +36,8 @@ async def create_notifications(
             "channel": channel,
             "link_type": link.type,
             "link_id": link.id,
+            "update_id": update_id,
+            "is_reminder": is_reminder,
             "due_at": transaction.now,
         }
         for recipient_id in recipient_ids
@@ -39,3 +45,15 @@ async def create_notifications(
     ]
     if rows:
         await transaction.connection.execute(INSERT_NOTIFICATION, rows)
+
+
+async def create_reminder(transaction: Transaction, patient_id: UUID, appointment_id: UUID) -> None:
+    await create_notifications(
+        transaction,
+        patient_id,
+        [patient_id],
+        NotificationCategory.APPOINTMENTS,
+        Link(type=LinkType.APPOINTMENT, id=appointment_id),
+        tuple(NotificationChannel),
+        is_reminder=True,
+    )

@@ -1,0 +1,94 @@
+"""The staff member's tasks: by type, then earliest first."""
+
+from datetime import UTC, datetime
+from typing import Any
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import Select, Subquery, bindparam, func, select, tuple_
+
+from app.core.actor import STAFF_ROLES
+from app.db.pagination import decode_cursor, encode_cursor
+from app.db.transaction import ActorTransaction
+from app.features.accounts.access import authorize_role
+from app.features.accounts.models import PatientProfile
+from app.features.audit.models import AuditAction, AuditResource
+from app.features.audit.service import Access, write_audit_entries
+from app.features.tasks.queries import TASK_TYPES, build_task_union
+from app.features.tasks.schemas import TaskCount, TaskPage, TaskResponse
+
+FIRST_PAGE_KEY = (-1, datetime(1970, 1, 1, tzinfo=UTC), UUID(int=0))
+
+
+def build_page_select(tasks: Subquery) -> Select[*tuple[Any, ...]]:
+    sort_key = (tasks.c.type_index, tasks.c.at, tasks.c.record_id)
+    cursor_key = [bindparam(f"after_{column.name}", type_=column.type) for column in sort_key]
+    return (
+        select(tasks, PatientProfile.full_name)
+        .join_from(tasks, PatientProfile, PatientProfile.patient_id == tasks.c.patient_id)
+        .where(tuple_(*sort_key) > tuple_(*cursor_key))
+        .order_by(*sort_key)
+        .limit(bindparam("limit"))
+    )
+
+
+SELECT_PAGE_BY_ROLE = {role: build_page_select(build_task_union(role)) for role in STAFF_ROLES}
+SELECT_COUNT_BY_ROLE = {
+    role: select(func.count()).select_from(build_task_union(role)) for role in STAFF_ROLES
+}
+
+
+def get_task_parameters(transaction: ActorTransaction) -> dict[str, object]:
+    clinic_time_zone = ZoneInfo(transaction.context.settings.clinic.time_zone)
+    return {
+        "staff_id": transaction.actor.user_id,
+        "now": transaction.now,
+        "clinic_date": transaction.now.astimezone(clinic_time_zone).date(),
+    }
+
+
+def decode_task_cursor(cursor: str) -> tuple[int, datetime, UUID]:
+    type_index, _, position = cursor.partition("_")
+    return int(type_index), *decode_cursor(position)
+
+
+async def list_tasks(transaction: ActorTransaction, cursor: str | None, limit: int) -> TaskPage:
+    authorize_role(transaction.actor, STAFF_ROLES)
+    type_index, at, record_id = decode_task_cursor(cursor) if cursor else FIRST_PAGE_KEY
+    result = await transaction.connection.execute(
+        SELECT_PAGE_BY_ROLE[transaction.actor.role],
+        {
+            **get_task_parameters(transaction),
+            "after_type_index": type_index,
+            "after_at": at,
+            "after_record_id": record_id,
+            "limit": limit + 1,
+        },
+    )
+    rows = result.all()
+    items = [
+        TaskResponse(
+            type=TASK_TYPES[row.type_index],
+            record_id=row.record_id,
+            patient_id=row.patient_id,
+            patient_name=row.full_name,
+            at=row.at,
+        )
+        for row in rows[:limit]
+    ]
+    patient_ids = [task.patient_id for task in items]
+    await write_audit_entries(transaction, patient_ids, Access(AuditAction.READ, AuditResource.TASKS))
+
+    next_cursor = None
+    if len(rows) > limit:
+        last_row = rows[limit - 1]
+        next_cursor = f"{last_row.type_index}_{encode_cursor(last_row.at, last_row.record_id)}"
+    return TaskPage(items=items, next_cursor=next_cursor)
+
+
+async def count_tasks(transaction: ActorTransaction) -> TaskCount:
+    authorize_role(transaction.actor, STAFF_ROLES)
+    result = await transaction.connection.execute(
+        SELECT_COUNT_BY_ROLE[transaction.actor.role], get_task_parameters(transaction)
+    )
+    return TaskCount(task_count=result.scalar_one())
