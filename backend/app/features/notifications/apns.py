@@ -22,7 +22,9 @@ def sign_provider_token(team_id: str, key_id: str, private_key: str, issued_at: 
 
 
 class ApnsClient:
-    def __init__(self, settings: ApnsSettings, http_client: httpx.AsyncClient, clock: Clock) -> None:
+    def __init__(
+        self, settings: ApnsSettings, http_client: httpx.AsyncClient, clock: Clock
+    ) -> None:
         self._settings = settings
         self._http_client = http_client
         self._clock = clock
@@ -46,7 +48,10 @@ class ApnsClient:
                 "apns-collapse-id": message.collapse_id,
             },
             json={
-                "aps": {"alert": {"title": message.title, "body": message.text}, "sound": "default"},
+                "aps": {
+                    "alert": {"title": message.title, "body": message.text},
+                    "sound": "default",
+                },
                 # expo-notifications passes this object to the app as the notification's data.
                 "body": message.data,
             },

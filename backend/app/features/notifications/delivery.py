@@ -75,7 +75,9 @@ def get_retry_delay(attempt_count: int) -> timedelta:
     return min(FIRST_RETRY_DELAY * (1 << (attempt_count - 1)), MAX_RETRY_DELAY)
 
 
-async def list_pending_tokens(transaction: Transaction, notification: Notification) -> list[PushToken]:
+async def list_pending_tokens(
+    transaction: Transaction, notification: Notification
+) -> list[PushToken]:
     tokens = await transaction.db.scalars(
         select(PushToken)
         .join(UserSession)

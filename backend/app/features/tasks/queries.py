@@ -156,7 +156,7 @@ TASK_RULES = {
 
 def build_rule_select(task_type: TaskType, rule: TaskRule) -> Select[int, Any, UUID, UUID]:
     record_id = rule.record_type.id if rule.record_type else PatientProfile.patient_id
-    statement = (
+    statement: Select[int, Any, UUID, UUID] = (
         select(
             literal(TASK_TYPES.index(task_type), Integer).label("type_index"),
             rule.at.label("at"),

@@ -77,7 +77,9 @@ async def list_tasks(transaction: ActorTransaction, cursor: str | None, limit: i
         for row in rows[:limit]
     ]
     patient_ids = [task.patient_id for task in items]
-    await write_audit_entries(transaction, patient_ids, Access(AuditAction.READ, AuditResource.TASKS))
+    await write_audit_entries(
+        transaction, patient_ids, Access(AuditAction.READ, AuditResource.TASKS)
+    )
 
     next_cursor = None
     if len(rows) > limit:

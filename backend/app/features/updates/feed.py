@@ -110,7 +110,12 @@ async def create_post(
     """Add a post. Repeating a clientId returns the stored post and changes nothing."""
     update_id = uuid4()
     await authorize_patient_access(
-        transaction, patient_id, AuditAction.CREATE, AuditResource.UPDATE, update_id, roles=STAFF_ROLES
+        transaction,
+        patient_id,
+        AuditAction.CREATE,
+        AuditResource.UPDATE,
+        update_id,
+        roles=STAFF_ROLES,
     )
     # The lock serializes repeats of one clientId.
     await lock_patient(transaction, patient_id)

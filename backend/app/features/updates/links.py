@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 
 from app.core.actor import STAFF_ROLES
 from app.core.error_codes import ErrorCode
@@ -21,8 +21,10 @@ from app.features.updates.schemas import LinkTarget, LinkTargetList
 
 MAX_TARGETS_PER_TYPE = 25
 
+LinkableRecord = HormoneResult | Document | Cycle | Appointment | Invoice
+
 # Each statement selects what the patient can see, latest first.
-SELECT_TARGETS_BY_TYPE = {
+SELECT_TARGETS_BY_TYPE: dict[LinkType, Select[LinkableRecord]] = {
     LinkType.HORMONE_RESULT: select(HormoneResult)
     .where(HormoneResult.removed_at.is_(None))
     .order_by(HormoneResult.created_at.desc()),
@@ -35,8 +37,6 @@ SELECT_TARGETS_BY_TYPE = {
     .where(Invoice.status != InvoiceStatus.DRAFT)
     .order_by(Invoice.issued_at.desc()),
 }
-
-LinkableRecord = HormoneResult | Document | Cycle | Appointment | Invoice
 
 
 def describe_record(record: LinkableRecord) -> dict[str, object]:
@@ -63,7 +63,8 @@ async def list_link_targets(transaction: ActorTransaction, patient_id: UUID) -> 
             statement.filter_by(patient_id=patient_id).limit(MAX_TARGETS_PER_TYPE)
         )
         targets += [
-            LinkTarget(type=link_type, id=record.id, **describe_record(record)) for record in records
+            LinkTarget(type=link_type, id=record.id, **describe_record(record))
+            for record in records
         ]
     return LinkTargetList(items=targets)
 

@@ -40,7 +40,9 @@ async def create_update(
     transaction.db.add(update)
     await transaction.db.flush()
     target = link or Link(type=LinkType.UPDATE, id=update.id)
-    await create_notifications(transaction, patient_id, [patient_id], category, target, channels, update_id=update.id)
+    await create_notifications(
+        transaction, patient_id, [patient_id], category, target, channels, update_id=update.id
+    )
     payload = {"patientId": str(patient_id), "updateId": str(update.id)}
     await publish_to_users(transaction, [patient_id], "update:new", payload)
     return update

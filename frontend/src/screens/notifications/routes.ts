@@ -1,7 +1,10 @@
 import type { FeatureRoutes } from '../../shared/navigation';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 
 export type NotificationsParamList = {
   NotificationSettings: undefined;
 };
 
-export const notificationsRoutes: FeatureRoutes = {};
+const screens = { NotificationSettings: NotificationSettingsScreen };
+
+export const notificationsRoutes: FeatureRoutes = { patient: screens, staff: screens };

@@ -1,5 +1,6 @@
 import type { FeatureRoutes } from '../../shared/navigation';
+import { TasksScreen } from './TasksScreen';
 
 export type TasksParamList = Record<never, never>;
 
-export const tasksRoutes: FeatureRoutes = {};
+export const tasksRoutes: FeatureRoutes = { tabs: { Tasks: TasksScreen } };

@@ -1,4 +1,7 @@
 import type { FeatureRoutes } from '../../shared/navigation';
+import { ComposeUpdateScreen } from './ComposeUpdateScreen';
+import { PatientUpdatesScreen } from './PatientUpdatesScreen';
+import { UpdatesScreen } from './UpdatesScreen';
 
 export type UpdatesParamList = {
   Updates: undefined;
@@ -6,4 +9,7 @@ export type UpdatesParamList = {
   ComposeUpdate: { patientId: string };
 };
 
-export const updatesRoutes: FeatureRoutes = {};
+export const updatesRoutes: FeatureRoutes = {
+  patient: { Updates: UpdatesScreen },
+  staff: { PatientUpdates: PatientUpdatesScreen, ComposeUpdate: ComposeUpdateScreen },
+};

@@ -33,7 +33,9 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_patient_update")),
-        sa.UniqueConstraint("patient_id", "client_id", name=op.f("uq_patient_update_patient_id_client_id")),
+        sa.UniqueConstraint(
+            "patient_id", "client_id", name=op.f("uq_patient_update_patient_id_client_id")
+        ),
     )
     op.create_index(
         op.f("ix_patient_update_patient_id_created_at"),
@@ -68,7 +70,12 @@ def upgrade() -> None:
             name=op.f("fk_notification_recipient_id"),
             ondelete="CASCADE",
         ),
-        sa.ForeignKeyConstraint(["update_id"], ["patient_update.id"], name=op.f("fk_notification_update_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["update_id"],
+            ["patient_update.id"],
+            name=op.f("fk_notification_update_id"),
+            ondelete="CASCADE",
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notification")),
     )
     op.create_index(op.f("ix_notification_due_at"), "notification", ["due_at"], unique=False)
@@ -77,7 +84,12 @@ def upgrade() -> None:
         sa.Column("token", sa.Text(), nullable=False),
         sa.Column("platform", sa.String(32), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
-        sa.ForeignKeyConstraint(["session_id"], ["user_session.id"], name=op.f("fk_push_token_session_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_session.id"],
+            name=op.f("fk_push_token_session_id"),
+            ondelete="CASCADE",
+        ),
         sa.PrimaryKeyConstraint("token", name=op.f("pk_push_token")),
     )
     op.create_index(op.f("ix_push_token_session_id"), "push_token", ["session_id"], unique=False)
@@ -85,6 +97,11 @@ def upgrade() -> None:
         "notification_opt_out",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("category", sa.String(32), nullable=False),
-        sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_notification_opt_out_user_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["user_account.id"],
+            name=op.f("fk_notification_opt_out_user_id"),
+            ondelete="CASCADE",
+        ),
         sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_notification_opt_out")),
     )

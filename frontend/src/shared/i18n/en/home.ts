@@ -1,3 +1,63 @@
 export const home = {
+  title: 'Home',
+  greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  settingsLabel: 'Settings',
+  updatesLabel: 'Updates',
+  unreadUpdatesLabel: 'Updates, {{count}} new',
+  deletion: {
+    message: 'You asked us to delete your account. You can still change your mind.',
+    action: 'Review the request',
+  },
+  appointment: {
+    overline: 'Next appointment · {{when}}',
+    clinicTime: '{{time}} at the clinic',
+    video: 'Video with {{doctorName}}',
+    in_person: 'In person with {{doctorName}}',
+    confirmed: 'Confirmed',
+    requested: 'Requested',
+  },
+  noDoctor: {
+    overline: 'Welcome to Anara',
+    title: 'Your care team is being arranged',
+    message: 'You can start your questionnaire now, and book as soon as you have a doctor.',
+  },
+  booking: {
+    welcome: 'Welcome to Anara',
+    overline: 'No upcoming appointments',
+    title: 'Book an appointment',
+    message: 'By video or in person, at a time that suits you',
+    doctor: 'With {{doctorName}}',
+  },
+  bookingClosed: {
+    overline: 'Appointments',
+    title: 'Nothing is booked',
+    message: 'Your past appointments are still here. Message your care team if you need us.',
+  },
+  intake: {
+    title: 'Your questionnaire',
+    notStarted: 'Start when you’re ready',
+    remaining_one: '1 question to go',
+    remaining_other: '{{count}} questions to go',
+    readyToSubmit: 'Ready to submit',
+    submitted: 'Sent to your care team',
+    percent: '{{percent}}%',
+    progressLabel: 'Questionnaire progress',
+  },
+  messages: {
+    unread: '{{count}} unread',
+    unreadCaption: 'From your care team',
+    none: 'Messages',
+    noneCaption: 'Nothing unread',
+  },
+  billing: {
+    due: 'Due {{date}}',
+    overdue: 'Was due on {{date}}',
+    invoiceCount: '{{count}} unpaid invoices',
+    none: 'Billing',
+    noneCaption: 'Nothing to pay',
+  },
+  updates: {
+    title: 'Latest updates',
+  },
   errors: {},
 } as const;

@@ -1,0 +1,12 @@
+from uuid import uuid4
+
+from tests.support.responses import get_json
+
+
+def send_post(author, patient, **fields):
+    body = {"clientId": uuid4().hex, "title": "Your plan", "body": "We start on Monday.", **fields}
+    return author.client.post(f"/patients/{patient.id}/updates", json=body)
+
+
+async def post_update(author, patient, **fields):
+    return get_json(await send_post(author, patient, **fields))

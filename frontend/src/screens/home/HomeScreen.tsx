@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { Screen } from '../../components/Screen';
+import { Row } from '../../components/Stack';
+import { useHomeQuery } from '../../shared/hooks/home';
+import { NotificationPrompt } from '../notifications/NotificationPrompt';
+import { AppointmentCard } from './AppointmentCard';
+import { HomeHeader } from './HomeHeader';
+import { IntakeCard } from './IntakeCard';
+import { LatestUpdates } from './LatestUpdates';
+import { BillingTile, MessagesTile } from './SummaryTiles';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const homeQuery = useHomeQuery();
+
+  return (
+    <Screen header={<HomeHeader home={homeQuery.data} />} onRefresh={homeQuery.refetch}>
+      <QueryBoundary query={homeQuery}>
+        {(home) => (
+          <>
+            {home.deletionRequestedAt !== null && (
+              <Banner
+                tone="warning"
+                message={t('home.deletion.message')}
+                action={{
+                  label: t('home.deletion.action'),
+                  onPress: () => navigation.navigate('DeleteAccount'),
+                }}
+              />
+            )}
+            <AppointmentCard home={home} />
+            <IntakeCard intake={home.intake} />
+            <Row wrap gap="md" align="stretch">
+              <MessagesTile unreadCount={home.unreadMessageCount} />
+              <BillingTile balances={home.balances} clinicTimeZone={home.clinicTimeZone} />
+            </Row>
+            <LatestUpdates updates={home.latestUpdates} />
+            <NotificationPrompt />
+          </>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import type { Schemas } from '../../shared/api/types';
+import { i18n } from '../../shared/i18n';
+
+type Intake = Schemas['HomeIntake'];
+
+function describeProgress({ status, percent, remainingCount }: Intake): string {
+  if (status === 'submitted') return i18n.t('home.intake.submitted');
+  if (remainingCount === 0) return i18n.t('home.intake.readyToSubmit');
+  if (percent === 0) return i18n.t('home.intake.notStarted');
+  return i18n.t('home.intake.remaining', { count: remainingCount });
+}
+
+export function IntakeCard({ intake }: { intake: Intake }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { percent, status } = intake;
+
+  return (
+    <Card onPress={() => navigation.navigate('Intake')}>
+      <Row gap="md">
+        <IconTile icon={status === 'draft' ? 'clipboard-text-outline' : 'clipboard-check-outline'} />
+        <Stack fill gap="xxs">
+          <Text variant="bodyStrong">{t('home.intake.title')}</Text>
+          <Text variant="label" color="textMuted">
+            {describeProgress(intake)}
+          </Text>
+        </Stack>
+        <Text variant="heading" color="primary">
+          {t('home.intake.percent', { percent })}
+        </Text>
+      </Row>
+      {status === 'draft' && (
+        <ProgressBar percent={percent} label={t('home.intake.progressLabel')} />
+      )}
+    </Card>
+  );
+}

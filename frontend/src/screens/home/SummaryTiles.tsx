@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import type { IconName } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import type { Schemas } from '../../shared/api/types';
+import { formatCurrency } from '../../shared/format/currency';
+import { formatDate, getDateKey } from '../../shared/format/dateTime';
+import { i18n } from '../../shared/i18n';
+import { navigateToTab } from '../../shared/navigation';
+import { createStyles } from '../../shared/theme';
+
+export function MessagesTile({ unreadCount }: { unreadCount: number }) {
+  const { t } = useTranslation();
+  const hasUnread = unreadCount > 0;
+  return (
+    <Tile
+      icon="message-text-outline"
+      title={hasUnread ? t('home.messages.unread', { count: unreadCount }) : t('home.messages.none')}
+      caption={t(hasUnread ? 'home.messages.unreadCaption' : 'home.messages.noneCaption')}
+      onPress={() => navigateToTab('Messages')}
+    />
+  );
+}
+
+interface BillingTileProps {
+  balances: Schemas['HomeBalance'][];
+  clinicTimeZone: string;
+}
+
+function describeBalances({ balances, clinicTimeZone }: BillingTileProps): string {
+  const dueDate = balances[0]?.dueDate;
+  if (dueDate === undefined) return i18n.t('home.billing.noneCaption');
+  const count = balances.reduce((sum, balance) => sum + balance.invoiceCount, 0);
+  if (count > 1) return i18n.t('home.billing.invoiceCount', { count });
+  const isOverdue = dueDate < getDateKey(Date.now(), clinicTimeZone);
+  const date = formatDate(dueDate, 'short');
+  return i18n.t(isOverdue ? 'home.billing.overdue' : 'home.billing.due', { date });
+}
+
+/** Shows one line per currency, because currencies are never added together. */
+export function BillingTile(props: BillingTileProps) {
+  const { t } = useTranslation();
+  const totals = props.balances.map(({ totalMinor, currency }) =>
+    formatCurrency(totalMinor, currency),
+  );
+  return (
+    <Tile
+      icon="receipt-text-outline"
+      title={totals.join('\n') || t('home.billing.none')}
+      caption={describeBalances(props)}
+      onPress={() => navigateToTab('Billing')}
+    />
+  );
+}
+
+interface TileProps {
+  icon: IconName;
+  title: string;
+  caption: string;
+  onPress: () => void;
+}
+
+function Tile({ icon, title, caption, onPress }: TileProps) {
+  const styles = useStyles();
+  return (
+    <Card onPress={onPress} style={styles.tile}>
+      <IconTile icon={icon} />
+      <Stack gap="xxs">
+        <Text variant="heading">{title}</Text>
+        <Text variant="label" color="textMuted">
+          {caption}
+        </Text>
+      </Stack>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  // Two tiles share a row until one needs more width for a long amount or large text.
+  tile: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
+}));
