@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment, type ReactElement } from 'react';
 import { DeletionOffer } from '../screens/privacy/DeletionOffer';
 import { useTimeZoneSync } from '../shared/hooks/currentUser';
+import { usePushRegistration } from '../shared/hooks/notifications';
 import { useLiveUpdates } from '../shared/hooks/useLiveUpdates';
 import { useSession } from '../shared/stores/session';
 import { getScreens } from './routes';
@@ -21,6 +22,7 @@ function renderScreen({ route, children }: { route: { params?: object }; childre
 export function SignedInNavigator() {
   const isPatient = useSession().role === 'patient';
   useLiveUpdates();
+  usePushRegistration();
   useTimeZoneSync();
 
   // No screen uses a modal presentation: iOS would draw it above the lock overlay.

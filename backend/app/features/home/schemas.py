@@ -1,38 +1,11 @@
-from datetime import date, datetime
-from uuid import UUID
+from datetime import datetime
 
 from app.core.schemas import ResponseModel
 from app.features.accounts.models import PatientStatus
-from app.features.appointments.models import AppointmentMode, AppointmentStatus
-from app.features.billing.models import Currency
-from app.features.intake.models import IntakeStatus
+from app.features.appointments.schemas import AppointmentResponse
+from app.features.billing.schemas import UnpaidTotal
+from app.features.intake.schemas import IntakeProgress
 from app.features.updates.schemas import UpdateResponse
-
-
-class HomeIntake(ResponseModel):
-    status: IntakeStatus
-    percent: int
-    remaining_count: int
-    """The visible required questions that have no answer."""
-
-
-class HomeAppointment(ResponseModel):
-    id: UUID
-    start: datetime
-    end: datetime
-    mode: AppointmentMode
-    status: AppointmentStatus
-    doctor_name: str
-
-
-class HomeBalance(ResponseModel):
-    """The unpaid invoices in one currency."""
-
-    currency: Currency
-    total_minor: int
-    invoice_count: int
-    due_date: date
-    """The earliest one."""
 
 
 class HomeResponse(ResponseModel):
@@ -42,10 +15,9 @@ class HomeResponse(ResponseModel):
     doctor_name: str | None
     coordinator_name: str | None
     clinic_time_zone: str
-    intake: HomeIntake
-    next_appointment: HomeAppointment | None
+    intake: IntakeProgress
+    next_appointment: AppointmentResponse | None
     unread_message_count: int
-    balances: list[HomeBalance]
-    """Earliest due date first."""
+    unpaid_totals: list[UnpaidTotal]
     latest_updates: list[UpdateResponse]
     unread_update_count: int

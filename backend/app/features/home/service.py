@@ -2,17 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, SQLColumnExpression, bindparam, func, select
+from sqlalchemy import ScalarSelect, SQLColumnExpression, func, select
 
 from app.core.actor import Role
-from app.db.transaction import ActorTransaction, Transaction
+from app.db.transaction import ActorTransaction
 from app.features.accounts.access import authorize_patient_access, authorize_role
 from app.features.accounts.models import PatientProfile, UserAccount
-from app.features.appointments.models import ACTIVE_STATUSES, Appointment
+from app.features.appointments.queries import fetch_next_appointment
 from app.features.audit.models import AuditAction, AuditResource
-from app.features.billing.models import Invoice, InvoiceStatus
-from app.features.home.schemas import HomeAppointment, HomeBalance, HomeIntake, HomeResponse
-from app.features.intake.models import IntakeResponse, IntakeStatus
+from app.features.billing.service import summarize_unpaid_invoices
+from app.features.home.schemas import HomeResponse
+from app.features.intake.service import load_intake_progress
 from app.features.messages.models import Thread
 from app.features.messages.queries import READER_ID, UNREAD_COUNT
 from app.features.updates.feed import load_updates
@@ -25,7 +25,7 @@ def build_staff_name_select(staff_id: SQLColumnExpression[UUID | None]) -> Scala
     return select(UserAccount.staff_name).where(UserAccount.id == staff_id).scalar_subquery()
 
 
-# In each statement, reader_id is the patient.
+# The parameter reader_id is the patient.
 SELECT_OVERVIEW = (
     select(
         PatientProfile.full_name,
@@ -41,59 +41,19 @@ SELECT_OVERVIEW = (
     .join_from(PatientProfile, Thread)
     .where(PatientProfile.patient_id == READER_ID)
 )
-SELECT_NEXT_APPOINTMENT = (
-    select(
-        Appointment.id,
-        Appointment.start,
-        Appointment.end,
-        Appointment.mode,
-        Appointment.status,
-        build_staff_name_select(Appointment.doctor_id).label("doctor_name"),
-    )
-    .where(
-        Appointment.patient_id == READER_ID,
-        Appointment.status.in_(ACTIVE_STATUSES),
-        # An appointment stays until it ends, so a patient who is late can still join it.
-        Appointment.end > bindparam("now"),
-    )
-    .order_by(Appointment.start)
-    .limit(1)
-)
-SELECT_BALANCES = (
-    select(
-        Invoice.currency,
-        func.sum(Invoice.total_minor).label("total_minor"),
-        func.count().label("invoice_count"),
-        func.min(Invoice.due_date).label("due_date"),
-    )
-    .where(Invoice.patient_id == READER_ID, Invoice.status == InvoiceStatus.ISSUED)
-    .group_by(Invoice.currency)
-    .order_by("due_date", Invoice.currency)
-)
-
-
-async def load_intake(transaction: Transaction, patient_id: UUID) -> HomeIntake:
-    status = await transaction.db.scalar(
-        select(IntakeResponse.status).filter_by(patient_id=patient_id)
-    )
-    percent = 100 if status is IntakeStatus.SUBMITTED else 0
-    return HomeIntake(status=status or IntakeStatus.DRAFT, percent=percent, remaining_count=0)
 
 
 async def get_home(transaction: ActorTransaction) -> HomeResponse:
     authorize_role(transaction.actor, {Role.PATIENT})
-    patient_id, connection = transaction.actor.user_id, transaction.connection
+    patient_id = transaction.actor.user_id
     await authorize_patient_access(transaction, patient_id, AuditAction.READ, AuditResource.SUMMARY)
 
-    parameters = {"reader_id": patient_id, "now": transaction.now}
-    overview = (await connection.execute(SELECT_OVERVIEW, parameters)).mappings().one()
-    appointment = (await connection.execute(SELECT_NEXT_APPOINTMENT, parameters)).first()
-    balances = await connection.execute(SELECT_BALANCES, parameters)
+    result = await transaction.connection.execute(SELECT_OVERVIEW, {"reader_id": patient_id})
     return HomeResponse(
-        **overview,
+        **result.mappings().one(),
         clinic_time_zone=transaction.context.settings.clinic.time_zone,
-        intake=await load_intake(transaction, patient_id),
-        next_appointment=HomeAppointment.model_validate(appointment) if appointment else None,
-        balances=[HomeBalance.model_validate(balance) for balance in balances],
+        intake=await load_intake_progress(transaction, patient_id),
+        next_appointment=await fetch_next_appointment(transaction, patient_id),
+        unpaid_totals=await summarize_unpaid_invoices(transaction, patient_id),
         latest_updates=await load_updates(transaction, patient_id, LATEST_UPDATE_COUNT),
     )

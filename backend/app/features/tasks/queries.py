@@ -29,11 +29,11 @@ from app.db.base import PatientRecord
 from app.features.accounts.access import build_assignment_filter
 from app.features.accounts.models import PatientProfile
 from app.features.appointments.models import (
-    ACTIVE_STATUSES,
     Appointment,
     AppointmentMode,
     AppointmentStatus,
 )
+from app.features.appointments.queries import IS_ACTIVE, IS_UPCOMING
 from app.features.billing.models import Invoice, InvoiceStatus
 from app.features.documents.models import Document, DocumentStatus
 from app.features.hormones.models import HormoneResult, ResultSource
@@ -72,7 +72,7 @@ TASK_RULES = {
         Appointment.start,
         and_(
             Appointment.status == AppointmentStatus.REQUESTED,
-            Appointment.start > NOW,
+            Appointment.end > NOW,
             IS_WITH_ASSIGNED_DOCTOR,
         ),
     ),
@@ -80,11 +80,7 @@ TASK_RULES = {
         STAFF_ROLES,
         Appointment,
         Appointment.start,
-        and_(
-            Appointment.status.in_(ACTIVE_STATUSES),
-            Appointment.start > NOW,
-            ~IS_WITH_ASSIGNED_DOCTOR,
-        ),
+        and_(IS_UPCOMING, ~IS_WITH_ASSIGNED_DOCTOR),
     ),
     TaskType.ADD_VIDEO_LINK: TaskRule(
         STAFF_ROLES,
@@ -137,7 +133,7 @@ TASK_RULES = {
         STAFF_ROLES,
         Appointment,
         Appointment.start,
-        and_(Appointment.status.in_(ACTIVE_STATUSES), Appointment.end <= NOW),
+        and_(IS_ACTIVE, Appointment.end <= NOW),
     ),
     TaskType.OVERDUE_INVOICE: TaskRule(
         COORDINATORS,

@@ -47,7 +47,7 @@ export function AppointmentCard({ home }: { home: Schemas['HomeResponse'] }) {
 }
 
 interface NextAppointmentProps {
-  appointment: Schemas['HomeAppointment'];
+  appointment: Schemas['AppointmentResponse'];
   clinicTimeZone: string;
 }
 
@@ -65,7 +65,11 @@ function NextAppointment({ appointment, clinicTimeZone }: NextAppointmentProps) 
         status === 'confirmed' ? (
           <StatusBadge tone="success" icon="check" label={t('home.appointment.confirmed')} />
         ) : (
-          <StatusBadge tone="warning" icon="clock-outline" label={t('home.appointment.requested')} />
+          <StatusBadge
+            tone="warning"
+            icon="clock-outline"
+            label={t('home.appointment.requested')}
+          />
         )
       }
       title={formatDateTime(start)}

@@ -36,7 +36,7 @@ export function HomeScreen() {
             <IntakeCard intake={home.intake} />
             <Row wrap gap="md" align="stretch">
               <MessagesTile unreadCount={home.unreadMessageCount} />
-              <BillingTile balances={home.balances} clinicTimeZone={home.clinicTimeZone} />
+              <BillingTile unpaidTotals={home.unpaidTotals} clinicTimeZone={home.clinicTimeZone} />
             </Row>
             <LatestUpdates updates={home.latestUpdates} />
             <NotificationPrompt />

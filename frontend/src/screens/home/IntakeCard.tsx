@@ -8,13 +8,15 @@ import { Text } from '../../components/Text';
 import type { Schemas } from '../../shared/api/types';
 import { i18n } from '../../shared/i18n';
 
-type Intake = Schemas['HomeIntake'];
+type Intake = Schemas['IntakeProgress'];
 
-function describeProgress({ status, percent, remainingCount }: Intake): string {
+const SECONDS_PER_QUESTION = 20;
+
+function describeProgress({ status, percent, remainingQuestionCount }: Intake): string {
   if (status === 'submitted') return i18n.t('home.intake.submitted');
-  if (remainingCount === 0) return i18n.t('home.intake.readyToSubmit');
-  if (percent === 0) return i18n.t('home.intake.notStarted');
-  return i18n.t('home.intake.remaining', { count: remainingCount });
+  if (percent === 100) return i18n.t('home.intake.readyToSubmit');
+  const count = Math.ceil((remainingQuestionCount * SECONDS_PER_QUESTION) / 60);
+  return i18n.t(percent === 0 ? 'home.intake.notStarted' : 'home.intake.remaining', { count });
 }
 
 export function IntakeCard({ intake }: { intake: Intake }) {
@@ -25,7 +27,9 @@ export function IntakeCard({ intake }: { intake: Intake }) {
   return (
     <Card onPress={() => navigation.navigate('Intake')}>
       <Row gap="md">
-        <IconTile icon={status === 'draft' ? 'clipboard-text-outline' : 'clipboard-check-outline'} />
+        <IconTile
+          icon={status === 'draft' ? 'clipboard-text-outline' : 'clipboard-check-outline'}
+        />
         <Stack fill gap="xxs">
           <Text variant="bodyStrong">{t('home.intake.title')}</Text>
           <Text variant="label" color="textMuted">

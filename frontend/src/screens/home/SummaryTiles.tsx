@@ -17,7 +17,9 @@ export function MessagesTile({ unreadCount }: { unreadCount: number }) {
   return (
     <Tile
       icon="message-text-outline"
-      title={hasUnread ? t('home.messages.unread', { count: unreadCount }) : t('home.messages.none')}
+      title={
+        hasUnread ? t('home.messages.unread', { count: unreadCount }) : t('home.messages.none')
+      }
       caption={t(hasUnread ? 'home.messages.unreadCaption' : 'home.messages.noneCaption')}
       onPress={() => navigateToTab('Messages')}
     />
@@ -25,14 +27,14 @@ export function MessagesTile({ unreadCount }: { unreadCount: number }) {
 }
 
 interface BillingTileProps {
-  balances: Schemas['HomeBalance'][];
+  unpaidTotals: Schemas['UnpaidTotal'][];
   clinicTimeZone: string;
 }
 
-function describeBalances({ balances, clinicTimeZone }: BillingTileProps): string {
-  const dueDate = balances[0]?.dueDate;
+function describeUnpaidTotals({ unpaidTotals, clinicTimeZone }: BillingTileProps): string {
+  const dueDate = unpaidTotals[0]?.earliestDueDate;
   if (dueDate === undefined) return i18n.t('home.billing.noneCaption');
-  const count = balances.reduce((sum, balance) => sum + balance.invoiceCount, 0);
+  const count = unpaidTotals.reduce((sum, total) => sum + total.invoiceCount, 0);
   if (count > 1) return i18n.t('home.billing.invoiceCount', { count });
   const isOverdue = dueDate < getDateKey(Date.now(), clinicTimeZone);
   const date = formatDate(dueDate, 'short');
@@ -42,14 +44,14 @@ function describeBalances({ balances, clinicTimeZone }: BillingTileProps): strin
 /** Shows one line per currency, because currencies are never added together. */
 export function BillingTile(props: BillingTileProps) {
   const { t } = useTranslation();
-  const totals = props.balances.map(({ totalMinor, currency }) =>
+  const amounts = props.unpaidTotals.map(({ totalMinor, currency }) =>
     formatCurrency(totalMinor, currency),
   );
   return (
     <Tile
       icon="receipt-text-outline"
-      title={totals.join('\n') || t('home.billing.none')}
-      caption={describeBalances(props)}
+      title={amounts.join('\n') || t('home.billing.none')}
+      caption={describeUnpaidTotals(props)}
       onPress={() => navigateToTab('Billing')}
     />
   );

@@ -42,7 +42,9 @@ export function PermissionCard() {
         />
         <Stack fill gap="xxs">
           <Text variant="bodyStrong">
-            {t(isGranted ? 'notifications.permission.onTitle' : 'notifications.permission.offTitle')}
+            {t(
+              isGranted ? 'notifications.permission.onTitle' : 'notifications.permission.offTitle',
+            )}
           </Text>
           <Text variant="label" color="textMuted">
             {t(MESSAGE_KEYS[permission])}

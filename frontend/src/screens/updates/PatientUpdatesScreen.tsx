@@ -40,7 +40,9 @@ export function PatientUpdatesScreen() {
       variant="back"
       title={t('updates.title')}
       subtitle={patient?.fullName}
-      trailing={!!updatesQuery.data?.length && <IconButton variant="secondary" {...composeAction} />}
+      trailing={
+        !!updatesQuery.data?.length && <IconButton variant="secondary" {...composeAction} />
+      }
     />
   );
 

@@ -36,9 +36,10 @@ export function useInboxQuery(filter: InboxFilter) {
   return { ...query, data: query.data?.filter((row) => matchesFilter(row, filter)) };
 }
 
-export function useInboxCountsQuery() {
+export function useInboxCountsQuery({ enabled = true } = {}) {
   return useQuery({
     queryKey: queryKeys.list('inboxCounts'),
     queryFn: ({ signal }) => sendRequest('get', '/inbox/counts', { signal }),
+    enabled,
   });
 }

@@ -35,9 +35,10 @@ export const home = {
   },
   intake: {
     title: 'Your questionnaire',
-    notStarted: 'Start when you’re ready',
-    remaining_one: '1 question to go',
-    remaining_other: '{{count}} questions to go',
+    notStarted_one: 'Takes about a minute',
+    notStarted_other: 'Takes about {{count}} minutes',
+    remaining_one: 'About a minute to go',
+    remaining_other: 'About {{count}} minutes to go',
     readyToSubmit: 'Ready to submit',
     submitted: 'Sent to your care team',
     percent: '{{percent}}%',

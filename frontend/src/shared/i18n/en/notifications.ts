@@ -11,7 +11,8 @@ export const notifications = {
     onTitle: 'Notifications are on for this phone',
     offTitle: 'Notifications are off on this phone',
     offMessage: 'You’ll still find everything in the app.',
-    blockedMessage: 'You’ll still find everything in the app. To be notified, allow them in your phone’s settings.',
+    blockedMessage:
+      'You’ll still find everything in the app. To be notified, allow them in your phone’s settings.',
     request: 'Turn on notifications',
     openSettings: 'Open phone settings',
     settingsUnavailable: 'We couldn’t open your phone’s settings.',

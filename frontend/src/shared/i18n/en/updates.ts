@@ -28,7 +28,8 @@ export const updates = {
     linkLabel: 'Link (optional)',
     linkUnavailable: 'We couldn’t load this patient’s records. You can still post without a link.',
     noLink: 'No link',
-    notice: 'The patient can read this at once. Their notification says only “You have a new update”.',
+    notice:
+      'The patient can read this at once. Their notification says only “You have a new update”.',
     submit: 'Post update',
     posted: 'Update posted',
   },
@@ -45,7 +46,8 @@ export const updates = {
     action: 'Withdraw',
     title: 'Withdraw this update?',
     message: '“{{title}}” will be removed from the patient’s updates. They haven’t read it yet.',
-    readMessage: '“{{title}}” will be removed from the patient’s updates. They have already read it.',
+    readMessage:
+      '“{{title}}” will be removed from the patient’s updates. They have already read it.',
     done: 'Update withdrawn',
   },
   errors: {
