@@ -14,7 +14,9 @@ from app.core.mail import create_smtp_client
 from app.db.migrate import get_head_revision
 from app.db.transaction import begin_system_transaction
 from app.features.accounts.models import UserAccount
+from app.features.billing.payment_client import check_payment_service
 from app.features.documents.models import Document, DocumentStatus
+from app.features.notifications.push import check_push_configuration
 
 CHECK_TIMEOUT_SECONDS = 30
 NOT_CONFIGURED = "not configured"
@@ -86,8 +88,30 @@ async def check_redis(context: AppContext) -> str | None:
     return None
 
 
+async def check_payment(context: AppContext) -> str | None:
+    if not context.settings.payment:
+        return NOT_CONFIGURED
+    await check_payment_service(context.settings.payment)
+    return None
+
+
+async def check_push(context: AppContext) -> str:
+    problem_by_platform = await check_push_configuration(context.settings)
+    for platform, problem in problem_by_platform.items():
+        if problem:
+            raise CheckError(f"{platform}: {problem}")
+    return ", ".join(f"{platform} ok" for platform in problem_by_platform) or NOT_CONFIGURED
+
+
 STARTUP_CHECKS: list[Check] = [check_database, check_keys, check_files]
-ALL_CHECKS: list[Check] = [*STARTUP_CHECKS, check_documents, check_smtp, check_redis]
+ALL_CHECKS: list[Check] = [
+    *STARTUP_CHECKS,
+    check_documents,
+    check_smtp,
+    check_redis,
+    check_payment,
+    check_push,
+]
 
 
 async def run_checks(context: AppContext, checks: Iterable[Check]) -> None:

@@ -1,48 +1,9 @@
 """Walks every route in the OpenAPI file. A new route fails here until it has a case."""
 
-import json
-import pkgutil
-from importlib import import_module
-
-import pytest
-
-from dev.write_openapi import OPENAPI_FILE
-from tests.access import cases
-from tests.access.case import Scenario, Scope
+from tests.access.case import Scope
+from tests.access.routes import CASES, OPERATIONS, PUBLIC_OPERATIONS, ROUTES
 from tests.support.database import list_audit_entries
 from tests.support.responses import get_error
-
-CASE_MODULES = [
-    import_module(f"{cases.__name__}.{module.name}")
-    for module in pkgutil.iter_modules(cases.__path__)
-]
-CASES = {name: case for module in CASE_MODULES for name, case in module.CASES.items()}
-PUBLIC_OPERATIONS = {
-    name for module in CASE_MODULES for name in getattr(module, "PUBLIC_OPERATIONS", ())
-}
-OPERATIONS = [
-    (operation["operationId"], method, path)
-    for path, operations in json.loads(OPENAPI_FILE.read_text())["paths"].items()
-    for method, operation in operations.items()
-]
-ROUTES = {name: (method, path) for name, method, path in OPERATIONS}
-
-
-@pytest.fixture(params=sorted(ROUTES.keys() - PUBLIC_OPERATIONS))
-def operation_id(request):
-    return request.param
-
-
-@pytest.fixture
-async def case(operation_id, context, clock, patient, doctor, coordinator):
-    return await CASES[operation_id](Scenario(context, clock, patient, doctor, coordinator))
-
-
-@pytest.fixture
-def send_request(operation_id, case, patient):
-    method, path = ROUTES[operation_id]
-    url = path.format(patientId=patient.id, **case.path)
-    return lambda client: client.request(method, url, **case.request)
 
 
 def test_operation_ids_are_unique():
