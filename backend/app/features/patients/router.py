@@ -2,10 +2,18 @@ from fastapi import APIRouter
 
 from app.core.context import Context
 from app.features.accounts.authentication import PatientId, RequestTransaction, SessionToken
-from app.features.patients import care_team
-from app.features.patients.schemas import HandoverRequest
+from app.features.patients import care_team, summary
+from app.features.patients.schemas import HandoverRequest, PatientSummaryResponse
 
 router = APIRouter(prefix="/patients/{patientId}", tags=["patients"])
+
+
+@router.get("/summary")
+async def get_patient_summary(
+    transaction: RequestTransaction, patient_id: PatientId
+) -> PatientSummaryResponse:
+    """Return everything on the staff's patient view."""
+    return await summary.get_patient_summary(transaction, patient_id)
 
 
 @router.post("/handover", status_code=204)

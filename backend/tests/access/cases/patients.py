@@ -7,6 +7,7 @@ async def create_handover_case(scenario):
 
 
 CASES = {
+    "get_patient_summary": define_case("doctor"),
     "hand_over_patient": create_handover_case,
     "discharge_patient": define_case("coordinator"),
     "reactivate_patient": define_case("coordinator"),
