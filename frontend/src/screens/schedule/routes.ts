@@ -1,5 +1,6 @@
 import type { FeatureRoutes } from '../../shared/navigation';
+import { ScheduleScreen } from './ScheduleScreen';
 
 export type ScheduleParamList = Record<never, never>;
 
-export const scheduleRoutes: FeatureRoutes = {};
+export const scheduleRoutes: FeatureRoutes = { tabs: { Schedule: ScheduleScreen } };

@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { formatDate } from '../../shared/format/dateTime';
+import { createStyles, useTheme } from '../../shared/theme';
+
+interface DayButtonProps {
+  date: string;
+  label: string;
+  isSelected: boolean;
+  isHighlighted: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+/** One day of a calendar row. It fills the width of its column. */
+export function DayButton({
+  date,
+  label,
+  isSelected,
+  isHighlighted,
+  disabled,
+  onPress,
+}: DayButtonProps) {
+  const { compactFontScale } = useTheme();
+  const styles = useStyles();
+  const unselectedColor = isHighlighted ? 'primary' : 'textMuted';
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View
+        style={[styles.circle, isHighlighted && styles.highlighted, isSelected && styles.selected]}
+      >
+        <Text
+          variant={isHighlighted || isSelected ? 'bodyStrong' : 'body'}
+          color={isSelected ? 'onPrimary' : unselectedColor}
+          maxFontSizeMultiplier={compactFontScale}
+        >
+          {formatDate(date, 'day')}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  target: {
+    height: sizes.touchTarget,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxs,
+  },
+  circle: {
+    width: '100%',
+    maxWidth: sizes.touchTarget - spacing.xs,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
+  highlighted: { backgroundColor: colors.primarySoft },
+  selected: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+import Calendar, { type CalendarProps } from 'react-native-calendars/src/calendar';
+import type { ComponentProps } from 'react';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { formatDate } from '../../shared/format/dateTime';
+import { createStyles, useTheme } from '../../shared/theme';
+import { DayButton } from './DayButton';
+import { WeekdayLabels } from './WeekdayLabels';
+
+const MONDAY = 1;
+
+interface SlotCalendarProps {
+  /** The dates that have slots, in order. */
+  dates: string[];
+  selectedDate: string;
+  onSelect: (date: string) => void;
+}
+
+function getMonth(date: string): string {
+  return date.slice(0, 'YYYY-MM'.length);
+}
+
+/** The month of `selectedDate`. The arrows select the nearest date with slots in another month. */
+export function SlotCalendar({ dates, selectedDate, onSelect }: SlotCalendarProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const month = getMonth(selectedDate);
+  const previousDate = dates.findLast((date) => getMonth(date) < month);
+  const nextDate = dates.find((date) => getMonth(date) > month);
+  const markedDates = Object.fromEntries(
+    dates.map((date) => [date, { marked: true, selected: date === selectedDate }]),
+  );
+
+  return (
+    <Card style={styles.card}>
+      <Row gap="xxs" style={styles.header}>
+        <Stack fill>
+          <Text role="heading" variant="heading">
+            {formatDate(selectedDate, 'monthYear')}
+          </Text>
+        </Stack>
+        <IconButton
+          variant="plain"
+          icon="chevron-left"
+          label={t('appointments.booking.previousMonth')}
+          disabled={!previousDate}
+          onPress={() => previousDate && onSelect(previousDate)}
+        />
+        <IconButton
+          variant="plain"
+          icon="chevron-right"
+          label={t('appointments.booking.nextMonth')}
+          disabled={!nextDate}
+          onPress={() => nextDate && onSelect(nextDate)}
+        />
+      </Row>
+      <Calendar
+        initialDate={selectedDate}
+        firstDay={MONDAY}
+        hideExtraDays
+        markedDates={markedDates}
+        customHeader={WeekdayLabels}
+        dayComponent={CalendarDay}
+        onDayPress={({ dateString }) => onSelect(dateString)}
+        theme={{ calendarBackground: colors.transparent, weekVerticalMargin: 0 }}
+      />
+    </Card>
+  );
+}
+
+type CalendarDayProps = ComponentProps<NonNullable<CalendarProps['dayComponent']>>;
+
+function CalendarDay({ date, marking, onPress }: CalendarDayProps) {
+  const { t } = useTranslation();
+  if (!date) return null;
+  const hasSlots = Boolean(marking?.marked);
+  return (
+    <DayButton
+      date={date.dateString}
+      label={t(`appointments.booking.${hasSlots ? 'dayAvailable' : 'dayUnavailable'}`, {
+        date: formatDate(date.dateString, 'weekdayLong'),
+      })}
+      isSelected={Boolean(marking?.selected)}
+      isHighlighted={hasSlots}
+      disabled={!hasSlots}
+      onPress={() => onPress?.(date)}
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  card: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  header: { paddingLeft: spacing.md },
+}));

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { ListRow } from '../../components/ListRow';
+import { Row, Stack } from '../../components/Stack';
+import { StatusBadge } from '../../components/StatusBadge';
+import { Text } from '../../components/Text';
+import { formatTime } from '../../shared/format/dateTime';
+import type { ScheduleSlot } from '../../shared/hooks/schedule';
+import { useTheme } from '../../shared/theme';
+import { AppointmentStatusBadge } from '../appointments/AppointmentStatusBadge';
+import { getDurationMinutes } from '../appointments/rules';
+import { useClinicTime } from '../appointments/useClinicTime';
+
+export function AgendaRow({ slot, onEdit }: { slot: ScheduleSlot; onEdit?: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { sizes } = useTheme();
+  const timeColumnWidth = sizes.avatarLarge * Math.min(useWindowDimensions().fontScale, 2);
+  const clinicTime = useClinicTime().getShortClinicTimeLabel(slot.start);
+  const { appointment, mode, state } = slot;
+  const needsLink = mode === 'video' && appointment?.status === 'confirmed' && !appointment.hasVideoUrl;
+
+  function getPressHandler() {
+    if (!appointment) return state === 'booked' ? undefined : onEdit;
+    return () => navigation.navigate('Appointment', { appointmentId: appointment.id });
+  }
+
+  return (
+    <ListRow
+      leading={
+        <Stack gap="xxs" style={{ width: timeColumnWidth }}>
+          <Text variant="labelStrong" color={state === 'booked' ? 'primary' : 'textMuted'}>
+            {formatTime(slot.start)}
+          </Text>
+          {clinicTime && (
+            <Text variant="caption" color="textMuted">
+              {clinicTime}
+            </Text>
+          )}
+        </Stack>
+      }
+      title={appointment?.patientName ?? t(`schedule.agenda.states.${state}`)}
+      subtitle={t('schedule.agenda.details', {
+        mode: t(`appointments.modes.${mode}`),
+        count: getDurationMinutes(slot),
+      })}
+      onPress={getPressHandler()}
+    >
+      {appointment && (
+        <Row wrap gap="xs">
+          <AppointmentStatusBadge status={appointment.status} />
+          {needsLink && <StatusBadge tone="warning" label={t('schedule.agenda.linkMissing')} />}
+        </Row>
+      )}
+    </ListRow>
+  );
+}

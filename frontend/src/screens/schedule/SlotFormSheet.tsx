@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import type { Option } from '../../components/option';
+import { ApiError, getErrorMessage } from '../../shared/api/errors';
+import { formatDate, formatTimeZonePlace } from '../../shared/format/dateTime';
+import type { ScheduleDoctor } from '../../shared/hooks/schedule';
+import { i18n } from '../../shared/i18n';
+
+const DATE_ERROR_CODES = ['slot_overlap', 'nonexistent_time'];
+const MAX_LISTED_DATES = 6;
+const DURATIONS_MINUTES = [15, 20, 30, 45, 60];
+
+export const SLOT_DEFAULTS = { startTime: '09:00', durationMinutes: '30', mode: 'video' } as const;
+
+/** The props of every form that changes a doctor's slots. */
+export interface SlotFormProps {
+  doctor: ScheduleDoctor;
+  clinicTimeZone: string;
+  /** Today in the clinic's time zone. */
+  today: string;
+  initialDate: string;
+  onClose: () => void;
+}
+
+/** The usual durations, and `currentMinutes` when a slot has another. */
+export function getDurationOptions(currentMinutes?: number): Option[] {
+  const durations = new Set([...DURATIONS_MINUTES, ...(currentMinutes ? [currentMinutes] : [])]);
+  return [...durations].map((count) => ({
+    value: String(count),
+    label: i18n.t('schedule.fields.minutes', { count }),
+  }));
+}
+
+function formatDateList(dates: string[]): string {
+  const labels = dates.map((date) => formatDate(date));
+  if (labels.length <= MAX_LISTED_DATES) return labels.join(', ');
+  const listedLabels = labels.slice(0, MAX_LISTED_DATES - 1);
+  return i18n.t('schedule.moreDates', {
+    dates: listedLabels.join(', '),
+    count: labels.length - listedLabels.length,
+    lastDate: labels.at(-1),
+  });
+}
+
+function SlotErrorBanner({ error }: { error: unknown }) {
+  if (error instanceof ApiError && DATE_ERROR_CODES.includes(error.code)) {
+    return (
+      <Banner tone="danger" title={getErrorMessage(error)} message={formatDateList(error.values)} />
+    );
+  }
+  return <ErrorBanner error={error} />;
+}
+
+interface SlotFormSheetProps extends SlotFormProps {
+  title: string;
+  submitLabel: string;
+  isDestructive?: boolean;
+  isDirty: boolean;
+  mutation: { isPending: boolean; error: unknown };
+  onSubmit: () => void;
+  children: ReactNode;
+}
+
+export function SlotFormSheet({
+  doctor,
+  clinicTimeZone,
+  title,
+  submitLabel,
+  isDestructive,
+  isDirty,
+  mutation,
+  onSubmit,
+  onClose,
+  children,
+}: SlotFormSheetProps) {
+  const { t } = useTranslation();
+  const place = formatTimeZonePlace(clinicTimeZone);
+  return (
+    <BottomSheet
+      visible
+      title={title}
+      subtitle={t('schedule.fields.clinicTime', { name: doctor.fullName, place })}
+      isDirty={isDirty}
+      busy={mutation.isPending}
+      onClose={onClose}
+      footer={
+        <>
+          <SlotErrorBanner error={mutation.error} />
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={submitLabel}
+            busy={mutation.isPending}
+            requiresConnection
+            onPress={onSubmit}
+          />
+        </>
+      }
+    >
+      {children}
+    </BottomSheet>
+  );
+}
