@@ -16,7 +16,13 @@ import { canJoin, isUpcoming } from './rules';
 import { useAudience } from './useAudience';
 import { VideoLinkSheet } from './VideoLinkSheet';
 
-export function AppointmentDetails({ appointment, now }: { appointment: Appointment; now: number }) {
+export function AppointmentDetails({
+  appointment,
+  now,
+}: {
+  appointment: Appointment;
+  now: number;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { calendar } = useAdapters();
@@ -52,7 +58,9 @@ export function AppointmentDetails({ appointment, now }: { appointment: Appointm
           <ListRow
             leading={<Avatar name={patient.fullName} />}
             title={patient.fullName}
-            subtitle={t('patients.identity.born', { date: formatDate(patient.dateOfBirth, 'long') })}
+            subtitle={t('patients.identity.born', {
+              date: formatDate(patient.dateOfBirth, 'long'),
+            })}
             onPress={() => navigation.navigate('Patient', { patientId })}
           />
         )}
@@ -79,7 +87,9 @@ export function AppointmentDetails({ appointment, now }: { appointment: Appointm
             onPress={addToCalendar}
           />
         )}
-        {notes ? <DetailRow isStacked label={t('appointments.detail.notes')} value={notes} /> : null}
+        {notes ? (
+          <DetailRow isStacked label={t('appointments.detail.notes')} value={notes} />
+        ) : null}
       </RowGroup>
       {isEditingLink && (
         <VideoLinkSheet appointment={appointment} onClose={() => setIsEditingLink(false)} />

@@ -22,7 +22,7 @@ export function SlotGrid({ date, slots, selectedId, onSelect }: SlotGridProps) {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const { getShortClinicTimeLabel } = useClinicTime();
-  const columnWidth = useWindowDimensions().fontScale > compactFontScale ? "50%" : "33.33%";
+  const columnWidth = useWindowDimensions().fontScale > compactFontScale ? '50%' : '33.33%';
   const title = formatDate(date, 'weekdayLong');
   const hasClinicTimes = slots.some((slot) => getShortClinicTimeLabel(slot.start));
 

@@ -47,7 +47,9 @@ export function TimeSummary({ patientId, slot, isMuted, badge }: TimeSummaryProp
           {formatDate(slot.start, 'weekdayLong')}
         </Text>
         <Text variant="bodyStrong" color={color}>
-          {clinicLabel ? t('appointments.time.yours', { time, place: formatTimeZonePlace() }) : time}
+          {clinicLabel
+            ? t('appointments.time.yours', { time, place: formatTimeZonePlace() })
+            : time}
         </Text>
         {clinicLabel && <Text color={mutedColor}>{clinicLabel}</Text>}
         {patientTime ? (

@@ -19,7 +19,8 @@ export function AgendaRow({ slot, onEdit }: { slot: ScheduleSlot; onEdit?: () =>
   const timeColumnWidth = sizes.avatarLarge * Math.min(useWindowDimensions().fontScale, 2);
   const clinicTime = useClinicTime().getShortClinicTimeLabel(slot.start);
   const { appointment, mode, state } = slot;
-  const needsLink = mode === 'video' && appointment?.status === 'confirmed' && !appointment.hasVideoUrl;
+  const needsLink =
+    mode === 'video' && appointment?.status === 'confirmed' && !appointment.hasVideoUrl;
 
   function getPressHandler() {
     if (!appointment) return state === 'booked' ? undefined : onEdit;

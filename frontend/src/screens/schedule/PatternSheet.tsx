@@ -10,7 +10,12 @@ import { addDays } from '../../shared/format/dateTime';
 import { useCreatePatternMutation } from '../../shared/hooks/schedule';
 import { formatWeekday, getModeOptions, ISO_WEEKDAYS } from '../appointments/presentation';
 import { getIsoWeekday, patternSchema } from './schemas';
-import { getDurationOptions, SLOT_DEFAULTS, SlotFormSheet, type SlotFormProps } from './SlotFormSheet';
+import {
+  getDurationOptions,
+  SLOT_DEFAULTS,
+  SlotFormSheet,
+  type SlotFormProps,
+} from './SlotFormSheet';
 
 const DEFAULT_WEEK_COUNT = 12;
 
@@ -103,7 +108,9 @@ function WeekdayField({ value, onChange, error }: WeekdayFieldProps) {
   const { t } = useTranslation();
 
   function toggleWeekday(weekday: number) {
-    onChange(value.includes(weekday) ? value.filter((day) => day !== weekday) : [...value, weekday]);
+    onChange(
+      value.includes(weekday) ? value.filter((day) => day !== weekday) : [...value, weekday],
+    );
   }
 
   return (

@@ -11,8 +11,7 @@ import { PatternSheet } from './PatternSheet';
 import { SlotSheet } from './SlotSheet';
 
 export type SlotAction =
-  | { type: 'menu' | 'pattern' | 'clear' }
-  | { type: 'slot'; slot?: ScheduleSlot };
+  { type: 'menu' | 'pattern' | 'clear' } | { type: 'slot'; slot?: ScheduleSlot };
 
 interface SlotEditorProps {
   action: SlotAction;
@@ -23,7 +22,13 @@ interface SlotEditorProps {
 }
 
 /** The coordinator's menu of slot actions, or the form of the chosen one. */
-export function SlotEditor({ action, doctor, date, onChangeAction, onSelectDate }: SlotEditorProps) {
+export function SlotEditor({
+  action,
+  doctor,
+  date,
+  onChangeAction,
+  onSelectDate,
+}: SlotEditorProps) {
   const { t } = useTranslation();
   const clinicQuery = useClinicQuery();
   const clinicTimeZone = clinicQuery.data?.timeZone;
@@ -41,7 +46,12 @@ export function SlotEditor({ action, doctor, date, onChangeAction, onSelectDate 
   }
 
   return (
-    <BottomSheet visible title={t('schedule.menu.title')} subtitle={doctor.fullName} onClose={onClose}>
+    <BottomSheet
+      visible
+      title={t('schedule.menu.title')}
+      subtitle={doctor.fullName}
+      onClose={onClose}
+    >
       <QueryBoundary query={clinicQuery}>
         {() => (
           <View>

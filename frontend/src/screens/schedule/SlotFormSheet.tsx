@@ -42,7 +42,7 @@ function formatDateList(dates: string[]): string {
   return i18n.t('schedule.moreDates', {
     dates: listedLabels.join(', '),
     count: labels.length - listedLabels.length,
-    lastDate: labels.at(-1),
+    lastDate: labels.at(-1) ?? '',
   });
 }
 

@@ -15,7 +15,12 @@ import {
 import { getModeOptions } from '../appointments/presentation';
 import { getDurationMinutes } from '../appointments/rules';
 import { slotSchema } from './schemas';
-import { getDurationOptions, SLOT_DEFAULTS, SlotFormSheet, type SlotFormProps } from './SlotFormSheet';
+import {
+  getDurationOptions,
+  SLOT_DEFAULTS,
+  SlotFormSheet,
+  type SlotFormProps,
+} from './SlotFormSheet';
 
 interface SlotSheetProps extends SlotFormProps {
   /** The slot to edit. */

@@ -110,6 +110,11 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   week: { marginHorizontal: -(spacing.sm + spacing.xxs) },
   days: { flexDirection: 'row' },
   day: { flex: 1, alignItems: 'center' },
-  dot: { width: spacing.xs, height: spacing.xs, marginVertical: spacing.xxs, borderRadius: radii.full },
+  dot: {
+    width: spacing.xs,
+    height: spacing.xs,
+    marginVertical: spacing.xxs,
+    borderRadius: radii.full,
+  },
   visibleDot: { backgroundColor: colors.primary },
 }));

@@ -63,7 +63,9 @@ export function useSlotHold(patientId: string) {
   const hold = useMutation({
     scope: HOLD_SCOPE,
     mutationFn: async (slot: Slot) => {
-      const response = await sendRequest('put', HOLD_PATH, { path: { patientId, slotId: slot.id } });
+      const response = await sendRequest('put', HOLD_PATH, {
+        path: { patientId, slotId: slot.id },
+      });
       heldSlotIdRef.current = slot.id;
       return response;
     },
@@ -126,7 +128,11 @@ export function useCancelAppointmentMutation({ id: appointmentId, patientId }: A
   );
 }
 
-export function useConfirmAppointmentMutation({ id: appointmentId, patientId, start }: Appointment) {
+export function useConfirmAppointmentMutation({
+  id: appointmentId,
+  patientId,
+  start,
+}: Appointment) {
   return useAppointmentMutation(patientId, () =>
     sendRequest('post', '/appointments/{appointmentId}/confirm', {
       path: { appointmentId },

@@ -76,7 +76,8 @@ export const appointments = {
     },
     deletion_pending: {
       title: 'Booking is paused',
-      patient: 'You’ve asked to delete your account. Cancel the deletion in Settings to book again.',
+      patient:
+        'You’ve asked to delete your account. Cancel the deletion in Settings to book again.',
       staff: 'This patient has asked to delete their account.',
     },
     no_doctor_assigned: {
