@@ -1,15 +1,22 @@
+import type { Marker } from '../../shared/hooks/hormones';
 import type { FeatureRoutes } from '../../shared/navigation';
+import { PatientRecordsScreen } from './PatientRecordsScreen';
+import { RecordsScreen } from './RecordsScreen';
 
-type RecordsSegment = 'documents' | 'hormones' | 'cycles';
+export type RecordsSegment = 'documents' | 'hormones' | 'cycles';
 
 export type RecordsTabParams = {
   segment?: RecordsSegment;
-  marker?: 'AMH' | 'FSH' | 'AFC';
+  marker?: Marker;
+  /** The selected point of the chart. */
   resultId?: string;
 };
 
 export type RecordsParamList = {
-  PatientRecords: { patientId: string; segment: RecordsSegment };
+  PatientRecords: RecordsTabParams & { patientId: string; segment: RecordsSegment };
 };
 
-export const recordsRoutes: FeatureRoutes = {};
+export const recordsRoutes: FeatureRoutes = {
+  tabs: { Records: RecordsScreen },
+  staff: { PatientRecords: PatientRecordsScreen },
+};

@@ -1,3 +1,50 @@
-import type { ManagedOutbox } from './outboxes';
+import { getAdapters } from '../adapterRegistry';
+import type { QueuedFile } from '../adapters';
+import { getApiUrl, getAuthorizationHeaders } from '../api/client';
+import { ApiError } from '../api/errors';
+import { queryClient } from '../api/queryClient';
+import { queryKeys } from '../api/queryKeys';
+import type { Schemas } from '../api/types';
+import { messageOutbox } from './messageOutbox';
+import { createOutbox } from './outbox';
 
-export const uploadOutbox: ManagedOutbox | null = null;
+const UPLOAD_MAX_AGE_MS = 24 * 60 * 60 * 1_000;
+
+export interface DocumentDraft extends Pick<Schemas['DocumentEdit'], 'category' | 'title'> {
+  file: QueuedFile;
+}
+
+export interface UnsentUpload extends DocumentDraft {
+  /** The id of the outbox item. An attachment shares it with its message. */
+  clientId: string;
+  patientId: string;
+}
+
+/** Makes the message that waits for this upload ready to send, if there is one. */
+async function linkAttachment(clientId: string, document: Schemas['DocumentResponse']) {
+  const message = messageOutbox.getItems().find((item) => item.id === clientId)?.payload;
+  if (!message) return;
+  const { id: documentId, title, mimeType, sizeBytes } = document;
+  const attachment = { documentId, title, mimeType, sizeBytes };
+  await messageOutbox.enqueue(clientId, { ...message, attachment });
+}
+
+export const uploadOutbox = createOutbox<UnsentUpload>({
+  name: 'uploads',
+  version: 1,
+  maxAgeMs: UPLOAD_MAX_AGE_MS,
+  async send({ file, ...fields }, { signal, onProgress }) {
+    const url = getApiUrl('/documents');
+    const { status, body } = await getAdapters()
+      .files.uploadFile({ file, url, headers: getAuthorizationHeaders(), fields, signal, onProgress })
+      .catch(() => Promise.reject(new ApiError(null)));
+    if (status !== 201) throw ApiError.fromText(status, body);
+
+    await linkAttachment(fields.clientId, JSON.parse(body));
+    // The item stays listed until the stored document can replace it.
+    await queryClient.invalidateQueries({
+      queryKey: queryKeys.patient(fields.patientId, 'documents'),
+    });
+  },
+  cleanUp: ({ file }) => getAdapters().files.deleteQueuedFile(file),
+});

@@ -1,3 +1,56 @@
 export const cycles = {
+  types: {
+    IVF: 'IVF',
+    ICSI: 'ICSI',
+    IUI: 'IUI',
+    FET: 'Frozen embryo transfer',
+    egg_freezing: 'Egg freezing',
+    other: 'Other treatment',
+  },
+  expansions: {
+    IVF: 'In vitro fertilisation',
+    ICSI: 'Intracytoplasmic sperm injection',
+    IUI: 'Intrauterine insemination',
+  },
+  statuses: {
+    planned: 'Planned',
+    in_progress: 'In progress',
+    completed: 'Completed',
+    cancelled: 'Cancelled',
+  },
+  period: {
+    planned: 'Planned for {{date}}',
+    started: 'Started {{date}}',
+    day: 'Started {{date}} · day {{day}}',
+  },
+  earlier: {
+    title: 'Before this clinic',
+    patientSource: '{{country}} · from your questionnaire',
+    staffSource: '{{country}} · from the questionnaire',
+  },
+  empty: {
+    title: 'No cycles yet',
+    patientMessage: 'When your doctor plans a treatment cycle with you, it will appear here.',
+    staffMessage: 'Treatment cycles that the doctor adds will appear here.',
+  },
+  form: {
+    editTitle: 'Edit cycle',
+    type: 'Treatment',
+    typeRequired: 'Choose the treatment.',
+    status: 'Status',
+    startDate: 'Start date',
+    startDateRequired: 'Choose the start date.',
+    endDate: 'End date (optional)',
+    endBeforeStart: 'The end date can’t be before the start date.',
+    notes: 'Notes (optional)',
+    notesHint: 'Visible to the patient. Saving sends no notification.',
+    saved: 'Cycle saved',
+  },
+  deletion: {
+    action: 'Delete cycle',
+    title: 'Delete this cycle?',
+    message: 'Only delete a cycle that was added by mistake. This can’t be undone.',
+    done: 'Cycle deleted',
+  },
   errors: {},
 } as const;

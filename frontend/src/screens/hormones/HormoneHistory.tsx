@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '../../components/CardList';
+import { ChipGroup } from '../../components/ChipGroup';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import {
+  useHormoneResultsQuery,
+  type HormoneResult,
+  type Marker,
+  type Unit,
+} from '../../shared/hooks/hormones';
+import { useSession } from '../../shared/stores/session';
+import { ChartCard } from './ChartCard';
+import { formatResult, formatResultOrigin } from './format';
+import { ResultBadge } from './ResultBadge';
+import { MARKERS, UNITS } from './resultForm';
+
+interface Selection {
+  marker: Marker;
+  resultId: string | undefined;
+}
+
+interface HormoneHistoryProps {
+  patientId: string;
+  selection: Selection;
+  onSelect: (selection: Selection) => void;
+  onAdd?: () => void;
+}
+
+/** One marker's chart and table. */
+export function HormoneHistory({ patientId, selection, onSelect, onAdd }: HormoneHistoryProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isPatient = useSession().role === 'patient';
+  const query = useHormoneResultsQuery(patientId);
+  const [chosenAmhUnit, setChosenAmhUnit] = useState<Unit>();
+  const { marker, resultId } = selection;
+
+  function renderHistory(allResults: HormoneResult[]) {
+    const markerResults = allResults.filter((result) => result.marker === marker);
+    const results = markerResults.filter((result) => !result.removedAt);
+    const removedResults = markerResults.filter((result) => result.removedAt);
+    const selected = results.find((result) => result.id === resultId) ?? results[0];
+    const unit = (marker === 'AMH' && (chosenAmhUnit ?? results[0]?.unit)) || UNITS[marker][0];
+
+    return (
+      <CardList
+        items={[...results, ...removedResults]}
+        keyExtractor={(result) => result.id}
+        getSectionTitle={(result) => (result.removedAt ? t('hormones.sections.removed') : undefined)}
+        renderItem={(result) => (
+          <ListRow
+            title={formatResult(result, unit)}
+            subtitle={formatResultOrigin(result)}
+            trailing={<ResultBadge result={result} />}
+            onPress={() => navigation.navigate('HormoneResult', { resultId: result.id })}
+          />
+        )}
+        onRefresh={query.refetch}
+        header={
+          <>
+            <ChipGroup
+              isLabelHidden
+              label={t('hormones.markerLabel')}
+              options={MARKERS.map((value) => ({ value, label: value }))}
+              value={marker}
+              onChange={(value) => onSelect({ marker: value, resultId: undefined })}
+            />
+            {selected && (
+              <ChartCard
+                results={results}
+                selected={selected}
+                unit={unit}
+                onUnitChange={setChosenAmhUnit}
+                onSelect={(id) => onSelect({ marker, resultId: id })}
+              />
+            )}
+          </>
+        }
+        empty={
+          <EmptyState
+            illustration="chart"
+            title={t('hormones.empty.title', { marker })}
+            message={t(`hormones.empty.${isPatient ? 'patientMessage' : 'staffMessage'}`, {
+              name: t(`hormones.markers.${marker}`),
+            })}
+            action={onAdd && { icon: 'plus', label: t('records.add.hormones'), onPress: onAdd }}
+          />
+        }
+      />
+    );
+  }
+
+  return <QueryBoundary query={query}>{renderHistory}</QueryBoundary>;
+}

@@ -1,0 +1,63 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { sendRequest } from '../api/client';
+import { invalidatePatientQueries } from '../api/queryClient';
+import { queryKeys } from '../api/queryKeys';
+import type { Schemas } from '../api/types';
+import { usePatientMutation } from './usePatientMutation';
+
+export type HormoneResult = Schemas['HormoneResultResponse'];
+export type Marker = HormoneResult['marker'];
+export type Unit = HormoneResult['unit'];
+
+/** Every result of the patient, removed ones included, latest first. */
+export function useHormoneResultsQuery(patientId: string) {
+  return useQuery({
+    queryKey: queryKeys.patient(patientId, 'hormone-results'),
+    queryFn: ({ signal }) =>
+      sendRequest('get', '/patients/{patientId}/hormone-results', { path: { patientId }, signal }),
+    select: (list) => list.items,
+  });
+}
+
+/** Fetching stops with the deletion, because a deleted id is audited as a refused request. */
+export function useHormoneResult(resultId: string) {
+  const path = { resultId };
+  const deletion = useMutation({
+    mutationFn: (_result: HormoneResult) =>
+      sendRequest('delete', '/hormone-results/{resultId}', { path }),
+    onSettled: (_result, _error, { patientId }) => void invalidatePatientQueries(patientId),
+  });
+  const query = useQuery({
+    queryKey: queryKeys.record('hormone-result', resultId),
+    queryFn: ({ signal }) => sendRequest('get', '/hormone-results/{resultId}', { path, signal }),
+    enabled: deletion.isIdle || deletion.isError,
+  });
+  return { query, deletion };
+}
+
+/** Adds a result with the client-made `resultId` when `isNew`, and otherwise replaces it. */
+export function useSaveHormoneResultMutation(patientId: string, resultId: string, isNew: boolean) {
+  return usePatientMutation(patientId, (body: Schemas['HormoneResultEdit']) =>
+    isNew
+      ? sendRequest('post', '/patients/{patientId}/hormone-results', {
+          path: { patientId },
+          body: { ...body, id: resultId },
+        })
+      : sendRequest('put', '/hormone-results/{resultId}', { path: { resultId }, body }),
+  );
+}
+
+export function useVerifyHormoneResultMutation({ id, patientId, version }: HormoneResult) {
+  return usePatientMutation(patientId, () =>
+    sendRequest('post', '/hormone-results/{resultId}/verify', {
+      path: { resultId: id },
+      body: { version },
+    }),
+  );
+}
+
+export function useRemoveHormoneResultMutation({ id, patientId }: HormoneResult) {
+  return usePatientMutation(patientId, (body: Schemas['HormoneRemoval']) =>
+    sendRequest('post', '/hormone-results/{resultId}/remove', { path: { resultId: id }, body }),
+  );
+}
