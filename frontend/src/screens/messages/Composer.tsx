@@ -1,13 +1,18 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
+import { useAdapters } from '../../shared/adapters';
+import { useAttachmentDraft } from '../../shared/hooks/attachmentDraft';
 import { useMessageDraft } from '../../shared/hooks/messageDraft';
 import { enqueueMessage } from '../../shared/hooks/messages';
 import { createStyles, useTheme } from '../../shared/theme';
+import { AddDocumentFlow } from '../documents/AddDocumentFlow';
+import { AttachmentPreview } from './AttachmentPreview';
 
 const MAX_BODY_LENGTH = 4_000;
 const COUNTER_THRESHOLD = 3_500;
@@ -19,16 +24,25 @@ export function Composer({ patientId }: { patientId: string }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const [draft, setDraft] = useMessageDraft(patientId);
+  const { files } = useAdapters();
+  const [attachment, setAttachment] = useAttachmentDraft(patientId);
+  const [isAttaching, setIsAttaching] = useState(false);
   const body = draft.trim();
   // The input has no maxLength, which would cut pasted text without notice.
   const isTooLong = body.length > MAX_BODY_LENGTH;
 
   function sendMessage() {
     void impactAsync(ImpactFeedbackStyle.Light);
-    enqueueMessage({ patientId, body }).catch(() =>
+    enqueueMessage({ patientId, body }, attachment).catch(() =>
       showToast(t('messages.composer.notSaved'), 'error'),
     );
     setDraft('');
+    setAttachment(null);
+  }
+
+  function removeAttachment() {
+    if (attachment) void files.deleteQueuedFile(attachment.file);
+    setAttachment(null);
   }
 
   return (
@@ -45,7 +59,23 @@ export function Composer({ patientId }: { patientId: string }) {
           </Text>
         </Row>
       )}
+      {attachment && <AttachmentPreview attachment={attachment} onRemove={removeAttachment} />}
+      {isAttaching && (
+        <AddDocumentFlow
+          patientId={patientId}
+          title={t('documents.attachment.add')}
+          submitLabel={t('documents.form.attach')}
+          onSubmit={setAttachment}
+          onClose={() => setIsAttaching(false)}
+        />
+      )}
       <Row align="flex-end">
+        <IconButton
+          icon="paperclip"
+          label={t('documents.attachment.add')}
+          disabled={attachment !== null}
+          onPress={() => setIsAttaching(true)}
+        />
         <TextInput
           multiline
           aria-label={t('messages.composer.label')}
@@ -62,7 +92,7 @@ export function Composer({ patientId }: { patientId: string }) {
           icon="arrow-up"
           variant="primary"
           label={t('messages.composer.send')}
-          disabled={body === '' || isTooLong}
+          disabled={(body === '' && !attachment) || isTooLong}
           onPress={sendMessage}
         />
       </Row>

@@ -6,8 +6,9 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getErrorCodeMessage } from '../../shared/api/errors';
+import { useMessageDelivery } from '../../shared/hooks/messages';
 import { useIsOnline } from '../../shared/hooks/useIsOnline';
-import { messageOutbox, type UnsentMessage } from '../../shared/offline/messageOutbox';
+import type { UnsentMessage } from '../../shared/offline/messageOutbox';
 import type { OutboxItem } from '../../shared/offline/outbox';
 import { createStyles } from '../../shared/theme';
 import { AttachmentTile } from './AttachmentTile';
@@ -18,7 +19,9 @@ export function UnsentMessageView({ item }: { item: OutboxItem<UnsentMessage> })
   const styles = useStyles();
   const isOnline = useIsOnline();
   const { body, attachment } = item.payload;
-  const isSending = item.status === 'sending' || (item.status === 'pending' && isOnline);
+  const delivery = useMessageDelivery(item);
+  const { status, uploadProgress } = delivery;
+  const isSending = status === 'sending' || (status === 'pending' && isOnline);
 
   return (
     <>
@@ -30,27 +33,27 @@ export function UnsentMessageView({ item }: { item: OutboxItem<UnsentMessage> })
       {isSending ? (
         <Row gap="xs" style={styles.caption}>
           <Text variant="caption" color="textMuted">
-            {t('messages.unsent.sending')}
+            {uploadProgress === null ? t('messages.unsent.sending') : t('documents.upload.sending', { percent: Math.round(uploadProgress * 100) })}
           </Text>
           <Icon name="clock-outline" size="xs" color="textMuted" />
         </Row>
       ) : (
-        <FailureActions item={item} />
+        <FailureActions delivery={delivery} />
       )}
     </>
   );
 }
 
-function FailureActions({ item }: { item: OutboxItem<UnsentMessage> }) {
+function FailureActions({ delivery }: { delivery: ReturnType<typeof useMessageDelivery> }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <>
-      {item.status === 'refused' && item.errorCode && (
+      {delivery.status === 'refused' && delivery.errorCode && (
         <Text role="alert" variant="caption" color="danger" align="right" style={styles.caption}>
-          {getErrorCodeMessage(item.errorCode)}
+          {getErrorCodeMessage(delivery.errorCode)}
         </Text>
       )}
       <Row wrap gap="md" justify="flex-end" style={styles.actions}>
@@ -64,7 +67,7 @@ function FailureActions({ item }: { item: OutboxItem<UnsentMessage> }) {
           </Text>
         </Touchable>
         <Touchable
-          onPress={() => void messageOutbox.retry(item.id)}
+          onPress={() => void delivery.retry()}
           style={[styles.caption, styles.action]}
         >
           <Icon name="refresh" size="xs" color="danger" />
@@ -79,7 +82,7 @@ function FailureActions({ item }: { item: OutboxItem<UnsentMessage> }) {
         title={t('messages.unsent.discardTitle')}
         message={t('messages.unsent.discardMessage')}
         confirmLabel={t('common.actions.delete')}
-        onConfirm={() => void messageOutbox.discard(item.id)}
+        onConfirm={() => void delivery.discard()}
         onCancel={() => setIsConfirming(false)}
       />
     </>

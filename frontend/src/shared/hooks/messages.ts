@@ -5,6 +5,7 @@ import { sendRequest } from '../api/client';
 import { invalidateListQueries } from '../api/queryClient';
 import { useSocketStore } from '../api/socket';
 import { messageOutbox, type UnsentMessage } from '../offline/messageOutbox';
+import type { OutboxItem } from '../offline/outbox';
 import {
   fetchOlderMessages,
   fetchThread,
@@ -12,8 +13,10 @@ import {
   scheduleThreadRefetch,
   type Thread,
 } from '../offline/threadCache';
+import { uploadOutbox, type DocumentDraft } from '../offline/uploadOutbox';
 import { useIsAppActive } from '../stores/activity';
 import { useSession } from '../stores/session';
+import { enqueueUpload } from './documents';
 import { useIsOnline } from './useIsOnline';
 
 /** The patient's messages, kept current through the thread's socket room. */
@@ -43,9 +46,35 @@ export function useUnsentMessages(patientId: string) {
   return messageOutbox.useItems().filter(({ payload }) => payload.patientId === patientId);
 }
 
-export function enqueueMessage(message: Omit<UnsentMessage, 'clientId'>): Promise<void> {
+/** An attachment goes to the upload queue under the message's id, and the message waits for it. */
+export async function enqueueMessage(
+  message: Pick<UnsentMessage, 'patientId' | 'body'>,
+  draft?: DocumentDraft | null,
+): Promise<void> {
   const clientId = randomUUID();
-  return messageOutbox.enqueue(clientId, { ...message, clientId });
+  if (!draft) return messageOutbox.enqueue(clientId, { ...message, clientId });
+
+  const { mimeType, sizeBytes } = draft.file;
+  const attachment = { documentId: null, title: draft.title, mimeType, sizeBytes };
+  // The upload is stored first, so that no stored message waits for a missing upload.
+  await Promise.all([
+    enqueueUpload(message.patientId, draft, clientId),
+    messageOutbox.enqueue(clientId, { ...message, clientId, attachment }),
+  ]);
+}
+
+/** The state and actions of an unsent message, which are its upload's while it waits for one. */
+export function useMessageDelivery(message: OutboxItem<UnsentMessage>) {
+  const upload = uploadOutbox.useItems().find(({ id }) => id === message.id);
+  const isWaiting = upload !== undefined && message.payload.attachment?.documentId === null;
+  const { status, errorCode } = isWaiting ? upload : message;
+  return {
+    status,
+    errorCode,
+    uploadProgress: isWaiting && status === 'sending' ? upload.progress : null,
+    retry: () => (isWaiting ? uploadOutbox : messageOutbox).retry(message.id),
+    discard: () => Promise.all([messageOutbox.discard(message.id), uploadOutbox.discard(message.id)]),
+  };
 }
 
 function useThreadPositionMutation(patientId: string, action: 'read' | 'resolve') {
