@@ -124,7 +124,9 @@ async def seed_main_patient(writer: RecordWriter) -> None:
     lab, clinic = "Seaview Diagnostics, Mumbai", "Anara Fertility Clinic"
     first_report = writer.create_report(lab, 368, [("AMH", "15.0 pmol/L"), ("FSH", "6.9 IU/L")])
     last_report = writer.create_report(lab, 191, [("AMH", "15.7 pmol/L"), ("LH", "5.1 IU/L")])
-    plan = encode_pdf([draw_page(clinic, name, "Priya Nair", PLAN_PAGES[name]) for name in PLAN_PAGES])
+    plan = encode_pdf(
+        [draw_page(clinic, name, "Priya Nair", PLAN_PAGES[name]) for name in PLAN_PAGES]
+    )
     thyroid_page = draw_page(lab, "Thyroid profile", "Priya Nair", [("TSH", "1.9 mIU/L")])
     scan = encode_jpeg(draw_scan("Priya Nair  Right ovary  Sample data"))
 

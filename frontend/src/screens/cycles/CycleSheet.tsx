@@ -54,7 +54,11 @@ export function CycleSheet({ patientId, cycle, onClose }: CycleSheetProps) {
   const [isDeleting, setIsDeleting] = useState(false);
   const save = useSaveCycleMutation(patientId, cycleId);
   const deletion = useDeleteCycleMutation(patientId, cycleId);
-  const { control, handleSubmit, formState } = useForm<z.input<typeof cycleSchema>, unknown, z.output<typeof cycleSchema>>({
+  const { control, handleSubmit, formState } = useForm<
+    z.input<typeof cycleSchema>,
+    unknown,
+    z.output<typeof cycleSchema>
+  >({
     resolver: zodResolver(cycleSchema),
     defaultValues: {
       type: cycle?.type,

@@ -43,7 +43,9 @@ export function CycleTimeline({ patientId, onAdd }: { patientId: string; onAdd?:
               <EmptyState
                 illustration="cycles"
                 title={t('cycles.empty.title')}
-                message={t(`cycles.empty.${role === 'patient' ? 'patientMessage' : 'staffMessage'}`)}
+                message={t(
+                  `cycles.empty.${role === 'patient' ? 'patientMessage' : 'staffMessage'}`,
+                )}
                 action={onAdd && { icon: 'plus', label: t('records.add.cycles'), onPress: onAdd }}
               />
             }

@@ -55,21 +55,23 @@ export function DocumentList({ patientId, onAdd }: { patientId: string; onAdd?: 
 
   return (
     <>
-    {(category || documents.length > 0) && <CategoryFilter value={category} onChange={setCategory} />}
-    <CardList
-      items={documents}
-      keyExtractor={(document) => document.id}
-      getSectionTitle={(document) => formatDate(document.createdAt, 'monthYear')}
-      renderItem={(document) =>
-        document.status === 'stored' ? (
-          <DocumentRow document={document} />
-        ) : (
-          <UnfinishedDocumentRow key={document.id} document={document} />
-        )
-      }
-      pagination={query}
-      onRefresh={query.refetch}
-      header={
+      {(category || documents.length > 0) && (
+        <CategoryFilter value={category} onChange={setCategory} />
+      )}
+      <CardList
+        items={documents}
+        keyExtractor={(document) => document.id}
+        getSectionTitle={(document) => formatDate(document.createdAt, 'monthYear')}
+        renderItem={(document) =>
+          document.status === 'stored' ? (
+            <DocumentRow document={document} />
+          ) : (
+            <UnfinishedDocumentRow key={document.id} document={document} />
+          )
+        }
+        pagination={query}
+        onRefresh={query.refetch}
+        header={
           uploads.length > 0 && (
             <RowGroup>
               {uploads.map((upload) => (
@@ -77,10 +79,11 @@ export function DocumentList({ patientId, onAdd }: { patientId: string; onAdd?: 
               ))}
             </RowGroup>
           )
-      }
-      // The queue stays visible while the list is loading or unavailable.
-      empty={<QueryBoundary query={query}>{renderEmptyState}</QueryBoundary>}
-    /></>
+        }
+        // The queue stays visible while the list is loading or unavailable.
+        empty={<QueryBoundary query={query}>{renderEmptyState}</QueryBoundary>}
+      />
+    </>
   );
 }
 
@@ -116,5 +119,10 @@ function CategoryFilter({ value, onChange }: CategoryFilterProps) {
 
 const useStyles = createStyles(({ spacing }) => ({
   filter: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs },
+  chips: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
 }));

@@ -28,7 +28,13 @@ interface SourceSheetProps {
 export function SourceSheet({ title, problem, busy, onSelect, onClose }: SourceSheetProps) {
   const { t } = useTranslation();
   return (
-    <BottomSheet visible busy={busy} title={title} subtitle={t('documents.limits')} onClose={onClose}>
+    <BottomSheet
+      visible
+      busy={busy}
+      title={title}
+      subtitle={t('documents.limits')}
+      onClose={onClose}
+    >
       {problem && <ProblemBanner problem={problem} />}
       <View>
         {SOURCES.map(({ source, icon }) => (
@@ -50,7 +56,9 @@ function ProblemBanner({ problem }: { problem: SourceProblem }) {
   const { system } = useAdapters();
 
   function openSettings() {
-    system.openSettings().catch(() => showToast(t('documents.source.settingsUnavailable'), 'error'));
+    system
+      .openSettings()
+      .catch(() => showToast(t('documents.source.settingsUnavailable'), 'error'));
   }
 
   if (problem === 'cameraDenied' || problem === 'libraryDenied') {
@@ -63,6 +71,7 @@ function ProblemBanner({ problem }: { problem: SourceProblem }) {
       />
     );
   }
-  const key = problem === 'unreadable' ? 'documents.source.unreadable' : (`errors.${problem}` as const);
+  const key =
+    problem === 'unreadable' ? 'documents.source.unreadable' : (`errors.${problem}` as const);
   return <Banner tone="danger" message={t(key)} />;
 }

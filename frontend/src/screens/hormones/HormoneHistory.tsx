@@ -50,7 +50,9 @@ export function HormoneHistory({ patientId, selection, onSelect, onAdd }: Hormon
       <CardList
         items={[...results, ...removedResults]}
         keyExtractor={(result) => result.id}
-        getSectionTitle={(result) => (result.removedAt ? t('hormones.sections.removed') : undefined)}
+        getSectionTitle={(result) =>
+          result.removedAt ? t('hormones.sections.removed') : undefined
+        }
         renderItem={(result) => (
           <ListRow
             title={formatResult(result, unit)}

@@ -72,7 +72,9 @@ export function ResultDetails({ result }: { result: HormoneResult }) {
       {isPatient && !removedAt && (
         <Banner
           message={t(
-            result.verifiedBy ? 'hormones.chart.patientNote' : 'hormones.detail.awaitingVerification',
+            result.verifiedBy
+              ? 'hormones.chart.patientNote'
+              : 'hormones.detail.awaitingVerification',
           )}
         />
       )}

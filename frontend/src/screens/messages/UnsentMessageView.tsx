@@ -33,7 +33,9 @@ export function UnsentMessageView({ item }: { item: OutboxItem<UnsentMessage> })
       {isSending ? (
         <Row gap="xs" style={styles.caption}>
           <Text variant="caption" color="textMuted">
-            {uploadProgress === null ? t('messages.unsent.sending') : t('documents.upload.sending', { percent: Math.round(uploadProgress * 100) })}
+            {uploadProgress === null
+              ? t('messages.unsent.sending')
+              : t('documents.upload.sending', { percent: Math.round(uploadProgress * 100) })}
           </Text>
           <Icon name="clock-outline" size="xs" color="textMuted" />
         </Row>
@@ -66,10 +68,7 @@ function FailureActions({ delivery }: { delivery: ReturnType<typeof useMessageDe
             {t('common.actions.delete')}
           </Text>
         </Touchable>
-        <Touchable
-          onPress={() => void delivery.retry()}
-          style={[styles.caption, styles.action]}
-        >
+        <Touchable onPress={() => void delivery.retry()} style={[styles.caption, styles.action]}>
           <Icon name="refresh" size="xs" color="danger" />
           <Text variant="captionStrong" color="danger">
             {t('messages.unsent.failed')}

@@ -73,7 +73,8 @@ export function useMessageDelivery(message: OutboxItem<UnsentMessage>) {
     errorCode,
     uploadProgress: isWaiting && status === 'sending' ? upload.progress : null,
     retry: () => (isWaiting ? uploadOutbox : messageOutbox).retry(message.id),
-    discard: () => Promise.all([messageOutbox.discard(message.id), uploadOutbox.discard(message.id)]),
+    discard: () =>
+      Promise.all([messageOutbox.discard(message.id), uploadOutbox.discard(message.id)]),
   };
 }
 

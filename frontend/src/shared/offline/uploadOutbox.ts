@@ -36,7 +36,14 @@ export const uploadOutbox = createOutbox<UnsentUpload>({
   async send({ file, ...fields }, { signal, onProgress }) {
     const url = getApiUrl('/documents');
     const { status, body } = await getAdapters()
-      .files.uploadFile({ file, url, headers: getAuthorizationHeaders(), fields, signal, onProgress })
+      .files.uploadFile({
+        file,
+        url,
+        headers: getAuthorizationHeaders(),
+        fields,
+        signal,
+        onProgress,
+      })
       .catch(() => Promise.reject(new ApiError(null)));
     if (status !== 201) throw ApiError.fromText(status, body);
 

@@ -54,7 +54,12 @@ export const hormones = {
     awaitingVerification: 'Your doctor has not verified this yet. You can change it until they do.',
     removedTitle: 'Removed on {{date}}',
   },
-  verify: { action: 'Verify', viewReport: 'View report', details: 'Details', done: 'Result verified' },
+  verify: {
+    action: 'Verify',
+    viewReport: 'View report',
+    details: 'Details',
+    done: 'Result verified',
+  },
   removal: {
     action: 'Remove result',
     reason: 'Reason',
