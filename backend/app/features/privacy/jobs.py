@@ -1,3 +1,13 @@
-from app.core.scheduler import Job
+from datetime import timedelta
 
-JOBS: list[Job] = []
+from app.core.scheduler import Job
+from app.features.privacy.deletion import send_deletion_warnings
+from app.features.privacy.exports import build_pending_exports, delete_expired_exports
+from app.features.privacy.purge import purge_due_patients
+
+JOBS = [
+    Job(build_pending_exports, timedelta(seconds=5)),
+    Job(delete_expired_exports, timedelta(minutes=10)),
+    Job(send_deletion_warnings, timedelta(minutes=5)),
+    Job(purge_due_patients, timedelta(minutes=10)),
+]

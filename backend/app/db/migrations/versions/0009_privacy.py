@@ -16,7 +16,9 @@ def upgrade() -> None:
         sa.Column("patient_id", sa.Uuid(), nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
         sa.Column("file_key", sa.Text(), nullable=True),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=True),
         sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("build_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["patient_id"],
@@ -32,4 +34,10 @@ def upgrade() -> None:
         ["patient_id", "requested_at"],
         unique=False,
     )
+    op.create_index(op.f("ix_export_request_build_due_at"), "export_request", ["build_due_at"])
     enable_patient_policy("export_request")
+    op.create_table(
+        "unlogged_purge",
+        sa.Column("patient_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("patient_id", name=op.f("pk_unlogged_purge")),
+    )

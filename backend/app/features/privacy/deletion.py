@@ -1,0 +1,116 @@
+"""Deletion requests. Nothing is removed during the grace period."""
+
+from contextlib import suppress
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select, update
+
+from app.core.context import AppContext
+from app.core.errors import RateLimitError, ServiceUnavailableError
+from app.core.mail import send_mail
+from app.core.time import get_local_date
+from app.db.rate_limits import RateLimit, commit_rate_limits
+from app.db.transaction import ActorTransaction, Transaction, begin_system_transaction
+from app.features.accounts.access import lock_patient
+from app.features.accounts.events import publish_patient_update
+from app.features.accounts.models import PatientProfile, UserAccount
+from app.features.appointments.queries import fetch_upcoming_appointments
+from app.features.audit.models import AuditAction, AuditResource
+from app.features.audit.service import Access, write_audit_entries
+from app.features.billing.models import Invoice, InvoiceStatus
+from app.features.privacy.access import authorize_own_access
+from app.features.privacy.schemas import DeletionResponse, UnpaidInvoice
+from app.features.privacy.summary import format_date
+
+GRACE_PERIOD = timedelta(days=30)
+WARNING_LEAD_TIME = timedelta(hours=48)
+# Acts as a lease: of several processes, only one mails a patient in each window.
+WARNING_ATTEMPT_LIMIT = RateLimit("deletion_warnings_per_patient", 1, timedelta(minutes=15))
+RESOURCE = AuditResource.DELETION_REQUEST
+
+WARNING_MAIL_SUBJECT = "Your Anara account will be deleted soon"
+WARNING_MAIL_BODY = """You asked us to delete your Anara account. We will do so on {purge_date}.
+After that, it cannot be restored.
+
+To keep your account, sign in to the app before that day and choose "Keep my account". To keep a
+copy, choose "Export my data" in Settings and download it before that day.
+
+If you still want your account deleted, you don't need to do anything.
+
+For help, see {public_url}/help
+"""
+
+
+async def load_deletion(transaction: Transaction, profile: PatientProfile) -> DeletionResponse:
+    invoices = await transaction.db.execute(
+        select(Invoice.id, Invoice.number, Invoice.currency, Invoice.total_minor, Invoice.due_date)
+        .filter_by(patient_id=profile.patient_id, status=InvoiceStatus.ISSUED)
+        .order_by(Invoice.due_date)
+    )
+    return DeletionResponse(
+        requested_at=profile.deletion_requested_at,
+        purge_at=(profile.deletion_requested_at or transaction.now) + GRACE_PERIOD,
+        upcoming_appointments=await fetch_upcoming_appointments(transaction, profile.patient_id),
+        unpaid_invoices=[UnpaidInvoice.model_validate(invoice) for invoice in invoices],
+    )
+
+
+async def get_deletion(transaction: ActorTransaction) -> DeletionResponse:
+    patient_id = await authorize_own_access(transaction, AuditAction.READ, RESOURCE)
+    profile = await transaction.db.get_one(PatientProfile, patient_id)
+    return await load_deletion(transaction, profile)
+
+
+async def request_deletion(transaction: ActorTransaction) -> DeletionResponse:
+    """Start the grace period. Repeating the request does not extend it."""
+    patient_id = await authorize_own_access(transaction, AuditAction.CREATE, RESOURCE)
+    profile = await lock_patient(transaction, patient_id)
+    profile.deletion_requested_at = profile.deletion_requested_at or transaction.now
+    await publish_patient_update(transaction, patient_id)
+    return await load_deletion(transaction, profile)
+
+
+async def cancel_deletion(transaction: ActorTransaction) -> DeletionResponse:
+    patient_id = await authorize_own_access(transaction, AuditAction.DELETE, RESOURCE)
+    profile = await lock_patient(transaction, patient_id)
+    profile.deletion_requested_at = None
+    profile.deletion_warned_at = None
+    await publish_patient_update(transaction, patient_id)
+    return await load_deletion(transaction, profile)
+
+
+async def send_deletion_warning(
+    context: AppContext, patient_id: UUID, email: str, time_zone: str, requested_at: datetime
+) -> None:
+    await commit_rate_limits(context, {WARNING_ATTEMPT_LIMIT: str(patient_id)})
+    purge_date = format_date(get_local_date(requested_at + GRACE_PERIOD, time_zone))
+    body = WARNING_MAIL_BODY.format(purge_date=purge_date, public_url=context.settings.public_url)
+    await send_mail(context.settings.smtp, email, WARNING_MAIL_SUBJECT, body)
+    async with begin_system_transaction(context) as transaction:
+        await transaction.db.execute(
+            update(PatientProfile)
+            .filter_by(patient_id=patient_id, deletion_requested_at=requested_at)
+            .values(deletion_warned_at=transaction.now)
+        )
+        await write_audit_entries(transaction, [patient_id], Access(AuditAction.UPDATE, RESOURCE))
+
+
+async def send_deletion_warnings(context: AppContext) -> None:
+    """Mail each patient once, in the last WARNING_LEAD_TIME of their grace period."""
+    async with begin_system_transaction(context) as transaction:
+        requested_at = PatientProfile.deletion_requested_at
+        rows = await transaction.db.execute(
+            select(
+                PatientProfile.patient_id, UserAccount.email, PatientProfile.time_zone, requested_at
+            )
+            .join_from(PatientProfile, UserAccount, UserAccount.id == PatientProfile.patient_id)
+            .where(
+                requested_at <= transaction.now - GRACE_PERIOD + WARNING_LEAD_TIME,
+                requested_at > transaction.now - GRACE_PERIOD,
+                PatientProfile.deletion_warned_at.is_(None),
+            )
+        )
+    for row in rows:
+        with suppress(RateLimitError, ServiceUnavailableError):
+            await send_deletion_warning(context, *row)
