@@ -80,7 +80,7 @@ def write_zip(
 async def write_patient_archive(
     transaction: Transaction, patient_id: UUID, stream: BinaryIO
 ) -> None:
-    """Write the ZIP to `stream`, which need not be seekable, and audit it. The caller authorizes."""
+    """Write the ZIP to `stream`, seekable or not, and audit it. The caller authorizes."""
     access = Access(AuditAction.EXPORT, AuditResource.ACCOUNT, patient_id)
     await write_audit_entries(transaction, [patient_id], access)
     data = await load_export_data(transaction, patient_id)

@@ -2,7 +2,6 @@
 
 from contextlib import suppress
 from datetime import datetime, timedelta
-from uuid import UUID
 
 from sqlalchemy import select, update
 
@@ -42,6 +41,10 @@ For help, see {public_url}/help
 """
 
 
+def get_purge_time(profile: PatientProfile, now: datetime) -> datetime:
+    return (profile.deletion_requested_at or now) + GRACE_PERIOD
+
+
 async def load_deletion(transaction: Transaction, profile: PatientProfile) -> DeletionResponse:
     invoices = await transaction.db.execute(
         select(Invoice.id, Invoice.number, Invoice.currency, Invoice.total_minor, Invoice.due_date)
@@ -50,7 +53,7 @@ async def load_deletion(transaction: Transaction, profile: PatientProfile) -> De
     )
     return DeletionResponse(
         requested_at=profile.deletion_requested_at,
-        purge_at=(profile.deletion_requested_at or transaction.now) + GRACE_PERIOD,
+        purge_at=get_purge_time(profile, transaction.now),
         upcoming_appointments=await fetch_upcoming_appointments(transaction, profile.patient_id),
         unpaid_invoices=[UnpaidInvoice.model_validate(invoice) for invoice in invoices],
     )
@@ -80,12 +83,13 @@ async def cancel_deletion(transaction: ActorTransaction) -> DeletionResponse:
     return await load_deletion(transaction, profile)
 
 
-async def send_deletion_warning(
-    context: AppContext, patient_id: UUID, email: str, time_zone: str, requested_at: datetime
-) -> None:
+async def send_deletion_warning(context: AppContext, profile: PatientProfile, email: str) -> None:
+    patient_id, requested_at = profile.patient_id, profile.deletion_requested_at
     await commit_rate_limits(context, {WARNING_ATTEMPT_LIMIT: str(patient_id)})
-    purge_date = format_date(get_local_date(requested_at + GRACE_PERIOD, time_zone))
-    body = WARNING_MAIL_BODY.format(purge_date=purge_date, public_url=context.settings.public_url)
+    purge_date = get_local_date(get_purge_time(profile, context.clock()), profile.time_zone)
+    body = WARNING_MAIL_BODY.format(
+        purge_date=format_date(purge_date), public_url=context.settings.public_url
+    )
     await send_mail(context.settings.smtp, email, WARNING_MAIL_SUBJECT, body)
     async with begin_system_transaction(context) as transaction:
         await transaction.db.execute(
@@ -99,18 +103,16 @@ async def send_deletion_warning(
 async def send_deletion_warnings(context: AppContext) -> None:
     """Mail each patient once, in the last WARNING_LEAD_TIME of their grace period."""
     async with begin_system_transaction(context) as transaction:
-        requested_at = PatientProfile.deletion_requested_at
-        rows = await transaction.db.execute(
-            select(
-                PatientProfile.patient_id, UserAccount.email, PatientProfile.time_zone, requested_at
-            )
-            .join_from(PatientProfile, UserAccount, UserAccount.id == PatientProfile.patient_id)
+        cutoff = transaction.now - GRACE_PERIOD
+        result = await transaction.db.execute(
+            select(PatientProfile, UserAccount.email)
+            .join(UserAccount, UserAccount.id == PatientProfile.patient_id)
             .where(
-                requested_at <= transaction.now - GRACE_PERIOD + WARNING_LEAD_TIME,
-                requested_at > transaction.now - GRACE_PERIOD,
+                PatientProfile.deletion_requested_at.between(cutoff, cutoff + WARNING_LEAD_TIME),
                 PatientProfile.deletion_warned_at.is_(None),
             )
         )
-    for row in rows:
+        recipients = result.all()
+    for profile, email in recipients:
         with suppress(RateLimitError, ServiceUnavailableError):
-            await send_deletion_warning(context, *row)
+            await send_deletion_warning(context, profile, email)

@@ -1,6 +1,6 @@
 """The JSON files of an export. A test fails when a table with patient data has none."""
 
-from collections.abc import Awaitable, Callable, Iterable, Sequence
+from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
@@ -62,7 +62,7 @@ def define_table_file(
 
     A PatientRecord is limited to the patient here. For any other table, `conditions` must do it.
     """
-    model = sort_column.class_
+    model = sort_column.parent.mapper.class_
     columns = [column for column in model.__table__.c if column.name not in INTERNAL_COLUMN_NAMES]
     statement = select(*columns).where(*conditions).order_by(sort_column)
     if issubclass(model, PatientRecord):
@@ -70,7 +70,7 @@ def define_table_file(
 
     async def load_rows(transaction: Transaction, patient_id: UUID) -> list[JsonObject]:
         result = await transaction.connection.execute(statement, {"patient_id": patient_id})
-        return [convert_fields(row.items()) for row in result.mappings()]
+        return [convert_fields(row._asdict()) for row in result]
 
     return DataFile(name, model, load_rows)
 
@@ -107,14 +107,14 @@ DATA_FILES = [
 ]
 
 
-def convert_fields(fields: Iterable[tuple[str, Any]]) -> JsonObject:
-    return {to_camel(name): convert_value(value) for name, value in fields}
+def convert_fields(fields: JsonObject) -> JsonObject:
+    return {to_camel(name): convert_value(value) for name, value in fields.items()}
 
 
 def convert_value(value: Any) -> Any:
     """Give models camelCase field names. A dict keeps its keys, which can be question ids."""
     if isinstance(value, BaseModel):
-        return convert_fields(value)
+        return convert_fields(dict(value))
     if isinstance(value, dict):
         return {key: convert_value(item) for key, item in value.items()}
     if isinstance(value, list):
@@ -133,7 +133,5 @@ async def load_export_data(
     values = (value for rows in data.values() for row in rows for value in row.values())
     referenced_ids = {value for value in values if isinstance(value, UUID)}
     staff = await transaction.db.execute(SELECT_STAFF.where(UserAccount.role != Role.PATIENT))
-    data["staff"] = [
-        convert_fields(row.items()) for row in staff.mappings() if row["id"] in referenced_ids
-    ]
+    data["staff"] = [convert_fields(row._asdict()) for row in staff if row.id in referenced_ids]
     return data

@@ -100,7 +100,11 @@ async def fetch_history_page(
         group_id = f"{day}_{row.visible_actor_id or actor_kind}"
         if group_id not in groups:
             groups[group_id] = AccessGroup(
-                id=group_id, day=day, actor_kind=actor_kind, staff_name=row.staff_name, activities=[]
+                id=group_id,
+                day=day,
+                actor_kind=actor_kind,
+                staff_name=row.staff_name,
+                activities=[],
             )
         groups[group_id].activities.append(AccessActivity.model_validate(row))
 
