@@ -41,6 +41,10 @@ class FixtureSession(ResponseModel):
     time_zone: str
 
 
+class CareTeamRequest(RequestModel):
+    coordinator_name: str = "Nadia Brooks"
+
+
 class PatientRequest(RequestModel):
     doctor_id: UUID
     coordinator_id: UUID
@@ -65,11 +69,13 @@ async def create_staff_member(transaction: Transaction, role: Role, full_name: s
 
 
 @router.post("/care-teams")
-async def create_fixture_care_team(context: Context) -> FixtureCareTeam:
+async def create_fixture_care_team(context: Context, body: CareTeamRequest) -> FixtureCareTeam:
     async with begin_system_transaction(context) as transaction:
         return FixtureCareTeam(
             doctor=await create_staff_member(transaction, Role.DOCTOR, "Dr Laura Finch"),
-            coordinator=await create_staff_member(transaction, Role.COORDINATOR, "Nadia Brooks"),
+            coordinator=await create_staff_member(
+                transaction, Role.COORDINATOR, body.coordinator_name
+            ),
         )
 
 

@@ -1,9 +1,12 @@
 import type { FeatureRoutes } from '../../shared/navigation';
+import { CareTeamScreen } from './CareTeamScreen';
+import { PatientScreen } from './PatientScreen';
 
 export type PatientsParamList = {
   Patient: { patientId: string };
   CareTeam: { patientId: string };
-  InvitePatient: undefined;
 };
 
-export const patientsRoutes: FeatureRoutes = {};
+export const patientsRoutes: FeatureRoutes = {
+  staff: { Patient: PatientScreen, CareTeam: CareTeamScreen },
+};

@@ -3,7 +3,7 @@ import { intakeOutbox } from './intakeOutbox';
 import { messageOutbox } from './messageOutbox';
 import { uploadOutbox } from './uploadOutbox';
 
-export interface ManagedOutbox {
+interface ManagedOutbox {
   load(): Promise<void>;
   unload(): void;
   flush(): Promise<void>;
@@ -11,9 +11,7 @@ export interface ManagedOutbox {
   subscribe(listener: () => void): () => void;
 }
 
-const outboxes = [intakeOutbox, messageOutbox, uploadOutbox].flatMap<ManagedOutbox>(
-  (outbox) => outbox ?? [],
-);
+const outboxes: ManagedOutbox[] = [intakeOutbox, messageOutbox, uploadOutbox];
 
 export async function loadOutboxes(): Promise<void> {
   await Promise.all(outboxes.map((outbox) => outbox.load()));

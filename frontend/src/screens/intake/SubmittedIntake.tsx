@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { formatDate } from '../../shared/format/dateTime';
+import { useRequestEditMutation, type Intake } from '../../shared/hooks/intake';
+import { AnswerList } from './AnswerList';
+import { ReasonSheet } from './ReasonSheet';
+import { RefusedEdits } from './RefusedEdits';
+import { StatusSummary } from './StatusSummary';
+
+/** The patient's read-only answers, and the way to ask for a change. */
+export function SubmittedIntake({ intake }: { intake: Intake }) {
+  const { t } = useTranslation();
+  const requestEdit = useRequestEditMutation(intake.patientId);
+  const [isAsking, setIsAsking] = useState(false);
+  const { editRequest, submittedAt } = intake;
+
+  return (
+    <>
+      <RefusedEdits />
+      <Card>
+        <StatusSummary
+          icon="clipboard-check-outline"
+          tone="success"
+          title={t('intake.submitted.title', { date: formatDate(submittedAt ?? '', 'dayMonth') })}
+          message={t('intake.submitted.message')}
+        />
+        {editRequest?.declineReason && editRequest.decidedAt && (
+          <Banner
+            title={t('intake.editRequest.declinedTitle')}
+            message={t('intake.editRequest.declinedMessage', {
+              date: formatDate(editRequest.decidedAt, 'dayMonth'),
+              reason: editRequest.declineReason,
+            })}
+          />
+        )}
+        {editRequest?.status === 'open' ? (
+          <Banner
+            tone="warning"
+            icon="clock-outline"
+            title={t('intake.editRequest.openTitle')}
+            message={t('intake.editRequest.openMessage', {
+              date: formatDate(editRequest.createdAt, 'dayMonth'),
+              reason: editRequest.reason,
+            })}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            size="small"
+            icon="pencil-outline"
+            label={t('intake.editRequest.ask')}
+            requiresConnection
+            onPress={() => setIsAsking(true)}
+          />
+        )}
+      </Card>
+      <AnswerList intake={intake} />
+      {isAsking && (
+        <ReasonSheet
+          text={{
+            title: t('intake.editRequest.ask'),
+            label: t('intake.editRequest.reasonLabel'),
+            hint: t('intake.editRequest.reasonHint'),
+            required: t('intake.editRequest.reasonRequired'),
+            submit: t('intake.editRequest.send'),
+            success: t('intake.editRequest.sent'),
+          }}
+          mutation={requestEdit}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { CareTeamScreen } from '../../src/screens/patients/CareTeamScreen';
+import { createApiError, stubRoute } from '../support/api';
+import type { Role } from '../support/app';
+import { patient } from '../support/fixtures';
+import { renderWithProviders } from '../support/render';
+
+async function renderCareTeam(role: Role) {
+  stubRoute('get', '/patients/{patientId}', patient);
+  stubRoute('get', '/staff', [
+    patient.doctor!,
+    patient.coordinator!,
+    { id: 'doctor-2', role: 'doctor', fullName: 'Dr Daniel Reyes' },
+  ]);
+  await renderWithProviders(<CareTeamScreen />, { role, params: { patientId: patient.id } });
+  await screen.findByText('Dr Helen Marsh');
+}
+
+function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+test('the doctor can change nothing', async () => {
+  await renderCareTeam('doctor');
+
+  expect(screen.queryByRole('button', { name: /Change|Discharge/ })).toBeNull();
+});
+
+test('a handover offers only the other members of that role', async () => {
+  await renderCareTeam('coordinator');
+
+  pressButton('Change doctor');
+
+  expect(await screen.findByRole('radio')).toHaveTextContent(/Dr Daniel Reyes/);
+});
+
+test('a handover without a candidate says so', async () => {
+  await renderCareTeam('coordinator');
+
+  pressButton('Change coordinator');
+
+  expect(await screen.findByText('Nobody else to choose')).toBeOnTheScreen();
+});
+
+test('a refused handover shows the reason', async () => {
+  const refusal = createApiError(422, 'invalid_staff_member');
+  const handover = stubRoute('post', '/patients/{patientId}/handover', refusal);
+  await renderCareTeam('coordinator');
+  pressButton('Change doctor');
+
+  fireEvent.press(await screen.findByRole('radio'));
+  pressButton('Hand over');
+
+  expect(await screen.findByText(/no longer available/)).toBeOnTheScreen();
+  expect(handover.mock.lastCall?.[0].body).toEqual({ role: 'doctor', staffId: 'doctor-2' });
+});
