@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { CardList } from '../../components/CardList';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import type { Schemas } from '../../shared/api/types';
+import { formatCurrency } from '../../shared/format/currency';
+import { formatDate } from '../../shared/format/dateTime';
+import { useInvoicesQuery, useUnpaidTotalsQuery, type Invoice } from '../../shared/hooks/billing';
+import { InvoiceStatusBadge } from './InvoiceStatusBadge';
+
+const SECTIONS = ['drafts', 'open', 'history'] as const;
+const SECTION_BY_STATUS = {
+  draft: 'drafts',
+  issued: 'open',
+  failed: 'open',
+  paid: 'history',
+  void: 'history',
+} as const;
+
+function groupBySection(invoices: Invoice[]): Invoice[] {
+  return SECTIONS.flatMap((section) =>
+    invoices.filter((invoice) => SECTION_BY_STATUS[invoice.status] === section),
+  );
+}
+
+interface InvoiceListProps {
+  patientId: string;
+  emptyMessage: string;
+}
+
+export function InvoiceList({ patientId, emptyMessage }: InvoiceListProps) {
+  const { t } = useTranslation();
+  const query = useInvoicesQuery(patientId);
+  const { data: totals = [], refetch: refetchTotals } = useUnpaidTotalsQuery(patientId);
+
+  return (
+    <QueryBoundary query={query}>
+      {(invoices) => (
+        <CardList
+          variant="cards"
+          items={groupBySection(invoices)}
+          keyExtractor={(invoice) => invoice.id}
+          renderItem={(invoice) => <InvoiceListItem invoice={invoice} />}
+          getSectionTitle={({ status }) => t(`billing.list.sections.${SECTION_BY_STATUS[status]}`)}
+          pagination={query}
+          onRefresh={() => Promise.all([query.refetch(), refetchTotals()])}
+          header={totals.length > 0 && <BalanceCard totals={totals} />}
+          empty={
+            <EmptyState
+              illustration="billing"
+              title={t('billing.list.emptyTitle')}
+              message={emptyMessage}
+            />
+          }
+        />
+      )}
+    </QueryBoundary>
+  );
+}
+
+function BalanceCard({ totals }: { totals: Schemas['UnpaidTotal'][] }) {
+  const { t } = useTranslation();
+  return (
+    <Card variant="hero">
+      <Text variant="labelStrong" color="onHeroMuted">
+        {t('billing.list.balance')}
+      </Text>
+      {totals.map(({ currency, totalMinor, invoiceCount }) => (
+        <Row key={currency} accessible wrap align="baseline" justify="space-between">
+          <Text variant="title" color="onHero">
+            {formatCurrency(totalMinor, currency)}
+          </Text>
+          <Text variant="label" color="onHeroMuted">
+            {t('billing.list.invoiceCount', { count: invoiceCount })}
+          </Text>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+function InvoiceListItem({ invoice }: { invoice: Invoice }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { items, number, issuedAt } = invoice;
+  const description = items[0]?.description ?? '';
+
+  return (
+    <Card onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}>
+      <Stack gap="xs">
+        <Row wrap justify="space-between">
+          <Text variant="heading" color={invoice.status === 'void' ? 'textMuted' : 'text'}>
+            {formatCurrency(invoice.totalMinor, invoice.currency)}
+          </Text>
+          <InvoiceStatusBadge invoice={invoice} />
+        </Row>
+        <Text numberOfLines={2}>
+          {items.length > 1
+            ? t('billing.list.moreItems', { description, count: items.length - 1 })
+            : description}
+        </Text>
+        <Text variant="label" color="textMuted">
+          {number && issuedAt
+            ? t('billing.list.issued', { number, date: formatDate(issuedAt, 'short') })
+            : t('billing.list.notIssued')}
+        </Text>
+      </Stack>
+    </Card>
+  );
+}
