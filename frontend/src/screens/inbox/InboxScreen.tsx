@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/CardList';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -10,6 +12,7 @@ import { SearchField } from '../../components/SearchField';
 import { Row } from '../../components/Stack';
 import { useInboxCountsQuery, useInboxQuery, type InboxFilter } from '../../shared/hooks/inbox';
 import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
+import { useSession } from '../../shared/stores/session';
 import { InboxRow } from './InboxRow';
 
 const SEARCH_DELAY_MS = 250;
@@ -17,6 +20,7 @@ const MAX_TERM_LENGTH = 120;
 
 export function InboxScreen() {
   const { t } = useTranslation();
+  const { role } = useSession();
   const [searchText, setSearchText] = useState('');
   const [needsReply, setNeedsReply] = useState(false);
   const filter = { term: useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS), needsReply };
@@ -28,7 +32,7 @@ export function InboxScreen() {
   }
 
   const header = (
-    <ScreenHeader title={t('inbox.title')}>
+    <ScreenHeader title={t('inbox.title')} trailing={role === 'coordinator' && <InviteButton />}>
       <SearchField
         label={t('inbox.searchLabel')}
         value={searchText}
@@ -58,6 +62,19 @@ export function InboxScreen() {
         )}
       </QueryBoundary>
     </Screen>
+  );
+}
+
+function InviteButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="account-plus-outline"
+      variant="secondary"
+      label={t('inbox.invite.title')}
+      onPress={() => navigation.navigate('InvitePatient')}
+    />
   );
 }
 

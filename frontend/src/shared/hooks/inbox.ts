@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { sendRequest } from '../api/client';
 import { queryKeys } from '../api/queryKeys';
 import type { Schemas } from '../api/types';
@@ -41,5 +41,12 @@ export function useInboxCountsQuery({ enabled = true } = {}) {
     queryKey: queryKeys.list('inboxCounts'),
     queryFn: ({ signal }) => sendRequest('get', '/inbox/counts', { signal }),
     enabled,
+  });
+}
+
+export function useInvitePatientMutation() {
+  return useMutation({
+    mutationFn: (body: Schemas['InvitationRequest']) =>
+      sendRequest('post', '/invitations', { body }),
   });
 }

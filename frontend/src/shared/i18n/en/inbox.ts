@@ -32,5 +32,17 @@ export const inbox = {
     message: 'A conversation appears here when the patient wrote last.',
   },
   showAll: 'Show all patients',
+  invite: {
+    title: 'Invite a patient',
+    introduction:
+      'We email them an invitation. When they register with this address, you and the doctor you choose become their care team.',
+    nameLabel: 'Full name',
+    nameRequired: 'Enter their name',
+    emailLabel: 'Email address',
+    emailHint: 'If this address already has an account, nothing changes and no email is sent.',
+    doctorRequired: 'Choose their doctor',
+    submit: 'Send invitation',
+    saved: 'Done. They appear in your Inbox once they register.',
+  },
   errors: {},
 } as const;
