@@ -46,7 +46,7 @@ def serialize_key(key: PrivateKey) -> str:
 def has_valid_signature(token: str, key: PrivateKey, algorithm: str) -> bool:
     """Check the signature only, because tests run on their own clock."""
     try:
-        jwt.PyJWS().decode(token, key.public_key(), algorithms=[algorithm])
+        jwt.PyJWS().decode(token, jwt.Key.load(key.public_key(), algorithm), algorithms=[algorithm])
     except jwt.PyJWTError:
         return False
     return True

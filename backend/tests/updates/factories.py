@@ -10,3 +10,7 @@ def send_post(author, patient, **fields):
 
 async def post_update(author, patient, **fields):
     return get_json(await send_post(author, patient, **fields))
+
+
+async def list_feed(patient):
+    return get_json(await patient.client.get(f"/patients/{patient.id}/updates"))["items"]

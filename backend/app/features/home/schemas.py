@@ -13,7 +13,6 @@ class HomeResponse(ResponseModel):
     status: PatientStatus
     deletion_requested_at: datetime | None
     doctor_name: str | None
-    coordinator_name: str | None
     clinic_time_zone: str
     intake: IntakeProgress
     next_appointment: AppointmentResponse | None

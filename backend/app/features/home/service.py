@@ -32,7 +32,6 @@ SELECT_OVERVIEW = (
         PatientProfile.status,
         PatientProfile.deletion_requested_at,
         build_staff_name_select(PatientProfile.assigned_doctor_id).label("doctor_name"),
-        build_staff_name_select(PatientProfile.coordinator_id).label("coordinator_name"),
         UNREAD_COUNT.label("unread_message_count"),
         select(func.count())
         .where(Update.patient_id == READER_ID, Update.read_at.is_(None))

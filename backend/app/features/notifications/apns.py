@@ -18,7 +18,9 @@ INVALID_TOKEN_REASONS = {"BadDeviceToken", "ExpiredToken", "Unregistered"}
 @lru_cache(maxsize=1)
 def sign_provider_token(team_id: str, key_id: str, private_key: str, issued_at: int) -> str:
     claims = {"iss": team_id, "iat": issued_at}
-    return jwt.encode(claims, private_key, algorithm="ES256", headers={"kid": key_id})
+    return jwt.encode(
+        claims, jwt.Key.load(private_key, "ES256"), algorithm="ES256", headers={"kid": key_id}
+    )
 
 
 class ApnsClient:

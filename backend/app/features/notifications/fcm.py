@@ -50,7 +50,8 @@ class FcmClient:
             "iat": now,
             "exp": now + ASSERTION_LIFETIME,
         }
-        assertion = jwt.encode(claims, account.private_key.get_secret_value(), algorithm="RS256")
+        key = jwt.Key.load(account.private_key.get_secret_value(), "RS256")
+        assertion = jwt.encode(claims, key, algorithm="RS256")
         response = await self._http_client.post(
             account.token_uri, data={"grant_type": OAUTH_GRANT_TYPE, "assertion": assertion}
         )
