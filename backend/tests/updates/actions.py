@@ -1,4 +1,4 @@
-"""Staff actions through the API. Each `prepare_…` adds a record and returns the action's request."""
+"""Staff actions through the API. Each `prepare_…` adds a record and returns an action on it."""
 
 from dataclasses import dataclass, field
 from datetime import timedelta
@@ -84,7 +84,7 @@ async def prepare_verification(scenario):
 
 async def prepare_document_review(scenario):
     document = await upload_document(scenario.patient)
-    url = f"/documents/{document['id']}"
+    url = f"/documents/{document['id']}/metadata"
     return StaffAction(scenario.doctor, url, "document", document["id"], method="GET")
 
 

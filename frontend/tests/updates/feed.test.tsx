@@ -30,7 +30,9 @@ test('opening the feed marks only its unread entries as read', async () => {
 
   await renderWithProviders(<UpdatesScreen />);
 
-  await waitFor(() => expect(markRead.mock.lastCall?.[0].body).toEqual({ updateIds: ['update-1'] }));
+  await waitFor(() =>
+    expect(markRead.mock.lastCall?.[0].body).toEqual({ updateIds: ['update-1'] }),
+  );
 });
 
 test('an entry keeps its mark after it has been marked read', async () => {
