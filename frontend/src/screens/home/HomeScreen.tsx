@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { Row } from '../../components/Stack';
 import { useHomeQuery } from '../../shared/hooks/home';
 import { NotificationPrompt } from '../notifications/NotificationPrompt';
-import { AppointmentCard } from './AppointmentCard';
+import { AppointmentHero } from './AppointmentHero';
 import { HomeHeader } from './HomeHeader';
 import { IntakeCard } from './IntakeCard';
 import { LatestUpdates } from './LatestUpdates';
@@ -32,7 +32,7 @@ export function HomeScreen() {
                 }}
               />
             )}
-            <AppointmentCard home={home} />
+            <AppointmentHero home={home} />
             <IntakeCard intake={home.intake} />
             <Row wrap gap="md" align="stretch">
               <MessagesTile unreadCount={home.unreadMessageCount} />

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Schemas } from '../../shared/api/types';
 import { formatDate, formatDateTime } from '../../shared/format/dateTime';
 import { i18n } from '../../shared/i18n';
+import { formatCycleType } from '../cycles/format';
 
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_BODY_LENGTH = 2000;
@@ -24,10 +25,7 @@ function getTargetLabel({ type, name }: Schemas['LinkTarget']): string {
     case 'appointment':
       return i18n.t(name === 'video' ? 'updates.targets.video' : 'updates.targets.in_person');
     case 'cycle':
-      if (name === 'egg_freezing') return i18n.t('updates.targets.egg_freezing');
-      return i18n.t(name === 'other' ? 'updates.targets.otherCycle' : 'updates.targets.cycle', {
-        name,
-      });
+      return formatCycleType(name as Schemas['CycleType']);
     default:
       return name;
   }

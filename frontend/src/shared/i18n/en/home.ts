@@ -8,21 +8,13 @@ export const home = {
     message: 'You asked us to delete your account. You can still change your mind.',
     action: 'Review the request',
   },
-  appointment: {
-    overline: 'Next appointment · {{when}}',
-    clinicTime: '{{time}} at the clinic',
-    video: 'Video with {{doctorName}}',
-    in_person: 'In person with {{doctorName}}',
-    confirmed: 'Confirmed',
-    requested: 'Requested',
-  },
+  welcome: 'Welcome to Anara',
+  nextAppointment: 'Next appointment · {{when}}',
   noDoctor: {
-    overline: 'Welcome to Anara',
     title: 'Your care team is being arranged',
     message: 'You can start your questionnaire now, and book as soon as you have a doctor.',
   },
   booking: {
-    welcome: 'Welcome to Anara',
     overline: 'No upcoming appointments',
     title: 'Book an appointment',
     message: 'By video or in person, at a time that suits you',

@@ -35,9 +35,6 @@ export const updates = {
   },
   targets: {
     hormone_result: '{{name}} result',
-    cycle: '{{name}} cycle',
-    egg_freezing: 'Egg freezing cycle',
-    otherCycle: 'Treatment cycle',
     video: 'Video appointment',
     in_person: 'In-person appointment',
     invoice: 'Invoice {{name}}',

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StatusBadge } from '../../components/StatusBadge';
 import type { Schemas } from '../../shared/api/types';
 import { formatClinicTime, formatDateTime, formatDaysUntil } from '../../shared/format/dateTime';
 import { useTimeDependentText } from '../../shared/hooks/useTimeDependentText';
 import { navigateToTab } from '../../shared/navigation';
+import { AppointmentStatusBadge } from '../appointments/AppointmentStatusBadge';
+import { describeAppointment, MODE_ICONS } from '../appointments/presentation';
 import { HeroCard } from './HeroCard';
 
 /** The next appointment, or else whether and how the patient can book one. */
-export function AppointmentCard({ home }: { home: Schemas['HomeResponse'] }) {
+export function AppointmentHero({ home }: { home: Schemas['HomeResponse'] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { nextAppointment, doctorName, status } = home;
@@ -19,7 +20,7 @@ export function AppointmentCard({ home }: { home: Schemas['HomeResponse'] }) {
   if (doctorName === null) {
     return (
       <HeroCard
-        overline={t('home.noDoctor.overline')}
+        overline={t('home.welcome')}
         title={t('home.noDoctor.title')}
         message={t('home.noDoctor.message')}
       />
@@ -37,7 +38,7 @@ export function AppointmentCard({ home }: { home: Schemas['HomeResponse'] }) {
   }
   return (
     <HeroCard
-      overline={t(status === 'registering' ? 'home.booking.welcome' : 'home.booking.overline')}
+      overline={t(status === 'registering' ? 'home.welcome' : 'home.booking.overline')}
       title={t('home.booking.title')}
       message={t('home.booking.message')}
       detail={{ icon: 'calendar-plus', text: t('home.booking.doctor', { doctorName }) }}
@@ -54,30 +55,17 @@ interface NextAppointmentProps {
 function NextAppointment({ appointment, clinicTimeZone }: NextAppointmentProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, start, mode, status, doctorName } = appointment;
+  const { id, start, mode, status } = appointment;
   const when = useTimeDependentText(() => formatDaysUntil(start));
   const clinicTime = formatClinicTime(start, clinicTimeZone);
 
   return (
     <HeroCard
-      overline={t('home.appointment.overline', { when })}
-      badge={
-        status === 'confirmed' ? (
-          <StatusBadge tone="success" icon="check" label={t('home.appointment.confirmed')} />
-        ) : (
-          <StatusBadge
-            tone="warning"
-            icon="clock-outline"
-            label={t('home.appointment.requested')}
-          />
-        )
-      }
+      overline={t('home.nextAppointment', { when })}
+      badge={<AppointmentStatusBadge status={status} />}
       title={formatDateTime(start)}
-      message={clinicTime ? t('home.appointment.clinicTime', { time: clinicTime }) : undefined}
-      detail={{
-        icon: mode === 'video' ? 'video-outline' : 'map-marker-outline',
-        text: t(`home.appointment.${mode}`, { doctorName }),
-      }}
+      message={clinicTime ? t('appointments.time.atClinic', { time: clinicTime }) : undefined}
+      detail={{ icon: MODE_ICONS[mode], text: describeAppointment(appointment) }}
       onPress={() => navigation.navigate('Appointment', { appointmentId: id })}
     />
   );
