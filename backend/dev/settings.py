@@ -4,6 +4,8 @@ import json
 from pathlib import Path
 from typing import Any
 
+from pydantic import BaseModel, SecretStr
+
 from app.core.keysets import generate_key_settings
 from app.core.settings import Settings
 
@@ -45,3 +47,16 @@ def create_dev_settings(database_url: str, data_directory: Path, **overrides: An
 
 def create_smtp_settings(port: int) -> dict[str, Any]:
     return {"host": "127.0.0.1", "port": port, "sender": "portal@anara.example", "security": "none"}
+
+
+def build_environment(settings: BaseModel, prefix: str = "") -> dict[str, str]:
+    """Return the environment variables that reproduce `settings`."""
+    environment: dict[str, str] = {}
+    for name, value in settings:
+        variable = f"{prefix}{name.upper()}"
+        if isinstance(value, BaseModel):
+            environment |= build_environment(value, f"{variable}_")
+        elif value is not None:
+            is_secret = isinstance(value, SecretStr)
+            environment[variable] = value.get_secret_value() if is_secret else str(value)
+    return environment

@@ -6,7 +6,8 @@ import subprocess
 from pathlib import Path
 from tempfile import mkdtemp
 
-from tests.operations.processes import find_free_port, find_program
+from dev.processes import find_free_port
+from tests.operations.programs import find_program
 
 
 class TemporaryCluster:

@@ -13,10 +13,10 @@ from app.features.billing.models import Invoice
 from app.features.documents.models import Document
 from app.features.messages.models import Message
 from dev.payment.server import sign_event
+from dev.processes import find_free_port, run_server_process, wait_for_port, wait_until
 from tests.appointments.factories import create_slot
 from tests.billing.factories import create_intent, create_invoice
 from tests.documents.factories import SMALL_PDF, build_upload_request
-from tests.operations.processes import find_free_port, run_server_process, wait_for_port, wait_until
 from tests.support.database import list_rows
 
 PATIENT_COUNT = 8

@@ -9,8 +9,9 @@ import pytest
 import socketio
 from httpx import AsyncClient
 
+from dev.processes import find_free_port, run_process, wait_for_port
 from tests.documents.factories import SMALL_PDF, build_upload_request
-from tests.operations.processes import find_free_port, find_program, run_process, wait_for_port
+from tests.operations.programs import find_program
 
 PROXY_CONFIG_FILE = Path(__file__).parents[3] / "deploy/nginx.conf"
 MAIN_CONFIG = """

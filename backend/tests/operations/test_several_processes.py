@@ -4,14 +4,8 @@ import pytest
 from httpx import AsyncClient
 
 from app.features.registration.models import Invitation
-from tests.operations.processes import (
-    find_free_port,
-    find_program,
-    run_process,
-    run_server_process,
-    wait_for_port,
-    wait_until,
-)
+from dev.processes import find_free_port, run_process, run_server_process, wait_for_port, wait_until
+from tests.operations.programs import find_program
 from tests.support.database import list_rows
 from tests.support.events import RecordingSocket
 

@@ -4,7 +4,7 @@ from zipfile import ZipFile
 
 import pytest
 
-from tests.operations.processes import find_program
+from tests.operations.programs import find_program
 
 BACKEND_DIRECTORY = Path(__file__).parents[2]
 

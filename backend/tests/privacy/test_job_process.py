@@ -14,9 +14,9 @@ from app.features.accounts.models import PatientProfile
 from app.features.documents.uploads import MAX_UPLOAD_BYTES
 from app.features.privacy.exports import build_pending_exports
 from app.features.privacy.purge import purge_due_patients
+from dev.settings import build_environment
 from tests.documents.factories import list_stored_files, upload_document
 from tests.privacy.factories import get_export, request_deletion, request_export
-from tests.support.cli import build_environment
 from tests.support.database import list_rows
 
 BACKEND_DIRECTORY = Path(__file__).parents[2]

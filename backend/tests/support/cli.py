@@ -2,23 +2,10 @@
 
 import pytest
 from anyio import to_thread
-from pydantic import BaseModel, SecretStr
 from typer.testing import CliRunner
 
 from app.cli.main import cli
-
-
-def build_environment(settings, prefix=""):
-    """Return the environment variables that reproduce `settings`."""
-    environment = {}
-    for name, value in settings:
-        variable = f"{prefix}{name.upper()}"
-        if isinstance(value, BaseModel):
-            environment |= build_environment(value, f"{variable}_")
-        elif value is not None:
-            is_secret = isinstance(value, SecretStr)
-            environment[variable] = value.get_secret_value() if is_secret else str(value)
-    return environment
+from dev.settings import build_environment
 
 
 @pytest.fixture
