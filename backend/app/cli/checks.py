@@ -62,6 +62,8 @@ async def check_files(context: AppContext) -> None:
     for directory in (settings.storage_directory, settings.purge_log_file.parent):
         directory.mkdir(mode=0o700, parents=True, exist_ok=True)
         TemporaryFile(dir=directory).close()
+    # An existing log lets a restore tell "no purges yet" from "the log was lost".
+    settings.purge_log_file.open("a").close()
     for text_file in (settings.clinic.terms_file, settings.clinic.privacy_file):
         text_file.read_text(encoding="utf-8")
 

@@ -21,20 +21,23 @@ class TemporaryCluster:
         command = [find_program("pg_config"), "--bindir"]
         self._bin_directory = Path(subprocess.check_output(command, text=True).strip())
 
-    def run_program(self, name, *arguments):
+    def run_server_program(self, name, *arguments):
         command = [self._bin_directory / name, *arguments]
         options = {"user": self._user, "cwd": self.directory, "stdout": subprocess.DEVNULL}
         subprocess.run(command, check=True, **options)
+
+    def run_client(self, name, *arguments):
+        subprocess.run([self._bin_directory / name, *arguments], check=True)
 
     def create(self):
         self.directory = Path(mkdtemp())
         if self._user:
             shutil.chown(self.directory, self._user)
-        self.run_program(
+        self.run_server_program(
             "initdb", "data", "--username=postgres", "--auth=trust", "--no-sync", "--encoding=UTF8"
         )
         self.start()
-        self.run_program(
+        self.run_client(
             "psql",
             f"postgresql://postgres@127.0.0.1:{self.port}",
             "--command=CREATE ROLE anara LOGIN CREATEROLE",
@@ -43,11 +46,13 @@ class TemporaryCluster:
 
     def start(self):
         options = f"-h 127.0.0.1 -p {self.port} -k {self.directory}"
-        self.run_program("pg_ctl", "start", "--pgdata=data", "--log=log", "--options", options)
+        self.run_server_program(
+            "pg_ctl", "start", "--pgdata=data", "--log=log", "--options", options
+        )
 
     def crash(self):
         """Stop without a checkpoint, so that the next start runs crash recovery."""
-        self.run_program("pg_ctl", "stop", "--pgdata=data", "--mode=immediate")
+        self.run_server_program("pg_ctl", "stop", "--pgdata=data", "--mode=immediate")
 
     def destroy(self):
         self.crash()
