@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { createPatient, requestDevRoute } from './support/api';
 import { openLink, setAppState, tapNotification } from './support/device';
 import { expect, test } from './support/fixtures';
+import { openPatientView } from './support/intakeSteps';
 import { openMessagesTab, postMessage } from './support/messageSteps';
 import { signInThroughUi } from './support/signIn';
 import {
   addResult,
   listPushes,
-  openPatientSummary,
   postUpdate,
   turnOnNotifications,
   waitForPush,
@@ -29,7 +29,7 @@ test('notification: a post linked to a result shows on Home, and its push opens 
   await turnOnNotifications(patientPage);
   const doctorPage = await openApp(doctor.email);
 
-  await openPatientSummary(doctorPage, patient.fullName);
+  await openPatientView(doctorPage, patient.fullName);
   await doctorPage.getByRole('button', { name: 'Post update' }).click();
   await doctorPage.getByRole('textbox', { name: 'Title' }).fill('About your AMH result');
   await doctorPage.getByRole('textbox', { name: 'Update' }).fill('Let us talk on Thursday.');
@@ -155,7 +155,7 @@ test('a withdrawn post leaves the patient’s Home', async ({ careTeam, doctorAp
   await expect(patientPage.getByText('Your plan')).toBeVisible();
   const doctorPage = await openApp(doctor.email);
 
-  await openPatientSummary(doctorPage, patient.fullName);
+  await openPatientView(doctorPage, patient.fullName);
   await doctorPage.getByRole('button', { name: /^Updates/ }).click();
   await doctorPage.getByRole('button', { name: 'Withdraw' }).click();
   await doctorPage.getByRole('alertdialog').getByRole('button', { name: 'Withdraw' }).click();

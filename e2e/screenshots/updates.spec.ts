@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 import { createPatient } from '../support/api';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { openPatientView } from '../support/intakeSteps';
 import { captureScreen } from '../support/screenshots';
-import { addResult, openPatientSummary, postUpdate } from '../support/updateSteps';
+import { addResult, postUpdate } from '../support/updateSteps';
 
 const LONG_TITLE =
   'Everything you need to know before you travel to London for your egg collection';
@@ -88,7 +89,7 @@ test('Home when it cannot load', async ({ careTeam, openApp }) => {
 test('Tasks', async ({ careTeam, openApp }) => {
   for (const [email, text, name] of [
     ['doctor@anara.example', 'Bookings to confirm', 'tasks-doctor'],
-    ['coordinator@anara.example', 'waiting', 'tasks-coordinator'],
+    ['coordinator@anara.example', 'New documents', 'tasks-coordinator'],
     [careTeam.doctor.email, 'Nothing is waiting', 'tasks-empty'],
   ] as const) {
     const page = await openApp(email);
@@ -100,7 +101,7 @@ test('Tasks', async ({ careTeam, openApp }) => {
 test('the care team’s feed and composer', async ({ careTeam, doctorApi, openApp }) => {
   const { doctor, patient } = careTeam;
   const page = await openApp(doctor.email);
-  await openPatientSummary(page, patient.fullName);
+  await openPatientView(page, patient.fullName);
   await page.getByRole('button', { name: /^Updates/ }).click();
   await captureWithText(page, 'No updates yet', 'staff-updates-empty');
 

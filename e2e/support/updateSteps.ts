@@ -31,12 +31,6 @@ export async function addResult(api: APIRequestContext, patientId: string): Prom
   return data.id;
 }
 
-/** Starts in the Inbox, and goes through the patient's thread. */
-export async function openPatientSummary(page: Page, patientName: string): Promise<void> {
-  await page.getByRole('button', { name: new RegExp(`^${patientName},`) }).click();
-  await page.getByRole('button', { name: 'Open patient record' }).click();
-}
-
 export function waitForTokenRegistration(page: Page) {
   return page.waitForResponse(
     (response) =>

@@ -1,8 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { AxiosAdapter } from 'axios';
 import { HomeScreen } from '../../src/screens/home/HomeScreen';
 import type { Schemas } from '../../src/shared/api/types';
-import { adapters } from '../support/adapters';
-import { createApiError, stubRoute } from '../support/api';
+import { httpClient } from '../../src/shared/api/client';
+import { adapters, device } from '../support/adapters';
+import { createApiError, createNetworkError, stubRoute } from '../support/api';
+import { terminateApp } from '../support/app';
 import { renderWithProviders } from '../support/render';
 import { createUpdate, RECORD_ID } from '../updates/fixtures';
 import { createHome, intake } from './fixtures';
@@ -81,7 +84,7 @@ test.each([
   [{ percent: 0 }, 'Takes about 6 minutes'],
   [{ percent: 64, remainingQuestionCount: 1 }, 'About a minute to go'],
   [{ percent: 100 }, 'Ready to submit'],
-  [{ percent: 100, status: 'submitted' as const }, 'Sent to your care team'],
+  [{ percent: 100, status: 'submitted' as const }, 'Submitted'],
 ])('the questionnaire with %j says "%s"', async (progress, expectedText) => {
   await renderHome({ intake: { ...intake, ...progress } });
 
@@ -133,4 +136,25 @@ test('Settings stays reachable when Home cannot load', async () => {
   await screen.findByText('We couldn’t load this');
 
   expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+test('a cold Home needs one request', async () => {
+  const sendHttpRequest = jest.fn(httpClient.defaults.adapter as AxiosAdapter);
+  httpClient.defaults.adapter = sendHttpRequest;
+
+  await renderHome({ intake: { ...intake, status: 'submitted' }, nextAppointment: appointment });
+
+  expect(sendHttpRequest.mock.calls.map(([config]) => config.url)).toEqual(['/home']);
+});
+
+test('a cached Home renders with no request awaited', async () => {
+  await renderHome({ unreadMessageCount: 2 });
+  await waitFor(() => expect(device.encryptedValues.get('query-cache')).toContain('Priya'));
+  terminateApp();
+  stubRoute('get', '/home', createNetworkError());
+
+  await renderWithProviders(<HomeScreen />);
+
+  expect(screen.getByText('2 unread')).toBeOnTheScreen();
+  await screen.findByText('Not now');
 });

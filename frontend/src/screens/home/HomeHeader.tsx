@@ -11,6 +11,8 @@ import { useTimeDependentText } from '../../shared/hooks/useTimeDependentText';
 
 const AFTERNOON_START_HOUR = 12;
 const EVENING_START_HOUR = 18;
+/** A longer name would break across lines in the large title. */
+const MAX_LARGE_NAME_LENGTH = 8;
 
 function getDayPeriod() {
   const hour = toZonedMoment(Date.now()).hour();
@@ -24,6 +26,7 @@ export function HomeHeader({ home }: { home: Schemas['HomeResponse'] | undefined
   const navigation = useNavigation();
   const greeting = useTimeDependentText(() => t(`home.greeting.${getDayPeriod()}`));
   const unreadCount = home?.unreadUpdateCount ?? 0;
+  const title = home ? getFirstName(home.fullName) : t('home.title');
   const openSettings = () => navigation.navigate('PatientSettings');
 
   const settingsButton = home ? (
@@ -42,7 +45,8 @@ export function HomeHeader({ home }: { home: Schemas['HomeResponse'] | undefined
   return (
     <ScreenHeader
       overline={greeting}
-      title={home ? getFirstName(home.fullName) : t('home.title')}
+      variant={title.length > MAX_LARGE_NAME_LENGTH ? 'compact' : 'large'}
+      title={title}
       leading={settingsButton}
       trailing={
         <IconButton

@@ -6,7 +6,9 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { Schemas } from '../../shared/api/types';
+import { useIntakeQuery } from '../../shared/hooks/intake';
 import { i18n } from '../../shared/i18n';
+import { useSession } from '../../shared/stores/session';
 
 type Intake = Schemas['IntakeProgress'];
 
@@ -23,6 +25,8 @@ export function IntakeCard({ intake }: { intake: Intake }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { percent, status } = intake;
+  // Loads a draft in the background, so that it can be opened and answered offline.
+  useIntakeQuery(useSession().userId, { enabled: status === 'draft' });
 
   return (
     <Card onPress={() => navigation.navigate('Intake')}>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
@@ -9,7 +10,10 @@ import { formatCurrency } from '../../shared/format/currency';
 import { formatDate, getDateKey } from '../../shared/format/dateTime';
 import { i18n } from '../../shared/i18n';
 import { navigateToTab } from '../../shared/navigation';
-import { createStyles } from '../../shared/theme';
+
+const MIN_TILE_WIDTH = 130;
+/** The approximate width of a digit in a tile's title. */
+const CHARACTER_WIDTH = 13;
 
 export function MessagesTile({ unreadCount }: { unreadCount: number }) {
   const { t } = useTranslation();
@@ -65,9 +69,12 @@ interface TileProps {
 }
 
 function Tile({ icon, title, caption, onPress }: TileProps) {
-  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const characterCount = Math.max(...title.split('\n').map((line) => line.length));
+  // Two tiles share a row until a long amount or large text needs the full width.
+  const flexBasis = Math.max(MIN_TILE_WIDTH, characterCount * CHARACTER_WIDTH) * fontScale;
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card onPress={onPress} style={{ flexBasis, flexGrow: 1, flexShrink: 1 }}>
       <IconTile icon={icon} />
       <Stack gap="xxs">
         <Text variant="heading">{title}</Text>
@@ -78,8 +85,3 @@ function Tile({ icon, title, caption, onPress }: TileProps) {
     </Card>
   );
 }
-
-const useStyles = createStyles(() => ({
-  // Two tiles share a row until one needs more width for a long amount or large text.
-  tile: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
-}));

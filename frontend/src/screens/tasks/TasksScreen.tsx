@@ -17,17 +17,9 @@ export function TasksScreen() {
   const isDoctor = useSession().role === 'doctor';
   const tasksQuery = useTasksQuery();
   const countQuery = useTaskCountQuery();
-  const count = countQuery.data?.taskCount;
-
-  const header = (
-    <ScreenHeader
-      title={t('tasks.title')}
-      subtitle={count ? t('tasks.count', { count }) : undefined}
-    />
-  );
 
   return (
-    <Screen scrollable={false} header={header}>
+    <Screen scrollable={false} header={<ScreenHeader title={t('tasks.title')} />}>
       <QueryBoundary query={tasksQuery}>
         {(tasks) => (
           <CardList

@@ -32,7 +32,7 @@ export const home = {
     remaining_one: 'About a minute to go',
     remaining_other: 'About {{count}} minutes to go',
     readyToSubmit: 'Ready to submit',
-    submitted: 'Sent to your care team',
+    submitted: 'Submitted',
     percent: '{{percent}}%',
     progressLabel: 'Questionnaire progress',
   },

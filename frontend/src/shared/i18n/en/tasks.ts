@@ -1,7 +1,5 @@
 export const tasks = {
   title: 'Tasks',
-  count_one: '1 waiting',
-  count_other: '{{count}} waiting',
   empty: {
     title: 'Nothing is waiting',
     doctor: 'Bookings to confirm, results to verify and new documents will appear here.',
