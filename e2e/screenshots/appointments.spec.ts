@@ -107,6 +107,7 @@ test('staff appointment', async ({ openApp }) => {
   await getButton(page, 'Back').click();
   await openScheduleAt(page, past.start);
   await getButton(page, /Confirmed/).click();
+  await expect(page.getByRole('radio', { name: 'Completed' })).toBeVisible();
   await captureScreen(page, 'appointment-outcome');
 });
 
@@ -135,4 +136,24 @@ test('coordinator schedule', async ({ openApp }) => {
   await getButton(page, 'Add slots').click();
   await expect(page.getByText('Nothing was saved')).toBeVisible();
   await captureScreen(page, 'schedule-overlap');
+});
+
+test('staff booking', async ({ careTeam, coordinatorApi, openApp }) => {
+  const { start } = await createAppointment(careTeam, { hoursAhead: 54 });
+  await createSlots(coordinatorApi, careTeam, ['09:00', '10:00']);
+  const page = await openApp(careTeam.coordinator.email, { timeZone: 'Asia/Kolkata' });
+  await openScheduleAt(page, start, 'Asia/Kolkata');
+  await expect(getButton(page, /Confirmed/)).toBeVisible();
+  await captureScreen(page, 'schedule-abroad');
+  await getButton(page, /Confirmed/).click();
+  await getButton(page, 'Reschedule').click();
+  await page.getByRole('radio', { name: /9:00 am UK$/ }).click();
+  await captureScreen(page, 'booking-staff');
+  await reviewBooking(page);
+  await captureScreen(page, 'booking-staff-review');
+  await getButton(page, 'Confirm new time').click();
+  await getButton(page, /Maya Shah.*Born/).click();
+  await getButton(page, /^Appointments/).click();
+  await expect(getButton(page, 'Book an appointment')).toBeVisible();
+  await captureScreen(page, 'appointments-staff');
 });

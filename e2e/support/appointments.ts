@@ -65,10 +65,14 @@ export async function pickDateTime(page: Page, label: string, value: string): Pr
   await getButton(page, 'Done').click();
 }
 
-/** Opens the staff schedule on the date of `instant` in the clinic's time zone. */
-export async function openScheduleAt(page: Page, instant: string): Promise<void> {
+/** Opens the staff schedule on the date of `instant` in the phone's `timeZone`. */
+export async function openScheduleAt(
+  page: Page,
+  instant: string,
+  timeZone = 'Europe/London',
+): Promise<void> {
   await openTab(page, 'Schedule');
-  const date = new Date(instant).toLocaleDateString('en-CA', { timeZone: 'Europe/London' });
+  const date = new Date(instant).toLocaleDateString('en-CA', { timeZone });
   await pickDateTime(page, 'Go to a date', date);
 }
 

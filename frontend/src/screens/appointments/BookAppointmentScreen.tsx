@@ -7,9 +7,10 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { getErrorCode } from '../../shared/api/errors';
-import { formatDateTime, formatTime } from '../../shared/format/dateTime';
+import { formatDateTime, formatTime, getDateKey } from '../../shared/format/dateTime';
 import {
   useAppointmentQuery,
   useAvailabilityQuery,
@@ -30,6 +31,7 @@ import { groupSlotsByDate } from './rules';
 import { SlotCalendar } from './SlotCalendar';
 import { SlotGrid } from './SlotGrid';
 import { useAudience } from './useAudience';
+import { useScrollToGrid } from './useScrollToGrid';
 
 export function BookAppointmentScreen() {
   const { userId } = useSession();
@@ -67,6 +69,7 @@ function BookingFlow({ patientId, appointment }: { patientId: string; appointmen
   const doctor = usePatientQuery(patientId).data?.doctor;
   const query = useAvailabilityQuery(patientId);
   const hold = useSlotHold(patientId);
+  const { scrollRef, onGridLayout, scrollToGrid } = useScrollToGrid();
   const [chosenMode, setChosenMode] = useState(appointment?.mode);
   const [chosenDate, setChosenDate] = useState('');
   const [isReviewing, setIsReviewing] = useState(false);
@@ -83,6 +86,9 @@ function BookingFlow({ patientId, appointment }: { patientId: string; appointmen
 
   function selectSlot(slot: Slot) {
     setBookingError(null);
+    // Pins the defaults, so a refetch cannot move the view away from the held slot.
+    setChosenMode(slot.mode);
+    setChosenDate(getDateKey(slot.start));
     hold.selectSlot(slot);
   }
 
@@ -116,13 +122,20 @@ function BookingFlow({ patientId, appointment }: { patientId: string; appointmen
             })}
           />
         )}
-        <SlotCalendar dates={dates} selectedDate={date} onSelect={selectDate} />
-        <SlotGrid
-          date={date}
-          slots={slotsByDate.get(date) ?? []}
-          selectedId={hold.slot?.id}
-          onSelect={selectSlot}
+        <SlotCalendar
+          dates={dates}
+          selectedDate={date}
+          onSelect={selectDate}
+          onDayPress={scrollToGrid}
         />
+        <Stack onLayout={onGridLayout}>
+          <SlotGrid
+            date={date}
+            slots={slotsByDate.get(date) ?? []}
+            selectedId={hold.slot?.id}
+            onSelect={selectSlot}
+          />
+        </Stack>
         <Text variant="label" color="textMuted">
           {t('appointments.booking.window')}
         </Text>
@@ -170,6 +183,7 @@ function BookingFlow({ patientId, appointment }: { patientId: string; appointmen
       }
       footer={!isRestricted && (date || slotError) ? footer : undefined}
       onRefresh={query.refetch}
+      scrollRef={scrollRef}
     >
       <QueryBoundary query={query}>{renderSlots}</QueryBoundary>
       <BookingSheet

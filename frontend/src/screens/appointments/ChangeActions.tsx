@@ -50,7 +50,6 @@ export function ChangeActions({ appointment, now }: { appointment: Appointment; 
         <Button
           variant="text"
           label={t('appointments.cancellation.action')}
-          requiresConnection
           onPress={() => setIsCancelling(true)}
         />
         {isPatient && (

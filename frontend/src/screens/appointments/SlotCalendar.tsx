@@ -1,6 +1,6 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import Calendar, { type CalendarProps } from 'react-native-calendars/src/calendar';
-import type { ComponentProps } from 'react';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Row, Stack } from '../../components/Stack';
@@ -17,6 +17,8 @@ interface SlotCalendarProps {
   dates: string[];
   selectedDate: string;
   onSelect: (date: string) => void;
+  /** Called after `onSelect` for a day, but not for an arrow. */
+  onDayPress: () => void;
 }
 
 function getMonth(date: string): string {
@@ -24,7 +26,7 @@ function getMonth(date: string): string {
 }
 
 /** The month of `selectedDate`. The arrows select the nearest date with slots in another month. */
-export function SlotCalendar({ dates, selectedDate, onSelect }: SlotCalendarProps) {
+export function SlotCalendar({ dates, selectedDate, onSelect, onDayPress }: SlotCalendarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -65,7 +67,10 @@ export function SlotCalendar({ dates, selectedDate, onSelect }: SlotCalendarProp
         markedDates={markedDates}
         customHeader={WeekdayLabels}
         dayComponent={CalendarDay}
-        onDayPress={({ dateString }) => onSelect(dateString)}
+        onDayPress={({ dateString }) => {
+          onSelect(dateString);
+          onDayPress();
+        }}
         theme={{ calendarBackground: colors.transparent, weekVerticalMargin: 0 }}
       />
     </Card>

@@ -11,7 +11,7 @@ import type { ScheduleDoctor } from '../../shared/hooks/schedule';
 import { i18n } from '../../shared/i18n';
 
 const DATE_ERROR_CODES = ['slot_overlap', 'nonexistent_time'];
-const MAX_LISTED_DATES = 6;
+const MAX_LISTED_DATES = 10;
 const DURATIONS_MINUTES = [15, 20, 30, 45, 60];
 
 export const SLOT_DEFAULTS = { startTime: '09:00', durationMinutes: '30', mode: 'video' } as const;
@@ -31,12 +31,12 @@ export function getDurationOptions(currentMinutes?: number): Option[] {
   const durations = new Set([...DURATIONS_MINUTES, ...(currentMinutes ? [currentMinutes] : [])]);
   return [...durations].map((count) => ({
     value: String(count),
-    label: i18n.t('schedule.fields.minutes', { count }),
+    label: String(count),
   }));
 }
 
 function formatDateList(dates: string[]): string {
-  const labels = dates.map((date) => formatDate(date));
+  const labels = dates.map((date) => formatDate(date, 'short'));
   if (labels.length <= MAX_LISTED_DATES) return labels.join(', ');
   const listedLabels = labels.slice(0, MAX_LISTED_DATES - 1);
   return i18n.t('schedule.moreDates', {

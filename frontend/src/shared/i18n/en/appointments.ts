@@ -50,7 +50,7 @@ export const appointments = {
     held: 'Held for you for {{remaining}}',
     holdEnded: 'The hold has ended. You can still book this time if it’s free.',
     takenTitle: 'Slot just taken',
-    takenMessage: 'That time is no longer free. These times are up to date, so choose another.',
+    takenMessage: 'Choose another time from the updated list.',
     reviewTitle: 'Check and confirm',
     notes: { patient: 'Notes for your doctor (optional)', staff: 'Notes (optional)' },
     notesHint: { patient: 'What would you like to talk about?', staff: 'Visible to the patient.' },

@@ -25,7 +25,7 @@ export const schedule = {
   menu: {
     title: 'Manage slots',
     slotHint: 'One time on one day',
-    patternHint: 'The same times every week, for up to a year',
+    patternHint: 'Repeats for up to a year',
     clearHint: 'For leave or a closure. Bookings stay',
   },
   fields: {
@@ -34,8 +34,7 @@ export const schedule = {
     endDate: 'Last day',
     startTime: 'Start time',
     endTime: 'End time',
-    duration: 'Length of each slot',
-    minutes: '{{count}} min',
+    duration: 'Slot length in minutes',
     weekdays: 'Days of the week',
     clinicTime: '{{name}} · clinic time ({{place}})',
   },
