@@ -14,7 +14,7 @@ from tests.billing.factories import create_intent, create_invoice
 from tests.cycles.factories import create_cycle
 from tests.documents.factories import upload_document
 from tests.hormones.factories import create_result
-from tests.intake.factories import create_open_edit_request, put_prior_treatment
+from tests.intake.factories import put_prior_treatment, request_edit, submit_intake
 from tests.messages.factories import mark_read, send_message
 from tests.support.database import add_rows
 from tests.support.responses import get_json
@@ -63,7 +63,8 @@ async def purge_patient(context, clock, patient):
 async def create_full_record(context, patient, doctor):
     """Give `patient` a row in every table that can refer to a patient."""
     await put_prior_treatment(patient)
-    await create_open_edit_request(patient)
+    await submit_intake(patient, has_prior_treatment=True)
+    await request_edit(patient)
     document = await upload_document(patient)
     await create_result(doctor, patient, documentId=document["id"])
     await create_cycle(doctor, patient)

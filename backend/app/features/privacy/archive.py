@@ -1,11 +1,11 @@
-"""Writes a patient's ZIP. Only one document is in memory at a time."""
+"""Writes a patient's ZIP. Documents are streamed, so memory does not grow with their size."""
 
 import re
+import shutil
 from collections.abc import Mapping
-from datetime import datetime
 from typing import Any, BinaryIO
 from uuid import UUID
-from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
+from zipfile import ZIP_DEFLATED, ZipFile
 
 import structlog
 from anyio import to_thread
@@ -13,6 +13,7 @@ from pydantic_core import to_json
 from sqlalchemy import select
 from tink import TinkError
 
+from app.core.downloads import CHUNK_SIZE_BYTES
 from app.core.file_store import EncryptedFileStore
 from app.db.transaction import Transaction
 from app.features.audit.models import AuditAction, AuditResource
@@ -40,15 +41,16 @@ def build_document_path(number: int, title: str, mime_type: str) -> str:
     return f"documents/{number:03d} {name}{EXTENSIONS[mime_type][0]}"
 
 
-def read_document(file_store: EncryptedFileStore, storage_key: str | None) -> bytes | None:
-    """Return None for a deleted or damaged file, which must not withhold the rest of the record."""
-    if storage_key is None:
-        return None
+def is_file_intact(file_store: EncryptedFileStore, storage_key: str) -> bool:
+    """Decrypt the file once before it is added, since a ZIP entry cannot be taken back."""
     try:
-        return file_store.read_file(storage_key)
+        with file_store.open_reader(storage_key) as source:
+            while source.read(CHUNK_SIZE_BYTES):
+                pass
     except (FileNotFoundError, TinkError) as error:
         logger.error("export_document_unreadable", storage_key=storage_key, exc_info=error)
-        return None
+        return False
+    return True
 
 
 def write_zip(
@@ -57,24 +59,28 @@ def write_zip(
     storage_keys: Mapping[UUID, str],
     data: Mapping[str, list[JsonObject]],
     summary_values: Mapping[str, Any],
-    created_at: datetime,
 ) -> None:
     """Write the archive, and set each document's `path` in `data`: null if it is not included."""
-    with ZipFile(stream, "w") as archive:
-
-        def write_entry(path: str, content: bytes | str, compress_level: int) -> None:
-            entry = ZipInfo(path, created_at.timetuple()[:6])
-            archive.writestr(entry, content, ZIP_DEFLATED, compress_level)
-
+    with ZipFile(stream, "w", ZIP_DEFLATED, compresslevel=DOCUMENT_COMPRESS_LEVEL) as archive:
         for number, document in enumerate(data["documents"], start=1):
             document["path"] = None
-            if content := read_document(file_store, storage_keys.get(document["id"])):
+            storage_key = storage_keys.get(document["id"])
+            # A deleted or damaged file must not withhold the rest of the record.
+            if storage_key and is_file_intact(file_store, storage_key):
                 path = build_document_path(number, document["title"], document["mimeType"])
-                write_entry(path, content, DOCUMENT_COMPRESS_LEVEL)
+                with (
+                    file_store.open_reader(storage_key) as source,
+                    archive.open(path, "w") as entry,
+                ):
+                    shutil.copyfileobj(source, entry, CHUNK_SIZE_BYTES)
+                # ZipFile.open dates an entry 1980.
+                archive.getinfo(path).date_time = document["createdAt"].timetuple()[:6]
                 document["path"] = path
         for name, rows in data.items():
-            write_entry(f"data/{name}.json", to_json(rows, indent=2), TEXT_COMPRESS_LEVEL)
-        write_entry("summary.html", render_summary(summary_values, data), TEXT_COMPRESS_LEVEL)
+            content = to_json(rows, indent=2)
+            archive.writestr(f"data/{name}.json", content, compresslevel=TEXT_COMPRESS_LEVEL)
+        summary = render_summary(summary_values, data)
+        archive.writestr("summary.html", summary, compresslevel=TEXT_COMPRESS_LEVEL)
 
 
 async def write_patient_archive(
@@ -90,6 +96,4 @@ async def write_patient_archive(
     )
     storage_keys = {row.id: row.storage_key for row in rows}
     file_store = transaction.context.file_store
-    await to_thread.run_sync(
-        write_zip, stream, file_store, storage_keys, data, summary_values, transaction.now
-    )
+    await to_thread.run_sync(write_zip, stream, file_store, storage_keys, data, summary_values)

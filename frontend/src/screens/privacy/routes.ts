@@ -1,4 +1,7 @@
 import type { FeatureRoutes } from '../../shared/navigation';
+import { AccessHistoryScreen } from './AccessHistoryScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { ExportScreen } from './ExportScreen';
 
 export type PrivacyParamList = {
   AccessHistory: undefined;
@@ -6,4 +9,10 @@ export type PrivacyParamList = {
   DeleteAccount: undefined;
 };
 
-export const privacyRoutes: FeatureRoutes = {};
+export const privacyRoutes: FeatureRoutes = {
+  patient: {
+    AccessHistory: AccessHistoryScreen,
+    Export: ExportScreen,
+    DeleteAccount: DeleteAccountScreen,
+  },
+};

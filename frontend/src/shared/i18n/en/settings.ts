@@ -1,3 +1,57 @@
 export const settings = {
+  title: 'Settings',
+  sections: {
+    careTeam: 'Your care team',
+    security: 'Security and notifications',
+    data: 'Your data',
+    help: 'Help and information',
+  },
+  careTeam: {
+    doctor: 'Your doctor',
+    coordinator: 'Your care coordinator',
+    pendingTitle: 'Being arranged',
+  },
+  notifications: { title: 'Notifications', subtitle: 'Choose what we tell you about' },
+  help: 'Help and support',
+  terms: 'Terms of use',
+  privacyNotice: 'Privacy notice',
+  version: 'Anara {{version}}',
+  profile: {
+    title: 'Your profile',
+    editLabel: '{{name}}, edit your profile',
+    fullName: 'Full name',
+    country: 'Country where you live',
+    email: 'Email address',
+    dateOfBirth: 'Date of birth',
+    timeZone: 'Time zone',
+    footnote:
+      'Your time zone follows this phone. To change your email address or date of birth, message your care coordinator.',
+    save: 'Save changes',
+    saved: 'Profile saved',
+  },
+  devices: {
+    title: 'Signed-in devices',
+    subtitle: 'See them, and sign any out',
+    intro: 'If you don’t recognise a device, or no longer have it, sign it out.',
+    unnamed: 'Unnamed device',
+    current: 'This device',
+    signedIn: 'Signed in {{time}}',
+    signOutLabel: 'Sign out {{name}}, signed in {{time}}',
+    confirmTitle: 'Sign out {{name}}?',
+    confirmMessage:
+      'It stops getting notifications now, and its saved records are removed when it next connects.',
+    signedOut: 'Device signed out',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out of Anara?',
+    message:
+      'Everything Anara has saved on this phone will be removed. You can sign in again with an emailed code.',
+    unsentTitle_one: '1 item hasn’t been sent',
+    unsentTitle_other: '{{count}} items haven’t been sent',
+    unsentMessage: 'Unsent answers, messages and uploads will be lost if you sign out now.',
+    confirmUnsent: 'Sign out anyway',
+    cancel: 'Stay signed in',
+  },
   errors: {},
 } as const;

@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { CardList } from '../../components/CardList';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ListRow } from '../../components/ListRow';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { StatusBadge } from '../../components/StatusBadge';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/Toast';
+import type { Schemas } from '../../shared/api/types';
+import { formatDateTime } from '../../shared/format/dateTime';
+import { useDevicesQuery, useSignOutDeviceMutation } from '../../shared/hooks/settings';
+import { i18n } from '../../shared/i18n';
+
+type Device = Schemas['DeviceResponse'];
+
+function getDeviceName(device: Device): string {
+  return device.deviceName || i18n.t('settings.devices.unnamed');
+}
+
+export function DevicesScreen() {
+  const { t } = useTranslation();
+  const query = useDevicesQuery();
+  const [selectedDevice, setSelectedDevice] = useState<Device>();
+
+  return (
+    <Screen
+      scrollable={false}
+      header={<ScreenHeader variant="back" title={t('settings.devices.title')} />}
+    >
+      <QueryBoundary query={query}>
+        {(devices) => (
+          <CardList
+            items={devices}
+            keyExtractor={(device) => device.sessionId}
+            renderItem={(device) => (
+              <DeviceRow device={device} onSignOut={() => setSelectedDevice(device)} />
+            )}
+            onRefresh={query.refetch}
+            header={<Text color="textMuted">{t('settings.devices.intro')}</Text>}
+          />
+        )}
+      </QueryBoundary>
+      {selectedDevice && (
+        <SignOutDeviceDialog device={selectedDevice} onClose={() => setSelectedDevice(undefined)} />
+      )}
+    </Screen>
+  );
+}
+
+/** The current device signs out from Settings, which also wipes it. */
+function DeviceRow({ device, onSignOut }: { device: Device; onSignOut: () => void }) {
+  const { t } = useTranslation();
+  const name = getDeviceName(device);
+  const time = formatDateTime(device.signedInAt);
+  return (
+    <ListRow
+      icon="cellphone"
+      title={name}
+      subtitle={t('settings.devices.signedIn', { time })}
+      trailing={
+        !device.isCurrent && (
+          <Button
+            variant="secondary"
+            size="small"
+            label={t('settings.signOut.action')}
+            aria-label={t('settings.devices.signOutLabel', { name, time })}
+            onPress={onSignOut}
+          />
+        )
+      }
+    >
+      {device.isCurrent && <StatusBadge tone="success" label={t('settings.devices.current')} />}
+    </ListRow>
+  );
+}
+
+function SignOutDeviceDialog({ device, onClose }: { device: Device; onClose: () => void }) {
+  const { t } = useTranslation();
+  const signOutDevice = useSignOutDeviceMutation();
+
+  function handleSuccess() {
+    showToast(t('settings.devices.signedOut'));
+    onClose();
+  }
+
+  return (
+    <ConfirmDialog
+      visible
+      title={t('settings.devices.confirmTitle', { name: getDeviceName(device) })}
+      message={t('settings.devices.confirmMessage')}
+      confirmLabel={t('settings.signOut.action')}
+      busy={signOutDevice.isPending}
+      error={signOutDevice.error}
+      requiresConnection
+      onConfirm={() => signOutDevice.mutate(device.sessionId, { onSuccess: handleSuccess })}
+      onCancel={onClose}
+    />
+  );
+}
