@@ -37,7 +37,7 @@ const DATE_FORMATS = {
   monthYearShort: ['MMM YY'],
 } satisfies Record<string, [string, string?]>;
 
-export function getDeviceTimeZone(): string {
+function getDeviceTimeZone(): string {
   const timeZone = getCalendars()[0]?.timeZone;
   return timeZone && moment.tz.zone(timeZone) ? timeZone : moment.tz.guess();
 }

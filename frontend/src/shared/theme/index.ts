@@ -1,11 +1,18 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { darkTheme, lightTheme, type Theme } from './tokens';
 
 export type { ColorName, TextVariant, Theme } from './tokens';
 
+// One Appearance subscription serves the app; `useColorScheme` would add one for every component.
+const useColorSchemeStore = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useColorSchemeStore.setState({ colorScheme }));
+
 /** Returns the theme that matches the system colour scheme. */
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useColorSchemeStore(({ colorScheme }) =>
+    colorScheme === 'dark' ? darkTheme : lightTheme,
+  );
 }
 
 /** Builds both style sheets once and returns a hook that selects the current one. */

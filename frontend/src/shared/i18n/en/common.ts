@@ -30,7 +30,7 @@ export const common = {
   loading: 'Loading',
   pageUnavailable: 'We couldn’t open that page. Please try again.',
   offline: {
-    banner: 'You’re offline. Showing what’s saved on this phone.',
+    banner: 'You’re offline. Showing what was last saved.',
     actionReason: 'You need a connection for this.',
     title: 'Not saved on this phone yet',
     message: 'This will load as soon as you’re back online.',
