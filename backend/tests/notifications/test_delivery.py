@@ -81,7 +81,7 @@ async def test_notification_is_abandoned_after_the_last_attempt(
     smtp_server.is_available = False
     await queue_reminder(context, patient)
 
-    for _ in range(MAX_ATTEMPT_COUNT):
+    for _ in range(MAX_ATTEMPT_COUNT + 1):
         assert await list_rows(context, Notification)
         await deliver_notifications(context)
         clock.advance(hours=1)

@@ -7,7 +7,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import and_, delete, exists, or_, select, update
+from sqlalchemy import and_, bindparam, delete, exists, or_, select, update
 
 from app.core.context import AppContext
 from app.core.errors import ServiceUnavailableError
@@ -47,10 +47,11 @@ IS_DELIVERABLE = and_(
         NotificationOptOut.category == Notification.category,
     ),
 )
-LOCK_NOTIFICATIONS = (
+LOCK_DUE_NOTIFICATIONS = (
     select(Notification, UserAccount.email, IS_DELIVERABLE)
     .join(UserAccount, UserAccount.id == Notification.recipient_id)
     .join(PatientProfile, PatientProfile.patient_id == Notification.patient_id)
+    .where(Notification.due_at <= bindparam("now"))
     .order_by(Notification.due_at)
     .limit(BATCH_SIZE)
     .with_for_update(of=Notification, skip_locked=True)
@@ -61,11 +62,11 @@ logger = structlog.get_logger()
 
 @dataclass
 class Delivery:
-    """One attempt at one notification. Sending fills in the fields that have a default."""
+    """One attempt at one notification, and its result."""
 
     notification: Notification
     email: str
-    push_tokens: list[PushToken]
+    push_tokens: list[PushToken] = field(default_factory=list)
     delivered_session_ids: list[UUID] = field(default_factory=list)
     invalid_tokens: list[str] = field(default_factory=list)
     has_failed: bool = False
@@ -75,36 +76,38 @@ def get_retry_delay(attempt_count: int) -> timedelta:
     return min(FIRST_RETRY_DELAY * (1 << (attempt_count - 1)), MAX_RETRY_DELAY)
 
 
-async def list_pending_tokens(
-    transaction: Transaction, notification: Notification
-) -> list[PushToken]:
-    tokens = await transaction.db.scalars(
-        select(PushToken)
-        .join(UserSession)
-        .where(
-            UserSession.user_id == notification.recipient_id,
-            UserSession.expires_at > transaction.now,
-            UserSession.id.not_in(notification.delivered_session_ids),
-        )
-    )
-    return list(tokens)
-
-
 async def claim_deliveries(transaction: Transaction) -> list[Delivery]:
     """Schedule the retry of each due row before it is sent, so that a crash loses nothing."""
-    rows = await transaction.db.execute(
-        LOCK_NOTIFICATIONS.where(Notification.due_at <= transaction.now)
-    )
+    result = await transaction.db.execute(LOCK_DUE_NOTIFICATIONS, {"now": transaction.now})
     deliveries = []
-    for notification, email, is_deliverable in rows.all():
-        if not is_deliverable:
+    for notification, email, is_deliverable in result.all():
+        has_attempts_left = notification.attempt_count < MAX_ATTEMPT_COUNT
+        if not has_attempts_left:
+            logger.error("notification_abandoned", channel=notification.channel)
+        if is_deliverable and has_attempts_left:
+            notification.attempt_count += 1
+            notification.due_at = transaction.now + get_retry_delay(notification.attempt_count)
+            deliveries.append(Delivery(notification, email))
+        else:
             await transaction.db.delete(notification)
-            continue
-        notification.attempt_count += 1
-        notification.due_at = transaction.now + get_retry_delay(notification.attempt_count)
-        push_tokens = await list_pending_tokens(transaction, notification)
-        deliveries.append(Delivery(notification, email, push_tokens))
+    if deliveries:
+        await load_push_tokens(transaction, deliveries)
     return deliveries
+
+
+async def load_push_tokens(transaction: Transaction, deliveries: Sequence[Delivery]) -> None:
+    """Give each delivery its recipient's tokens, without those that an earlier attempt reached."""
+    recipient_ids = {delivery.notification.recipient_id for delivery in deliveries}
+    rows = await transaction.db.execute(
+        select(UserSession.user_id, PushToken)
+        .join_from(PushToken, UserSession)
+        .where(UserSession.user_id.in_(recipient_ids), UserSession.expires_at > transaction.now)
+    )
+    for user_id, push_token in rows:
+        for delivery in deliveries:
+            is_reached = push_token.session_id in delivery.notification.delivered_session_ids
+            if user_id == delivery.notification.recipient_id and not is_reached:
+                delivery.push_tokens.append(push_token)
 
 
 async def deliver_email(context: AppContext, delivery: Delivery) -> None:
@@ -141,23 +144,20 @@ async def send_deliveries(
                     tasks.create_task(deliver_push(client, delivery, push_token))
 
 
-async def record_result(transaction: Transaction, delivery: Delivery) -> None:
-    notification = delivery.notification
-    if delivery.invalid_tokens:
-        await transaction.db.execute(
-            delete(PushToken).where(PushToken.token.in_(delivery.invalid_tokens))
-        )
-    if delivery.has_failed and notification.attempt_count < MAX_ATTEMPT_COUNT:
-        session_ids = notification.delivered_session_ids + delivery.delivered_session_ids
-        await transaction.db.execute(
-            update(Notification)
-            .filter_by(id=notification.id)
-            .values(delivered_session_ids=session_ids)
-        )
-        return
-    if delivery.has_failed:
-        logger.error("notification_abandoned", channel=notification.channel)
-    await transaction.db.execute(delete(Notification).filter_by(id=notification.id))
+async def record_results(transaction: Transaction, deliveries: Sequence[Delivery]) -> None:
+    if invalid_tokens := [token for delivery in deliveries for token in delivery.invalid_tokens]:
+        await transaction.db.execute(delete(PushToken).where(PushToken.token.in_(invalid_tokens)))
+    finished_ids = [delivery.notification.id for delivery in deliveries if not delivery.has_failed]
+    await transaction.db.execute(delete(Notification).where(Notification.id.in_(finished_ids)))
+    for delivery in deliveries:
+        if delivery.has_failed and delivery.delivered_session_ids:
+            notification = delivery.notification
+            session_ids = notification.delivered_session_ids + delivery.delivered_session_ids
+            await transaction.db.execute(
+                update(Notification)
+                .filter_by(id=notification.id)
+                .values(delivered_session_ids=session_ids)
+            )
 
 
 async def deliver_notifications(context: AppContext) -> None:
@@ -169,5 +169,4 @@ async def deliver_notifications(context: AppContext) -> None:
         async with open_push_clients(context.settings, context.clock) as clients:
             await send_deliveries(context, clients, deliveries)
         async with begin_system_transaction(context) as transaction:
-            for delivery in deliveries:
-                await record_result(transaction, delivery)
+            await record_results(transaction, deliveries)

@@ -3,6 +3,7 @@
 import asyncio
 import json
 from datetime import timedelta
+from functools import lru_cache
 
 import httpx
 import jwt
@@ -31,6 +32,12 @@ class ServiceAccount(BaseModel):
     token_uri: ServiceUrl
 
 
+@lru_cache(maxsize=1)
+def load_signing_key(private_key: str) -> jwt.Key:
+    """Cached, because validating an RSA key blocks the event loop."""
+    return jwt.Key.load(private_key, "RS256")
+
+
 class FcmClient:
     """It keeps its first access token, which lasts an hour, so use one client per batch."""
 
@@ -38,8 +45,7 @@ class FcmClient:
         self._settings = settings
         self._http_client = http_client
         self._clock = clock
-        self._access_token: str | None = None
-        self._access_token_lock = asyncio.Lock()
+        self._access_token_request: asyncio.Task[str] | None = None
 
     async def _request_access_token(self, account: ServiceAccount) -> str:
         now = self._clock()
@@ -50,7 +56,7 @@ class FcmClient:
             "iat": now,
             "exp": now + ASSERTION_LIFETIME,
         }
-        key = jwt.Key.load(account.private_key.get_secret_value(), "RS256")
+        key = load_signing_key(account.private_key.get_secret_value())
         assertion = jwt.encode(claims, key, algorithm="RS256")
         response = await self._http_client.post(
             account.token_uri, data={"grant_type": OAUTH_GRANT_TYPE, "assertion": assertion}
@@ -63,11 +69,13 @@ class FcmClient:
         account = ServiceAccount.model_validate_json(
             self._settings.service_account.get_secret_value()
         )
-        async with self._access_token_lock:
-            self._access_token = self._access_token or await self._request_access_token(account)
+        # Concurrent sends share one request, and also its failure.
+        if self._access_token_request is None:
+            self._access_token_request = asyncio.create_task(self._request_access_token(account))
+        access_token = await self._access_token_request
         response = await self._http_client.post(
             f"{self._settings.url}/v1/projects/{account.project_id}/messages:send",
-            headers={"Authorization": f"Bearer {self._access_token}"},
+            headers={"Authorization": f"Bearer {access_token}"},
             json={
                 "message": {
                     "token": device_token,

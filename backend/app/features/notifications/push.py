@@ -1,7 +1,9 @@
 """Sends a push message through the service of the phone's platform."""
 
+import ssl
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from functools import cache
 
 import httpx
 import jwt
@@ -22,12 +24,20 @@ PROBE_MESSAGE = PushMessage(title="Anara", text="Configuration check", data={}, 
 PushClient = ApnsClient | FcmClient
 
 
+@cache
+def get_ssl_context() -> ssl.SSLContext:
+    """Cached, because loading the root certificates blocks the event loop."""
+    return httpx.create_ssl_context()
+
+
 @asynccontextmanager
 async def open_push_clients(
     settings: Settings, clock: Clock
 ) -> AsyncIterator[dict[PushPlatform, PushClient]]:
     """Yield a client for each platform that is configured."""
-    async with httpx.AsyncClient(http2=True, timeout=PUSH_TIMEOUT_SECONDS) as http_client:
+    async with httpx.AsyncClient(
+        http2=True, verify=get_ssl_context(), timeout=PUSH_TIMEOUT_SECONDS
+    ) as http_client:
         clients: dict[PushPlatform, PushClient] = {}
         if settings.apns:
             clients[PushPlatform.IOS] = ApnsClient(settings.apns, http_client, clock)
@@ -43,7 +53,7 @@ async def send_push(client: PushClient, device_token: str, message: PushMessage)
     # The original messages are left out: they can quote the device token or the key.
     except httpx.HTTPError as error:
         raise PushError(f"the request failed with {type(error).__name__}") from error
-    except (jwt.PyJWTError, ValueError, TypeError, KeyError) as error:
+    except (jwt.PyJWTError, ValueError, LookupError, AttributeError) as error:
         raise PushError(
             f"the credentials or the response are malformed ({type(error).__name__})"
         ) from error
