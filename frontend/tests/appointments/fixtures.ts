@@ -2,7 +2,7 @@ import type { Schemas } from '../../src/shared/api/types';
 import { stubRoute } from '../support/api';
 import { patient } from '../support/fixtures';
 
-export const NOW = Date.parse('2027-01-11T09:00:00Z');
+const NOW = Date.parse('2027-01-11T09:00:00Z');
 export const MINUTE_MS = 60_000;
 export const CLINIC_ADDRESS = '12 Orchard Row, London';
 
@@ -46,6 +46,7 @@ export function setUpClinic() {
       outOfHoursPhone: '+442079460001',
       supportEmail: 'help@anara.example',
       replyTime: 'within one working day',
+      acceptsCardPayments: true,
     });
   });
   afterEach(() => jest.useRealTimers());

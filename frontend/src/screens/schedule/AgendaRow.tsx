@@ -11,6 +11,9 @@ import { useTheme } from '../../shared/theme';
 import { AppointmentStatusBadge } from '../appointments/AppointmentStatusBadge';
 import { getDurationMinutes } from '../appointments/rules';
 import { useClinicTime } from '../appointments/useClinicTime';
+import { useServerTime } from '../appointments/useServerTime';
+
+const CLOCK_INTERVAL_MS = 60_000;
 
 export function AgendaRow({ slot, onEdit }: { slot: ScheduleSlot; onEdit?: () => void }) {
   const { t } = useTranslation();
@@ -19,8 +22,12 @@ export function AgendaRow({ slot, onEdit }: { slot: ScheduleSlot; onEdit?: () =>
   const timeColumnWidth = sizes.avatarLarge * Math.min(useWindowDimensions().fontScale, 2);
   const clinicTime = useClinicTime().getShortClinicTimeLabel(slot.start);
   const { appointment, mode, state } = slot;
+  const hasEnded = useServerTime(CLOCK_INTERVAL_MS) >= Date.parse(slot.end);
   const needsLink =
-    mode === 'video' && appointment?.status === 'confirmed' && !appointment.hasVideoUrl;
+    !hasEnded &&
+    mode === 'video' &&
+    appointment?.status === 'confirmed' &&
+    !appointment.hasVideoUrl;
 
   function getPressHandler() {
     if (!appointment) return state === 'booked' ? undefined : onEdit;

@@ -16,7 +16,7 @@ export const appointments = {
     atClinic: '{{time}} at the clinic',
     inPlace: '{{time}} {{place}}',
     yours: '{{time}}, your time in {{place}}',
-    patients: '{{time}} for the patient in {{place}}',
+    patients: '{{time}} for the patient ({{place}})',
     minutes: '{{count}} minutes',
   },
   list: {
@@ -32,7 +32,7 @@ export const appointments = {
   booking: {
     moveTitle: 'Choose a new time',
     withDoctor: 'With {{name}}',
-    currentTime: 'Now {{time}}. That time is kept until you confirm a new one.',
+    currentTime: 'Currently booked for {{time}}, which stays until you confirm a new time.',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     dayAvailable: '{{date}}, times available',
