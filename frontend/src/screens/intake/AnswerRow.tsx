@@ -25,6 +25,10 @@ export function AnswerRow({ intake, question, isHighlighted, onPress, ref }: Ans
   const { t } = useTranslation();
   const styles = useStyles();
   const value = getAnswerValue(intake.answers, question.id);
+  // An answer such as "None" means little without the options that it excludes.
+  const { options, exclusiveOptions } = question;
+  const isExclusiveChoice = Array.isArray(value) && exclusiveOptions.includes(value[0] ?? '');
+  const otherOptions = options.filter((option) => !exclusiveOptions.includes(option));
 
   function renderAnswer() {
     if (value !== null)
@@ -42,6 +46,11 @@ export function AnswerRow({ intake, question, isHighlighted, onPress, ref }: Ans
         {question.label}
       </Text>
       {renderAnswer()}
+      {isExclusiveChoice && (
+        <Text variant="caption" color="textMuted">
+          {t('intake.question.otherOptions', { options: otherOptions.join(' · ') })}
+        </Text>
+      )}
     </Stack>
   );
 

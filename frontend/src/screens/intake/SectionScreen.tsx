@@ -1,5 +1,5 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -33,8 +33,12 @@ function SectionForm({ draft, sectionId, questionId }: SectionFormProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { scrollRef, contentRef, targetRef, scrollToTarget } = useScrollTarget();
-  const scrollToQuestion = useEffectEvent(scrollToTarget);
-  useEffect(() => scrollToQuestion(), []);
+  const [hasLayout, setHasLayout] = useState(false);
+
+  function scrollAfterFirstLayout() {
+    if (!hasLayout) scrollToTarget();
+    setHasLayout(true);
+  }
 
   const sections = getVisibleSections(draft);
   const { percent } = getProgress(sections, draft.answers);
@@ -74,7 +78,7 @@ function SectionForm({ draft, sectionId, questionId }: SectionFormProps) {
         )
       }
     >
-      <View ref={contentRef} collapsable={false} style={styles.content}>
+      <View ref={contentRef} collapsable={false} onLayout={scrollAfterFirstLayout} style={styles.content}>
         <RefusedEdits />
         {section.description ? <Banner message={section.description} /> : null}
         {section.questions.map((question) => (

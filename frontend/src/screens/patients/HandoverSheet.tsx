@@ -45,6 +45,8 @@ export function HandoverSheet({ patientId, role, currentMemberId, onClose }: Han
       onClose={onClose}
       footer={
         candidates.length > 0 && (
+          <>
+          <ErrorBanner error={handover.error} />
           <Button
             label={t('patients.handover.confirm')}
             busy={handover.isPending}
@@ -55,6 +57,7 @@ export function HandoverSheet({ patientId, role, currentMemberId, onClose }: Han
               if (staffId) handover.mutate({ role, staffId }, { onSuccess: finishHandover });
             }}
           />
+          </>
         )
       }
     >
@@ -87,7 +90,6 @@ export function HandoverSheet({ patientId, role, currentMemberId, onClose }: Han
           )
         }
       </QueryBoundary>
-      <ErrorBanner error={handover.error} />
     </BottomSheet>
   );
 }

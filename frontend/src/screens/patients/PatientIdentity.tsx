@@ -33,10 +33,12 @@ export function PatientIdentity({ patientId }: { patientId: string }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ borderWidths, colors, radii, spacing }) => ({
   container: {
     padding: spacing.md,
     borderRadius: radii.input,
-    backgroundColor: colors.surfaceMuted,
+    borderWidth: borderWidths.thin,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
 }));

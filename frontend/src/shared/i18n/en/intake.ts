@@ -44,6 +44,7 @@ export const intake = {
     no: 'No',
     clear: 'Clear answer',
     missing: 'We need this answer before you submit',
+    otherOptions: 'The choices were: {{options}}',
     unanswered: 'Not answered',
     unansweredRequired: 'Still needed',
     notNumber: 'Enter a number, using digits only.',

@@ -1,6 +1,6 @@
 export const patients = {
   title: 'Patient',
-  subtitle: '{{age}} · {{country}} · local time {{time}}',
+  subtitle: '{{age}} · {{country}} · local\u00a0time\u00a0{{time}}',
   message: 'Message',
   postUpdate: 'Post update',
   identity: {
@@ -58,7 +58,7 @@ export const patients = {
     title: 'Care team',
     members: 'Who can see this patient’s records',
     unassigned: 'Not assigned yet',
-    roleOfYou: '{{role}} · you',
+    roleOfYou: '{{role}} (you)',
     change: 'Change',
     changeLabel: { doctor: 'Change doctor', coordinator: 'Change coordinator' },
     coordinatorOnly: 'The coordinator can hand over, discharge or reactivate this patient.',
