@@ -63,3 +63,13 @@ test('a decline needs a reason', async () => {
 
   expect(await screen.findByText('Give the patient a reason.')).toBeOnTheScreen();
 });
+
+test('an exclusive choice is shown with the options that it excludes', async () => {
+  const options = ['Diabetes', 'Epilepsy', 'None'];
+  const history = createQuestion('History', { type: 'multi', options, exclusiveOptions: ['None'] });
+  const answers = createAnswers({ History: ['None'] });
+
+  await renderIntake('doctor', createIntake([history], { answers }));
+
+  expect(screen.getByText('The choices were: Diabetes · Epilepsy')).toBeOnTheScreen();
+});

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import Uuid, bindparam, func, select
 
 from app.core.actor import STAFF_ROLES
 from app.db.transaction import ActorTransaction
@@ -21,7 +21,7 @@ from app.features.intake.service import load_intake_progress
 from app.features.patients.schemas import PatientSummaryResponse
 from app.features.updates.models import Update
 
-PATIENT_ID = bindparam("patient_id")
+PATIENT_ID = bindparam("patient_id", type_=Uuid)
 SELECT_TOTALS = select(
     func.count().label("document_count"),
     func.count()

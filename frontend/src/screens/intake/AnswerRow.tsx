@@ -1,9 +1,8 @@
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FieldError } from '../../components/Field';
 import { Icon } from '../../components/Icon';
-import { Stack } from '../../components/Stack';
+import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { Intake, Question } from '../../shared/hooks/intake';
@@ -31,9 +30,20 @@ export function AnswerRow({ intake, question, isHighlighted, onPress, ref }: Ans
   const otherOptions = options.filter((option) => !exclusiveOptions.includes(option));
 
   function renderAnswer() {
-    if (value !== null)
+    if (value !== null) {
       return <Text selectable={!onPress}>{formatAnswer(question.type, value)}</Text>;
-    if (isHighlighted) return <FieldError message={t('intake.question.missing')} />;
+    }
+    if (isHighlighted) {
+      // Not a FieldError: a nested alert is left out of the row's accessible name.
+      return (
+        <Row gap="xs" align="flex-start">
+          <Icon name="alert-circle-outline" size="sm" color="danger" />
+          <Text variant="label" color="danger" style={styles.message}>
+            {t('intake.question.missing')}
+          </Text>
+        </Row>
+      );
+    }
     if (question.required) {
       return <Text color="warning">{t('intake.question.unansweredRequired')}</Text>;
     }
@@ -75,6 +85,7 @@ export function AnswerRow({ intake, question, isHighlighted, onPress, ref }: Ans
 
 const useStyles = createStyles(({ borderWidths, colors, radii, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  message: { flex: 1 },
   missing: {
     marginHorizontal: -spacing.sm,
     marginVertical: spacing.xs,

@@ -78,7 +78,12 @@ function SectionForm({ draft, sectionId, questionId }: SectionFormProps) {
         )
       }
     >
-      <View ref={contentRef} collapsable={false} onLayout={scrollAfterFirstLayout} style={styles.content}>
+      <View
+        ref={contentRef}
+        collapsable={false}
+        onLayout={scrollAfterFirstLayout}
+        style={styles.content}
+      >
         <RefusedEdits />
         {section.description ? <Banner message={section.description} /> : null}
         {section.questions.map((question) => (

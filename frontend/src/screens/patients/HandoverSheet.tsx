@@ -46,17 +46,17 @@ export function HandoverSheet({ patientId, role, currentMemberId, onClose }: Han
       footer={
         candidates.length > 0 && (
           <>
-          <ErrorBanner error={handover.error} />
-          <Button
-            label={t('patients.handover.confirm')}
-            busy={handover.isPending}
-            disabled={staffId === undefined}
-            disabledReason={t('patients.handover.choiceRequired')}
-            requiresConnection
-            onPress={() => {
-              if (staffId) handover.mutate({ role, staffId }, { onSuccess: finishHandover });
-            }}
-          />
+            <ErrorBanner error={handover.error} />
+            <Button
+              label={t('patients.handover.confirm')}
+              busy={handover.isPending}
+              disabled={staffId === undefined}
+              disabledReason={t('patients.handover.choiceRequired')}
+              requiresConnection
+              onPress={() => {
+                if (staffId) handover.mutate({ role, staffId }, { onSuccess: finishHandover });
+              }}
+            />
           </>
         )
       }
