@@ -73,6 +73,7 @@ async def run_payment_stand_in(
     dev_router.post("/dev/payments/{payment_id}/release-events")(sender.release_events)
 
     async with serve_app(create_payment_app(server)) as url:
+        print(f"Payments     {url} (test cards: docs/payments.md)", flush=True)
         sending_task = asyncio.create_task(sender.send_events(server.events))
         try:
             yield {"payment": create_payment_settings(url)}

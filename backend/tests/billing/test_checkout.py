@@ -168,6 +168,17 @@ async def test_void_makes_the_client_secret_unusable(driver):
     assert (await confirm_card(session, SUCCESS_CARD)).json()["error"]["code"] == "IR_16"
 
 
+async def test_refresh_does_not_reopen_the_challenge_of_a_void_invoice(driver, payment_proxy):
+    await driver.submit_card(CHALLENGE_CARD)
+    payment_proxy.is_available = False
+    await driver.void_invoice()
+    payment_proxy.is_available = True
+
+    progress = await driver.refresh_payment()
+
+    assert (progress["state"], progress["authenticationUrl"]) == ("cancelled", None)
+
+
 async def test_eleventh_intent_within_an_hour_is_refused(driver):
     for _ in range(10):
         await driver.submit_card(DECLINED_CARD)

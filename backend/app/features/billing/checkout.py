@@ -149,7 +149,8 @@ async def refresh_payment(context: AppContext, token: str, invoice_id: UUID) -> 
         return build_progress(intent, None)
 
     settings = require_payment_settings(context)
-    payment = await fetch_current_payment(settings, intent, context.clock())
+    should_cancel = invoice.status is not InvoiceStatus.ISSUED
+    payment = await fetch_current_payment(settings, intent, context.clock(), should_cancel)
     if payment:
         _, intent = await record_progress(context, token, invoice_id, payment)
     return build_progress(intent, payment)

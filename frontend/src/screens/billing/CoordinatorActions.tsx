@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { showToast } from '../../components/Toast';
 import { useDeleteDraftMutation, type Invoice } from '../../shared/hooks/billing';
+import { showToastOnSuccess } from './showToastOnSuccess';
 import { VoidSheet } from './VoidSheet';
 
 export function CoordinatorActions({ invoice }: { invoice: Invoice }) {
@@ -21,10 +21,9 @@ export function CoordinatorActions({ invoice }: { invoice: Invoice }) {
     deleteDraft.reset();
   }
 
-  function handleDeleted() {
-    setOpenOverlay(null);
-    showToast(t('billing.deleteDraft.done'));
-    navigation.goBack();
+  function deleteAndLeave() {
+    const request = deleteDraft.mutateAsync().then(() => navigation.goBack());
+    showToastOnSuccess(request, t('billing.deleteDraft.done'));
   }
 
   return (
@@ -64,7 +63,7 @@ export function CoordinatorActions({ invoice }: { invoice: Invoice }) {
         busy={deleteDraft.isPending}
         error={deleteDraft.error}
         requiresConnection
-        onConfirm={() => deleteDraft.mutate(undefined, { onSuccess: handleDeleted })}
+        onConfirm={deleteAndLeave}
         onCancel={closeOverlay}
       />
     </>

@@ -34,9 +34,10 @@ export function InvoiceDetails({ invoice }: { invoice: Invoice }) {
         {issuedAt && (
           <DetailRow label={t('billing.invoice.issuedOn')} value={formatDate(issuedAt, 'long')} />
         )}
-        {paidAt ? (
+        {paidAt && (
           <DetailRow label={t('billing.invoice.paidOn')} value={formatDate(paidAt, 'long')} />
-        ) : (
+        )}
+        {!paidAt && invoice.status !== 'void' && (
           <DetailRow label={t('billing.invoice.dueOn')} value={formatDate(dueDate, 'long')} />
         )}
       </RowGroup>

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -44,12 +44,19 @@ function InvoiceForm({ patientId, draft }: { patientId: string; draft?: Invoice 
   const [invoiceId] = useState(() => draft?.id ?? randomUUID());
   const [destination, setDestination] = useState<'back' | 'preview'>('back');
   const save = useSaveDraftMutation(patientId, invoiceId);
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, trigger } = useForm({
     resolver: zodResolver(invoiceFormSchema),
     defaultValues: getInitialValues(draft),
   });
   const [lines, currency] = useWatch({ control, name: ['lines', 'currency'] });
   const { discardDialog, disableGuard } = useDiscardGuard(formState.isDirty);
+  const { isSubmitted } = formState;
+  const totalMinor = sumLines(lines);
+
+  // The total's error is on the last line, and the form revalidates only the edited field.
+  useEffect(() => {
+    if (isSubmitted) void trigger('lines');
+  }, [isSubmitted, totalMinor, trigger]);
 
   function getSaveProps(target: typeof destination) {
     function leaveEditor() {
@@ -78,7 +85,7 @@ function InvoiceForm({ patientId, draft }: { patientId: string; draft?: Invoice 
       <AmountRow
         isTotal
         label={t('billing.editor.total')}
-        amountMinor={sumLines(lines)}
+        amountMinor={totalMinor}
         currency={currency}
       />
       {/* A stored draft is edited from its preview, so going back shows the preview. */}

@@ -30,7 +30,6 @@ export function InvoiceNotices({ invoice }: { invoice: Invoice }) {
       )}
       {isConfirmingPayment(invoice) && (
         <Banner
-          tone="primary"
           icon="timer-sand"
           title={t('billing.notices.confirmingTitle')}
           message={t(`billing.notices.${isPatient ? 'confirmingPatient' : 'confirmingStaff'}`)}

@@ -7,7 +7,7 @@ const APPEARANCES = {
   draft: { tone: 'neutral', icon: 'pencil-outline' },
   due: { tone: 'warning' },
   overdue: { tone: 'warning', icon: 'clock-outline' },
-  confirming: { tone: 'primary', icon: 'timer-sand' },
+  confirming: { tone: 'neutral', icon: 'timer-sand' },
   paid: { tone: 'success', icon: 'check' },
   void: { tone: 'neutral' },
   failed: { tone: 'warning', icon: 'magnify' },
