@@ -8,6 +8,7 @@ import {
   openPaymentSheet,
   submitCard,
 } from '../support/billing';
+import { SCREENSHOT_DIRECTORY } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
@@ -71,7 +72,7 @@ test('confirmation and receipt', async ({ careTeam, coordinatorApi, openApp, pat
   const pdfPage = await page.context().newPage();
   await pdfPage.setViewportSize(A4_VIEWPORT);
   await pdfPage.setContent(await readFile(await (await download).path(), 'utf8'));
-  await captureScreen(pdfPage, 'billing-receipt-pdf');
+  await pdfPage.screenshot({ path: `${SCREENSHOT_DIRECTORY}/billing-receipt-pdf.png` });
 });
 
 test('long invoice, offline', async ({ careTeam, coordinatorApi, openApp }) => {
