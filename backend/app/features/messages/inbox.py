@@ -1,12 +1,15 @@
 """The staff Inbox: every assigned patient, unread first, then by latest message."""
 
 import unicodedata
-from typing import Any
+from datetime import datetime
+from uuid import UUID
 
-from sqlalchemy import Row, and_, any_, bindparam, func, select, tuple_
+from sqlalchemy import Boolean, DateTime, Uuid, and_, any_, bindparam, func, or_, select, tuple_
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from app.core.actor import STAFF_ROLES
 from app.db.pagination import EPOCH, decode_cursor, encode_cursor
+from app.db.rows import Fields, fetch_rows
 from app.db.transaction import ActorTransaction
 from app.features.accounts.access import authorize_role, build_assignment_filter
 from app.features.accounts.models import PatientProfile
@@ -20,7 +23,6 @@ from app.features.messages.schemas import (
     InboxPage,
     InboxRow,
     InboxSearch,
-    MessagePreview,
 )
 
 PREVIEW_LENGTH = 120
@@ -33,7 +35,9 @@ NEEDS_REPLY = Thread.needs_reply_at.is_not(None)
 SELECT_ASSIGNED_THREADS = (
     select(Thread.patient_id).join(PatientProfile).where(build_assignment_filter(READER_ID))
 )
-SELECT_NAMES = SELECT_ASSIGNED_THREADS.add_columns(PatientProfile.full_name)
+SELECT_NAMES = select(PatientProfile.patient_id, PatientProfile.full_name).where(
+    build_assignment_filter(READER_ID)
+)
 SELECT_COUNTS = SELECT_ASSIGNED_THREADS.with_only_columns(
     func.count().filter(HAS_UNREAD).label("unread_thread_count"),
     func.count().filter(NEEDS_REPLY).label("needs_reply_count"),
@@ -44,29 +48,46 @@ SORT_KEY = (
     func.coalesce(Thread.last_message_at, EPOCH).label("activity_at"),
     Thread.patient_id,
 )
-SELECT_SORT_KEYS = SELECT_ASSIGNED_THREADS.with_only_columns(*SORT_KEY).order_by(
-    *(column.desc() for column in SORT_KEY)
+CURSOR_KEY = (
+    bindparam("cursor_has_unread", type_=Boolean),
+    bindparam("cursor_activity_at", type_=DateTime(timezone=True)),
+    bindparam("cursor_patient_id", type_=Uuid),
 )
-SELECT_ROWS = (
-    select(
-        Thread.patient_id,
+MATCHING_IDS = bindparam("matching_ids", type_=ARRAY(Uuid))
+# A filter whose parameter is null or false keeps every thread.
+PAGE = (
+    SELECT_ASSIGNED_THREADS.with_only_columns(
+        *SORT_KEY,
         PatientProfile.full_name,
         PatientProfile.status,
         UNREAD_COUNT.label("unread_count"),
         NEEDS_REPLY.label("needs_reply"),
+    )
+    .where(
+        or_(MATCHING_IDS.is_(None), Thread.patient_id == any_(MATCHING_IDS)),
+        or_(~bindparam("only_needs_reply", type_=Boolean), NEEDS_REPLY),
+        or_(CURSOR_KEY[0].is_(None), tuple_(*SORT_KEY) < tuple_(*CURSOR_KEY)),
+    )
+    .order_by(*(column.desc() for column in SORT_KEY))
+    .limit(bindparam("limit"))
+    .subquery()
+)
+SELECT_PAGE = (
+    select(
+        PAGE,
         Message.sender_id,
         Message.sender_role,
         Message.content,
         Message.sent_at,
-        Document.title,
+        Document.title.label("attachment_title"),
     )
-    .join_from(Thread, PatientProfile)
-    .outerjoin(
+    .outerjoin_from(
+        PAGE,
         Message,
-        and_(Message.patient_id == Thread.patient_id, Message.sent_at == Thread.last_message_at),
+        and_(Message.patient_id == PAGE.c.patient_id, Message.sent_at == PAGE.c.activity_at),
     )
     .outerjoin(Document, Document.id == Message.attachment_id)
-    .where(Thread.patient_id == any_(bindparam("patient_ids")))
+    .order_by(PAGE.c.has_unread.desc(), PAGE.c.activity_at.desc(), PAGE.c.patient_id.desc())
 )
 
 
@@ -79,56 +100,55 @@ def matches_search(full_name: str, words: list[str]) -> bool:
     return all(word in normalized_name for word in words)
 
 
-def create_inbox_row(row: Row[*tuple[Any, ...]]) -> InboxRow:
-    preview = row.content and MessagePreview(
-        sender_id=row.sender_id,
-        sender_role=row.sender_role,
-        sender_name=row.content.sender_name,
-        text=row.content.body[:PREVIEW_LENGTH],
-        attachment_title=row.title,
-        sent_at=row.sent_at,
+def create_inbox_row(row: Fields) -> InboxRow:
+    preview = None
+    if content := row["content"]:
+        preview = row | {"sender_name": content.sender_name, "text": content.body[:PREVIEW_LENGTH]}
+    return InboxRow.model_validate(row | {"last_message": preview})
+
+
+async def find_matching_ids(transaction: ActorTransaction, term: str) -> list[UUID] | None:
+    """Return None for an empty term. Names are encrypted, so SQL cannot match them."""
+    words = normalize_for_search(term).split()
+    if not words:
+        return None
+    names = await transaction.connection.execute(
+        SELECT_NAMES, {"reader_id": transaction.actor.user_id}
     )
-    return InboxRow(
-        patient_id=row.patient_id,
-        full_name=row.full_name,
-        status=row.status,
-        unread_count=row.unread_count,
-        needs_reply=row.needs_reply,
-        last_message=preview,
-    )
+    return [patient_id for patient_id, name in names.all() if matches_search(name, words)]
+
+
+def decode_inbox_cursor(cursor: str) -> tuple[bool, datetime, UUID]:
+    has_unread, _, position = cursor.partition("_")
+    return has_unread == "1", *decode_cursor(position)
+
+
+def encode_inbox_cursor(row: Fields) -> str:
+    return f"{row['has_unread']:d}_{encode_cursor(row['activity_at'], row['patient_id'])}"
 
 
 async def search_inbox(transaction: ActorTransaction, search: InboxSearch) -> InboxPage:
     authorize_role(transaction.actor, STAFF_ROLES)
-    connection = transaction.connection
-    parameters = {"reader_id": transaction.actor.user_id}
-
-    statement = SELECT_SORT_KEYS.limit(search.limit + 1)
-    if words := normalize_for_search(search.term).split():
-        # Names are encrypted, so they are matched here instead of in SQL.
-        names = await connection.execute(SELECT_NAMES, parameters)
-        matching_ids = [patient_id for patient_id, name in names if matches_search(name, words)]
-        statement = statement.where(Thread.patient_id.in_(matching_ids))
-    if search.needs_reply:
-        statement = statement.where(NEEDS_REPLY)
-    if search.cursor:
-        has_unread, _, position = search.cursor.partition("_")
-        statement = statement.where(
-            tuple_(*SORT_KEY) < (has_unread == "1", *decode_cursor(position))
-        )
-    keys = (await connection.execute(statement, parameters)).all()
-
-    patient_ids = [key.patient_id for key in keys[: search.limit]]
-    rows = await connection.execute(SELECT_ROWS, {**parameters, "patient_ids": patient_ids})
-    items = sorted(map(create_inbox_row, rows), key=lambda row: patient_ids.index(row.patient_id))
-    await write_audit_entries(
-        transaction, patient_ids, Access(AuditAction.READ, AuditResource.INBOX)
+    has_unread, activity_at, patient_id = (
+        decode_inbox_cursor(search.cursor) if search.cursor else (None, None, None)
     )
-
-    next_cursor = None
-    if len(keys) > search.limit:
-        last = keys[search.limit - 1]
-        next_cursor = f"{last.has_unread:d}_{encode_cursor(last.activity_at, last.patient_id)}"
+    parameters = {
+        "reader_id": transaction.actor.user_id,
+        "matching_ids": await find_matching_ids(transaction, search.term),
+        "only_needs_reply": search.needs_reply,
+        "cursor_has_unread": has_unread,
+        "cursor_activity_at": activity_at,
+        "cursor_patient_id": patient_id,
+        "limit": search.limit + 1,
+    }
+    rows = await fetch_rows(transaction, SELECT_PAGE, parameters)
+    items = [create_inbox_row(row) for row in rows[: search.limit]]
+    await write_audit_entries(
+        transaction,
+        [item.patient_id for item in items],
+        Access(AuditAction.READ, AuditResource.INBOX),
+    )
+    next_cursor = encode_inbox_cursor(rows[search.limit - 1]) if len(rows) > search.limit else None
     return InboxPage(items=items, next_cursor=next_cursor)
 
 

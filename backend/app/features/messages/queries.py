@@ -7,7 +7,8 @@ from app.features.messages.models import Message, ReadCursor, Thread
 
 READER_ID = bindparam("reader_id", type_=Uuid)
 
-READ_UNTIL = func.coalesce(
+# GREATEST ignores NULL. Row-level security would keep COALESCE out of the index condition.
+READ_UNTIL = func.greatest(
     select(ReadCursor.read_until)
     .where(ReadCursor.patient_id == Thread.patient_id, ReadCursor.reader_id == READER_ID)
     .correlate(Thread)

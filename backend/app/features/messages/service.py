@@ -13,6 +13,7 @@ from app.core.errors import ConflictError, InvalidInputError
 from app.core.realtime import SocketEvent
 from app.db.pagination import EPOCH, decode_cursor, encode_cursor
 from app.db.rate_limits import RateLimit, enforce_rate_limit
+from app.db.rows import Fields, fetch_rows
 from app.db.transaction import ActorTransaction, Transaction
 from app.features.accounts.access import authorize_patient_access
 from app.features.accounts.events import get_session_room, get_thread_room, list_member_session_ids
@@ -61,27 +62,31 @@ SELECT_THREAD = (
     .where(Thread.patient_id == bindparam("patient_id"))
 )
 SELECT_THREAD_WITH_UNREAD = SELECT_THREAD.add_columns(UNREAD_COUNT.label("unread_count"))
+SELECT_READ_CURSORS = select(ReadCursor.reader_id, ReadCursor.read_until).where(
+    ReadCursor.patient_id == bindparam("patient_id")
+)
 LOCK_THREAD = SELECT_THREAD.with_for_update(of=Thread)
-INSERT_MESSAGE = insert(Message).on_conflict_do_nothing(index_elements=["sender_id", "client_id"])
-UPDATE_THREAD = update(Thread).where(Thread.id == bindparam("thread_id"))
+INSERTED_MESSAGE = (
+    insert(Message)
+    .values({column: bindparam(f"new_{column.name}") for column in Message.__table__.columns})
+    .on_conflict_do_nothing(index_elements=["sender_id", "client_id"])
+    .returning(Message.thread_id, Message.sent_at)
+    .cte()
+)
+# It changes no row when the clientId was used before.
+APPEND_MESSAGE = (
+    update(Thread)
+    .where(Thread.id == INSERTED_MESSAGE.c.thread_id)
+    .values(last_message_at=INSERTED_MESSAGE.c.sent_at, needs_reply_at=bindparam("awaits_reply_at"))
+)
 
 AnyRow = Row[*tuple[Any, ...]]
 
 
-def create_message_response(row: AnyRow) -> MessageResponse:
-    return MessageResponse(
-        id=row.id,
-        thread_id=row.thread_id,
-        sender_id=row.sender_id,
-        sender_role=row.sender_role,
-        sender_name=row.content.sender_name,
-        body=row.content.body,
-        attachment_id=row.attachment_id,
-        attachment=AttachmentResponse.model_validate(row) if row.mime_type else None,
-        client_id=row.client_id,
-        sent_at=row.sent_at,
-        read_by=row.read_by,
-    )
+def create_message_response(row: Fields) -> MessageResponse:
+    """`row` has a message's columns and, if its attachment exists, those of the document."""
+    attachment = row if row.get("mime_type") else None
+    return MessageResponse.model_validate(row | vars(row["content"]) | {"attachment": attachment})
 
 
 def get_staff_ids(thread: AnyRow) -> list[UUID]:
@@ -108,7 +113,7 @@ async def get_thread(transaction: ActorTransaction, patient_id: UUID) -> ThreadR
         {"patient_id": patient_id, "reader_id": transaction.actor.user_id},
     )
     thread = result.one()
-    cursors = await transaction.db.scalars(select(ReadCursor).filter_by(patient_id=patient_id))
+    cursors = await transaction.connection.execute(SELECT_READ_CURSORS, {"patient_id": patient_id})
     return ThreadResponse(
         id=thread.id,
         patient_id=patient_id,
@@ -128,7 +133,8 @@ async def list_messages(
     limit: int,
 ) -> MessagePage:
     await authorize_patient_access(transaction, patient_id, AuditAction.READ, AuditResource.MESSAGE)
-    result = await transaction.connection.execute(
+    rows = await fetch_rows(
+        transaction,
         SELECT_MESSAGE_PAGE,
         {
             "patient_id": patient_id,
@@ -137,15 +143,14 @@ async def list_messages(
             "limit": limit + 1,
         },
     )
-    rows = result.all()
     items = [create_message_response(row) for row in rows[:limit]]
     next_cursor = encode_cursor(items[-1].sent_at, items[-1].id) if len(rows) > limit else None
     return MessagePage(items=items, next_cursor=next_cursor)
 
 
-async def validate_attachment(
+async def load_attachment(
     transaction: Transaction, patient_id: UUID, document_id: UUID
-) -> None:
+) -> AttachmentResponse:
     document = await transaction.db.get(Document, document_id)
     if (
         not document
@@ -155,6 +160,7 @@ async def validate_attachment(
         raise InvalidInputError(
             ErrorCode.INVALID_ATTACHMENT, "attachmentId is not a stored document of this patient"
         )
+    return AttachmentResponse.model_validate(document)
 
 
 def get_next_sent_at(now: datetime, last_message_at: datetime | None) -> datetime:
@@ -178,42 +184,44 @@ async def send_message(
     thread = (await connection.execute(LOCK_THREAD, {"patient_id": patient_id})).one()
     sent_at = get_next_sent_at(transaction.now, thread.last_message_at)
     key = {"patient_id": patient_id, "sender_id": actor.user_id, "client_id": request.client_id}
-    insertion = await connection.execute(
-        INSERT_MESSAGE,
+    message = {
+        **key,
+        "id": message_id,
+        "thread_id": thread.id,
+        "sender_role": actor.role,
+        "content": MessageContent(body=request.body, sender_name=actor.staff_name),
+        "attachment_id": request.attachment_id,
+        "sent_at": sent_at,
+        "read_by": {},
+    }
+    result = await connection.execute(
+        APPEND_MESSAGE,
         {
-            **key,
-            "id": message_id,
-            "thread_id": thread.id,
-            "sender_role": actor.role,
-            "content": MessageContent(body=request.body, sender_name=actor.staff_name),
-            "attachment_id": request.attachment_id,
-            "sent_at": sent_at,
-            "read_by": {},
+            **{f"new_{name}": value for name, value in message.items()},
+            "awaits_reply_at": sent_at if actor.role is Role.PATIENT else None,
         },
     )
-    if insertion.rowcount:
-        if request.attachment_id:
-            await validate_attachment(transaction, patient_id, request.attachment_id)
-        await announce_message(transaction, thread, message_id, sent_at)
+    if result.rowcount == 0:
+        return await fetch_stored_message(transaction, key)
 
-    row = (await connection.execute(SELECT_MESSAGE_BY_CLIENT_ID, key)).first()
-    if row is None:
+    response = create_message_response(message)
+    if request.attachment_id:
+        response.attachment = await load_attachment(transaction, patient_id, request.attachment_id)
+    await announce_message(transaction, thread, message_id, sent_at)
+    return response
+
+
+async def fetch_stored_message(transaction: Transaction, key: Fields) -> MessageResponse:
+    rows = await fetch_rows(transaction, SELECT_MESSAGE_BY_CLIENT_ID, key)
+    if not rows:
         raise ConflictError(ErrorCode.INVALID_REQUEST, "clientId was used in another thread")
-    return create_message_response(row)
+    return create_message_response(rows[0])
 
 
 async def announce_message(
     transaction: ActorTransaction, thread: AnyRow, message_id: UUID, sent_at: datetime
 ) -> None:
     is_from_patient = transaction.actor.role is Role.PATIENT
-    await transaction.connection.execute(
-        UPDATE_THREAD,
-        {
-            "thread_id": thread.id,
-            "last_message_at": sent_at,
-            "needs_reply_at": sent_at if is_from_patient else None,
-        },
-    )
     await create_notifications(
         transaction,
         thread.patient_id,

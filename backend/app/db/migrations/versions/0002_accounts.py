@@ -137,9 +137,11 @@ def upgrade() -> None:
 
 def create_profile_policy() -> None:
     op.execute("ALTER TABLE patient_profile ENABLE ROW LEVEL SECURITY")
+    # IN would expand to three subqueries, in every policy that reads this table.
     op.execute("""
-        CREATE POLICY care_team_access ON patient_profile
-        USING ((SELECT get_actor_id()) IN (patient_id, assigned_doctor_id, coordinator_id))
+        CREATE POLICY care_team_access ON patient_profile USING (
+            (SELECT get_actor_id()) = ANY (ARRAY[patient_id, assigned_doctor_id, coordinator_id])
+        )
     """)
 
 
