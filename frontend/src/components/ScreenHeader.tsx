@@ -10,6 +10,8 @@ import { Text } from './Text';
 
 interface ScreenHeaderProps {
   title: string;
+  /** Use 1 for a single word, which would otherwise break in the middle. */
+  titleLines?: number;
   /** `large` is for tabs, `back` for stack screens, and `compact` is `back` without the button. */
   variant?: 'large' | 'back' | 'compact';
   /** A line above the title, such as a greeting. */
@@ -26,6 +28,7 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  titleLines = 2,
   variant = 'large',
   overline,
   subtitle,
@@ -54,7 +57,7 @@ export function ScreenHeader({
           <Text
             role="heading"
             variant={variant === 'large' ? 'title' : 'heading'}
-            numberOfLines={2}
+            numberOfLines={titleLines}
             maxFontSizeMultiplier={compactFontScale}
           >
             {title}

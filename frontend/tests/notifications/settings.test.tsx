@@ -46,10 +46,13 @@ test('a toggle that cannot be saved reverts and says so', async () => {
   await waitFor(() => expect(getSwitch(/Messages/)).toBeChecked());
 });
 
-test('staff see only the categories that they receive', async () => {
-  await renderSettings('doctor');
+test.each([
+  ['doctor', 2],
+  ['coordinator', 1],
+] as const)('a %s sees only the %i categories that they receive', async (role, expectedCount) => {
+  await renderSettings(role);
 
-  expect(screen.getAllByRole('switch')).toHaveLength(2);
+  expect(screen.getAllByRole('switch')).toHaveLength(expectedCount);
 });
 
 test('a blocked permission leads to the system settings', async () => {

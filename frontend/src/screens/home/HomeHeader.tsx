@@ -11,7 +11,7 @@ import { useTimeDependentText } from '../../shared/hooks/useTimeDependentText';
 
 const AFTERNOON_START_HOUR = 12;
 const EVENING_START_HOUR = 18;
-/** A longer name would break across lines in the large title. */
+/** A longer name would be truncated in the large title. */
 const MAX_LARGE_NAME_LENGTH = 8;
 
 function getDayPeriod() {
@@ -47,6 +47,7 @@ export function HomeHeader({ home }: { home: Schemas['HomeResponse'] | undefined
       overline={greeting}
       variant={title.length > MAX_LARGE_NAME_LENGTH ? 'compact' : 'large'}
       title={title}
+      titleLines={1}
       leading={settingsButton}
       trailing={
         <IconButton

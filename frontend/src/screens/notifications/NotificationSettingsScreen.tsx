@@ -26,16 +26,20 @@ const ICON_BY_CATEGORY: Record<Category, IconName> = {
   updates: 'bullhorn-outline',
   billing: 'receipt-text-outline',
 };
-const PATIENT_ROWS = (['messages', 'appointments', 'updates', 'billing'] as const).map(
-  (category) => [category, `notifications.patientDescriptions.${category}`] as const,
-);
-const STAFF_ROWS = (['messages', 'appointments'] as const).map(
-  (category) => [category, `notifications.staffDescriptions.${category}`] as const,
-);
+const STAFF_MESSAGES_ROW = ['messages', 'notifications.staffDescriptions.messages'] as const;
+
+/** The categories that each role receives, with the keys of their descriptions. */
+const ROWS_BY_ROLE = {
+  patient: (['messages', 'appointments', 'updates', 'billing'] as const).map(
+    (category) => [category, `notifications.patientDescriptions.${category}`] as const,
+  ),
+  doctor: [STAFF_MESSAGES_ROW, ['appointments', 'notifications.staffDescriptions.appointments']],
+  coordinator: [STAFF_MESSAGES_ROW],
+} as const;
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
-  const rows = useSession().role === 'patient' ? PATIENT_ROWS : STAFF_ROWS;
+  const rows = ROWS_BY_ROLE[useSession().role];
   const settingsQuery = useNotificationSettingsQuery();
   const isOnline = useIsOnline();
 

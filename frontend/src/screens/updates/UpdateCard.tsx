@@ -29,11 +29,13 @@ export function UpdateCard({ update, badge, action, onOpenLink }: UpdateCardProp
           <Text role="heading" variant="bodyStrong">
             {title}
           </Text>
-          <Text variant="label" color="textMuted">
-            {byline}
-          </Text>
+          <Row wrap gap="xs" justify="space-between">
+            <Text variant="label" color="textMuted">
+              {byline}
+            </Text>
+            {badge}
+          </Row>
         </Stack>
-        {badge}
       </Row>
       {body ? <Text selectable>{body}</Text> : null}
       {(link || action) && (

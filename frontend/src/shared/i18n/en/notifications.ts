@@ -30,7 +30,7 @@ export const notifications = {
     updates: 'Results and news',
     billing: 'Invoices and payments',
   },
-  staffDescriptions: { messages: 'From your patients', appointments: 'Bookings and changes' },
+  staffDescriptions: { messages: 'From your patients', appointments: 'Bookings to confirm' },
   footnote: 'These choices apply to all your devices.',
   offlineFootnote: 'You need a connection to change these.',
   errors: {},

@@ -42,7 +42,8 @@ export const updates = {
   withdraw: {
     action: 'Withdraw',
     title: 'Withdraw this update?',
-    message: '“{{title}}” will be removed from the patient’s updates. They haven’t read it yet.',
+    message:
+      '“{{title}}” will be removed from the patient’s updates. They haven’t opened it, but may have seen its title.',
     readMessage:
       '“{{title}}” will be removed from the patient’s updates. They have already read it.',
     done: 'Update withdrawn',
