@@ -4,6 +4,12 @@ from tests.access.case import Scenario
 from tests.access.routes import CASES, PUBLIC_OPERATIONS, ROUTES
 
 
+@pytest.fixture
+def app(payment_app, payment_proxy):
+    """The payment routes succeed only with a configured service."""
+    return payment_app
+
+
 @pytest.fixture(params=sorted(ROUTES.keys() - PUBLIC_OPERATIONS))
 def operation_id(request):
     return request.param
