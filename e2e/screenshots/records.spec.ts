@@ -59,7 +59,7 @@ test('uploads that wait or fail', async ({ openApp, careTeam, patientApi }) => {
   const page = await openApp(careTeam.patient.email);
   await openRecords(page);
   await getButton(page, /^Hysterosalpingogram/).click();
-  await expect(page.getByText('We can’t show this file')).toBeVisible();
+  await expect(page.getByText('The file is damaged')).toBeVisible();
   await captureScreen(page, 'document-damaged');
   await getButton(page, 'Back').click();
 

@@ -48,6 +48,9 @@ SAMPLES = {
     "palette_png": Sample(
         "image/png", lambda: encode_image(samples.draw_picture().convert("P"), "PNG")
     ),
+    "48_megapixel_png": Sample(
+        "image/png", lambda: encode_image(samples.draw_picture("L", size=(6000, 8000)), "PNG")
+    ),
     "heic": Sample("image/heic", samples.create_heic),
 }
 

@@ -1,4 +1,4 @@
-import os
+import random
 
 import pytest
 from PIL import Image
@@ -8,7 +8,7 @@ from tests.documents import sample_files as samples
 from tests.documents.factories import encode_image, list_stored_files, upload_document
 from tests.support.responses import get_error, get_json
 
-NOISE = Image.frombytes("L", (200, 200), os.urandom(40_000)).convert("RGB")
+NOISE = Image.frombytes("L", (200, 200), random.Random(0).randbytes(40_000)).convert("RGB")
 
 
 async def render_upload(patient, content, **request):
@@ -81,6 +81,14 @@ async def test_render_reports_timeout_and_then_recovers(patient, monkeypatch):
 
     assert get_error(response) == (422, "render_limit_exceeded")
     assert (await render_upload(patient, samples.create_vector_pdf())).is_success
+
+
+async def test_render_reports_crashed_worker(patient, monkeypatch):
+    monkeypatch.setattr(previews, "WORKER_COMMAND", ["/bin/sh", "-c", "read _; kill -KILL $$"])
+
+    response = await render_upload(patient, samples.create_vector_pdf())
+
+    assert get_error(response) == (422, "render_limit_exceeded")
 
 
 async def test_thumbnail_is_small_and_upright(patient):

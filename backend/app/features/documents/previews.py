@@ -1,26 +1,30 @@
 """Renders pages and thumbnails outside the event loop, holding no database connection."""
 
+import json
+import os
+import sys
 from base64 import b64encode
+from dataclasses import asdict
 from datetime import timedelta
 from uuid import UUID
 
 import anyio
-from anyio import to_process, to_thread
+from anyio import to_thread
 
 from app.core.context import AppContext
 from app.core.error_codes import ErrorCode
 from app.core.errors import ConflictError, InvalidInputError
 from app.db.rate_limits import RateLimit, enforce_rate_limit
 from app.features.accounts.authentication import begin_actor_transaction
-from app.features.documents import storage
-from app.features.documents.models import Document
-from app.features.documents.rendering import RenderedPage, RenderError, RenderOptions, render_page
+from app.features.documents import render_worker, storage
+from app.features.documents.rendering import RenderedPage, RenderError, RenderOptions
 from app.features.documents.schemas import RenderRequest, RenderResponse, ThumbnailResponse
 from app.features.documents.service import authorize_stored_document
 
 PAGE_EDGE_PIXELS = 2600
 THUMBNAIL_EDGE_PIXELS = 240
 RENDER_TIMEOUT_SECONDS = 30
+WORKER_COMMAND = [sys.executable, "-m", render_worker.__name__]
 RENDER_LIMIT = RateLimit("page_renders_per_user", 240, timedelta(minutes=1))
 
 render_limiter = anyio.CapacityLimiter(2)
@@ -30,25 +34,41 @@ def create_data_uri(jpeg: bytes) -> str:
     return f"data:image/jpeg;base64,{b64encode(jpeg).decode()}"
 
 
-async def render_in_worker(
-    context: AppContext, document: Document, options: RenderOptions
+async def run_worker(content: bytes, options: RenderOptions) -> RenderedPage:
+    """Render in a new process, which shares no memory with other files and inherits no keys."""
+    environment = {"PYTHONPATH": os.pathsep.join(sys.path)}
+    if library_path := os.environ.get("LD_LIBRARY_PATH"):
+        environment["LD_LIBRARY_PATH"] = library_path
+    request = json.dumps(asdict(options)).encode() + b"\n" + content
+    process = None
+    with anyio.move_on_after(RENDER_TIMEOUT_SECONDS):
+        process = await anyio.run_process(
+            WORKER_COMMAND, input=request, env=environment, check=False
+        )
+    if process is None or process.returncode < 0:
+        raise InvalidInputError(
+            ErrorCode.RENDER_LIMIT_EXCEEDED,
+            f"the worker was killed or exceeded RENDER_TIMEOUT_SECONDS={RENDER_TIMEOUT_SECONDS}",
+        )
+    process.check_returncode()
+
+    header_line, _, jpeg = process.stdout.partition(b"\n")
+    header = json.loads(header_line)
+    if "code" in header:
+        raise RenderError(ErrorCode(header["code"]), header["detail"])
+    return RenderedPage(jpeg, **header)
+
+
+async def render_stored_file(
+    context: AppContext, storage_key: str, options: RenderOptions
 ) -> RenderedPage:
     # The file is read inside the limiter, so that waiting requests hold none in memory.
     async with render_limiter:
         try:
-            content = await to_thread.run_sync(context.file_store.read_file, document.storage_key)
+            content = await to_thread.run_sync(context.file_store.read_file, storage_key)
         except FileNotFoundError:
             raise ConflictError(ErrorCode.DOCUMENT_NOT_STORED, "the file was deleted") from None
-        try:
-            with anyio.fail_after(RENDER_TIMEOUT_SECONDS):
-                return await to_process.run_sync(
-                    render_page, content, document.mime_type, options, cancellable=True
-                )
-        except (TimeoutError, anyio.BrokenWorkerProcess):
-            raise InvalidInputError(
-                ErrorCode.RENDER_LIMIT_EXCEEDED,
-                f"the worker exited or exceeded RENDER_TIMEOUT_SECONDS={RENDER_TIMEOUT_SECONDS}",
-            ) from None
+        return await run_worker(content, options)
 
 
 async def render_document_page(
@@ -57,9 +77,11 @@ async def render_document_page(
     async with begin_actor_transaction(context, token) as transaction:
         document = await authorize_stored_document(transaction, document_id)
         await enforce_rate_limit(transaction, RENDER_LIMIT, str(transaction.actor.user_id))
-    options = RenderOptions(PAGE_EDGE_PIXELS, request.page_number, request.password)
+    options = RenderOptions(
+        document.mime_type, PAGE_EDGE_PIXELS, request.page_number, request.password
+    )
     try:
-        page = await render_in_worker(context, document, options)
+        page = await render_stored_file(context, document.storage_key, options)
     except RenderError as error:
         raise InvalidInputError(error.code, error.detail) from None
     return RenderResponse(
@@ -76,9 +98,9 @@ async def get_thumbnail(context: AppContext, token: str, document_id: UUID) -> T
     file_store, storage_key = context.file_store, document.storage_key
     jpeg = await to_thread.run_sync(storage.read_thumbnail, file_store, storage_key)
     if jpeg is None:
+        options = RenderOptions(document.mime_type, THUMBNAIL_EDGE_PIXELS)
         try:
-            page = await render_in_worker(context, document, RenderOptions(THUMBNAIL_EDGE_PIXELS))
-            jpeg = page.jpeg
+            jpeg = (await render_stored_file(context, storage_key, options)).jpeg
         except RenderError:
             # An empty thumbnail records that the file has no preview, so it is decoded only once.
             jpeg = b""

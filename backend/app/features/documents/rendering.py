@@ -1,4 +1,4 @@
-"""Decodes one page to a JPEG. It runs in a worker process, because PDFium is not thread-safe."""
+"""Decodes one page to a JPEG. Only `render_worker` calls it, because the input is untrusted."""
 
 from contextlib import closing
 from dataclasses import dataclass
@@ -21,14 +21,14 @@ pillow_heif.register_heif_opener()
 
 class RenderError(Exception):
     def __init__(self, code: ErrorCode, detail: str) -> None:
-        # Pickling rebuilds the exception in the parent process from these arguments.
-        super().__init__(code, detail)
+        super().__init__(detail)
         self.code = code
         self.detail = detail
 
 
 @dataclass(frozen=True)
 class RenderOptions:
+    mime_type: str
     max_edge_pixels: int
     page_number: int = 1
     password: str = ""
@@ -92,8 +92,8 @@ def decode_image(content: bytes, options: RenderOptions) -> tuple[Image.Image, i
     return canvas, 1
 
 
-def render_page(content: bytes, mime_type: str, options: RenderOptions) -> RenderedPage:
-    decode = decode_pdf_page if mime_type == PDF else decode_image
+def render_page(content: bytes, options: RenderOptions) -> RenderedPage:
+    decode = decode_pdf_page if options.mime_type == PDF else decode_image
     try:
         image, page_count = decode(content, options)
     except RenderError:
@@ -104,7 +104,7 @@ def render_page(content: bytes, mime_type: str, options: RenderOptions) -> Rende
         # The decoders report malformed input with many unrelated exception types.
         if isinstance(error, pypdfium2.PdfiumError) and error.err_code == PDFIUM_PASSWORD_ERROR:
             raise RenderError(ErrorCode.PASSWORD_REQUIRED, "password is missing or wrong") from None
-        raise RenderError(ErrorCode.FILE_DAMAGED, f"cannot decode {mime_type}") from None
+        raise RenderError(ErrorCode.FILE_DAMAGED, f"cannot decode {options.mime_type}") from None
 
     output = BytesIO()
     image.save(output, "JPEG", quality=JPEG_QUALITY)

@@ -31,7 +31,7 @@ export function CycleEntry({ cycle, isLast, onEdit }: CycleEntryProps) {
         {!isLast && <View style={styles.line} />}
       </View>
       <Card onPress={onEdit} style={styles.card}>
-        <Row wrap justify="space-between">
+        <Row justify="space-between">
           <Text variant="heading" style={styles.title}>
             {formatCycleType(cycle.type)}
           </Text>

@@ -39,7 +39,6 @@ export function ZoomableImage({ uri, aspectRatio, label, onSwipe }: ZoomableImag
       transform.set(getZoomedTransform(event.scaleChange, event.focalX, event.focalY));
     });
   const pan = Gesture.Pan()
-    .withTestId('viewer-pan')
     .averageTouches(true)
     .onBegin(() => isSwipe.set(transform.get().scale === 1))
     .onChange(({ changeX, changeY }) => {

@@ -58,6 +58,7 @@ export function HormoneHistory({ patientId, selection, onSelect, onAdd }: Hormon
             title={formatResult(result, unit)}
             subtitle={formatResultOrigin(result)}
             trailing={<ResultBadge result={result} />}
+            hasChevron
             onPress={() => navigation.navigate('HormoneResult', { resultId: result.id })}
           />
         )}

@@ -105,8 +105,11 @@ export async function sendRequest<M extends Method, P extends Path<M>>(
   url: P,
   ...[options]: OptionsArgument<M, P>
 ): Promise<ResponseBody<M, P>> {
-  const slowTimer =
-    method === 'get' ? setTimeout(() => setServerResponsive(false), SLOW_REQUEST_MS) : undefined;
+  // A request with its own timeout is expected to be slow, which says nothing about the network.
+  const isUsuallyFast = method === 'get' && options?.timeoutMs === undefined;
+  const slowTimer = isUsuallyFast
+    ? setTimeout(() => setServerResponsive(false), SLOW_REQUEST_MS)
+    : undefined;
   try {
     return await executeRequest({ method, url, timeout: REQUEST_TIMEOUT_MS }, options ?? {});
   } finally {

@@ -18,7 +18,7 @@ export interface PasswordAttempt {
   password: string;
 }
 
-const PAGE_TIMEOUT_MS = 60_000;
+const RENDER_TIMEOUT_MS = 60_000;
 const PAGE_CACHE_TIME_MS = 30_000;
 const THUMBNAIL_CACHE_TIME_MS = 10 * 60_000;
 /** A stored file never changes, and its images stay out of the persisted cache. */
@@ -61,7 +61,11 @@ export function useThumbnailQuery({ id, patientId }: PatientDocument) {
     ...IMAGE_QUERY_OPTIONS,
     queryKey: queryKeys.patient(patientId, 'document-thumbnail', id),
     queryFn: ({ signal }) =>
-      sendRequest('get', '/documents/{documentId}/thumbnail', { path: { documentId: id }, signal }),
+      sendRequest('get', '/documents/{documentId}/thumbnail', {
+        path: { documentId: id },
+        timeoutMs: RENDER_TIMEOUT_MS,
+        signal,
+      }),
     gcTime: THUMBNAIL_CACHE_TIME_MS,
   });
 }
@@ -78,7 +82,7 @@ function getPageQueryOptions(
       sendRequest('post', '/documents/{documentId}/render', {
         path: { documentId: id },
         body: { pageNumber, password: attempt?.password },
-        timeoutMs: PAGE_TIMEOUT_MS,
+        timeoutMs: RENDER_TIMEOUT_MS,
         signal,
       }),
     // The query function holds the password, so a protected page is dropped with its screen.

@@ -1,0 +1,25 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { adapters } from '../support/adapters';
+import { createPickedFile } from './factories';
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function chooseFile(file = createPickedFile()) {
+  jest.mocked(adapters.files.pickDocument).mockResolvedValue({ status: 'picked', file });
+  await pressButton('Choose a file');
+}
+
+/** Picks a PDF in the open source sheet, and submits its details with `submitLabel`. */
+export async function submitFile(submitLabel: string) {
+  await chooseFile();
+  fireEvent.press(await screen.findByRole('radio', { name: 'Lab result' }));
+  await pressButton(submitLabel);
+}
+
+export function stubUpload(status: number, body: object) {
+  return jest
+    .mocked(adapters.files.uploadFile)
+    .mockResolvedValue({ status, body: JSON.stringify(body) });
+}
