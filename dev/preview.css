@@ -7,3 +7,9 @@ input,
 textarea {
   outline: none;
 }
+
+/* `setFontScale` sets the attribute and the variables. */
+[data-scaled] {
+  font-size: calc(var(--font-size) * var(--font-scale)) !important;
+  line-height: calc(var(--line-height) * var(--font-scale)) !important;
+}

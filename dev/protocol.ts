@@ -49,6 +49,8 @@ export interface PreviewDevice {
   getSettings(): DeviceSettings;
   getLog(): DeviceLog;
   setAppState(state: AppState): void;
+  /** Sets the text size, where 2 is 200%. */
+  setFontScale(scale: number): void;
   tapNotification(data: NotificationData): void;
   openLink(url: string): void;
 }

@@ -6,6 +6,7 @@ import type {
   PermissionAdapter,
 } from '@anara/frontend/src/shared/adapters';
 import { STORAGE_KEYS, type DeviceLog, type DeviceSettings, type PreviewDevice } from '../protocol';
+import { setFontScale } from './fontScale';
 
 const DEFAULT_SETTINGS: DeviceSettings = {
   biometricAvailability: 'available',
@@ -66,6 +67,7 @@ export const previewDevice: PreviewDevice = {
     currentAppState = state;
     appStateEvents.emit(state);
   },
+  setFontScale,
   tapNotification: notificationEvents.emit,
   openLink: linkEvents.emit,
 };
