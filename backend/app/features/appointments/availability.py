@@ -10,6 +10,7 @@ from sqlalchemy import ColumnElement, and_, bindparam, func, or_, select, update
 
 from app.core.error_codes import ErrorCode
 from app.core.errors import ConflictError
+from app.db.rows import fetch_rows
 from app.db.transaction import ActorTransaction, Transaction
 from app.features.accounts.access import authorize_patient_access, lock_patient
 from app.features.accounts.models import PatientProfile, PatientStatus
@@ -19,7 +20,6 @@ from app.features.appointments.schemas import (
     AvailabilityResponse,
     BookingRestriction,
     SlotHoldResponse,
-    SlotResponse,
 )
 from app.features.audit.models import AuditAction, AuditResource
 
@@ -80,7 +80,8 @@ async def get_availability(transaction: ActorTransaction, patient_id: UUID) -> A
         transaction, patient_id, AuditAction.READ, AuditResource.APPOINTMENT
     )
     doctor_id, restriction = await fetch_booking_status(transaction, patient_id)
-    rows = await transaction.connection.execute(
+    slots = await fetch_rows(
+        transaction,
         SELECT_AVAILABLE_SLOTS,
         {
             "doctor_id": doctor_id,
@@ -90,8 +91,7 @@ async def get_availability(transaction: ActorTransaction, patient_id: UUID) -> A
             "latest_start": transaction.now + BOOKING_HORIZON,
         },
     )
-    slots = [SlotResponse.model_validate(row) for row in rows]
-    return AvailabilityResponse(restriction=restriction, slots=slots)
+    return AvailabilityResponse.model_validate({"restriction": restriction, "slots": slots})
 
 
 async def lock_available_slot(

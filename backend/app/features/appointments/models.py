@@ -52,7 +52,11 @@ class Slot(Base):
 
 class Appointment(PatientRecord):
     __tablename__ = "appointment"
-    __table_args__ = (Index(None, "patient_id", "start"), Index(None, "status", "start"))
+    __table_args__ = (
+        Index(None, "patient_id", "start"),
+        Index(None, "patient_id", "status"),
+        Index(None, "status", "start"),
+    )
 
     doctor_id: Mapped[UUID] = mapped_column(ForeignKey("user_account.id"))
     # Null once cancelled, so the constraint allows one live appointment per slot.

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import and_, bindparam, literal, select, tuple_
 
 from app.db.pagination import decode_cursor, encode_cursor
+from app.db.rows import fetch_rows
 from app.db.transaction import Transaction
 from app.features.accounts.models import UserAccount
 from app.features.appointments.models import ACTIVE_STATUSES, Appointment
@@ -61,7 +62,8 @@ async def fetch_past_appointments(
             tuple_(Appointment.start, Appointment.id) < decode_cursor(cursor)
         )
     parameters = {"patient_id": patient_id, "now": transaction.now, "limit": limit + 1}
-    rows = (await transaction.connection.execute(statement, parameters)).all()
-    items = [AppointmentResponse.model_validate(row) for row in rows[:limit]]
-    next_cursor = encode_cursor(items[-1].start, items[-1].id) if len(rows) > limit else None
-    return AppointmentPage(items=items, next_cursor=next_cursor)
+    rows = await fetch_rows(transaction, statement, parameters)
+    page = AppointmentPage.model_validate({"items": rows[:limit], "next_cursor": None})
+    if len(rows) > limit:
+        page.next_cursor = encode_cursor(page.items[-1].start, page.items[-1].id)
+    return page

@@ -8,6 +8,7 @@ from sqlalchemy import Uuid, and_, bindparam, func, join, or_, select
 from app.core.actor import STAFF_ROLES, Role
 from app.core.error_codes import ErrorCode
 from app.core.errors import ForbiddenError, InvalidInputError
+from app.db.rows import fetch_rows
 from app.db.transaction import ActorTransaction
 from app.features.accounts.access import authorize_role, build_assignment_filter
 from app.features.accounts.models import PatientProfile, UserAccount
@@ -84,7 +85,8 @@ async def get_schedule(
         detail = f"end must be after start, by at most {MAX_SCHEDULE_RANGE.days} days"
         raise InvalidInputError(ErrorCode.INVALID_REQUEST, detail, ["end"])
 
-    result = await transaction.connection.execute(
+    rows = await fetch_rows(
+        transaction,
         SELECT_SCHEDULE,
         {
             "doctor_id": doctor_id,
@@ -96,14 +98,14 @@ async def get_schedule(
     )
     slots = [
         ScheduleSlot(
-            id=row.slot_id,
-            start=row.start,
-            end=row.end,
-            mode=row.mode,
-            state=SlotState.FREE if row.is_free else row.state,
-            appointment=ScheduleAppointment.model_validate(row) if row.id else None,
+            id=row["slot_id"],
+            start=row["start"],
+            end=row["end"],
+            mode=row["mode"],
+            state=SlotState.FREE if row["is_free"] else row["state"],
+            appointment=ScheduleAppointment.model_validate(row) if row["id"] else None,
         )
-        for row in result
+        for row in rows
     ]
     patient_ids = [slot.appointment.patient_id for slot in slots if slot.appointment]
     access = Access(AuditAction.READ, AuditResource.SCHEDULE)

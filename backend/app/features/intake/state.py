@@ -1,12 +1,13 @@
 """A patient's answers together with the form version that applies to them."""
 
+import json
 from dataclasses import dataclass
 from datetime import datetime
-from functools import cached_property
+from functools import cached_property, lru_cache
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import Text, bindparam, cast, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
@@ -50,7 +51,7 @@ HAS_OPEN_EDIT_REQUEST = (
 SELECT_STATE = (
     select(
         IntakeForm.version,
-        IntakeForm.sections,
+        cast(IntakeForm.sections, Text).label("sections_json"),
         IntakeResponse.form_version.label("answers_version"),
         IntakeResponse.answers,
         IntakeResponse.status,
@@ -107,10 +108,16 @@ class IntakeState:
             raise ConflictError(ErrorCode.INTAKE_SUBMITTED, "the intake is submitted")
 
 
+@lru_cache(maxsize=16)
+def parse_sections(sections_json: str) -> FormDefinition:
+    """A definition holds no patient data, so requests share it. Callers must not change it."""
+    return FormDefinition.model_validate({"sections": json.loads(sections_json)})
+
+
 async def load_intake_state(transaction: Transaction, patient_id: UUID) -> IntakeState:
     """Load a submission with its own version, and a draft migrated to the latest version."""
     row = (await transaction.connection.execute(SELECT_STATE, {"patient_id": patient_id})).one()
-    form = FormDefinition.model_validate({"sections": row.sections})
+    form = parse_sections(row.sections_json)
     answers = row.answers or {}
     return IntakeState(
         patient_id=patient_id,

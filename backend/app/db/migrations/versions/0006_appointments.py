@@ -72,5 +72,8 @@ def upgrade() -> None:
         ["patient_id", "start"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_appointment_patient_id_status"), "appointment", ["patient_id", "status"]
+    )
     op.create_index(op.f("ix_appointment_status_start"), "appointment", ["status", "start"])
     enable_patient_policy("appointment")
