@@ -82,7 +82,11 @@ class PaymentIntent(PatientRecord):
 
 class Invoice(PatientRecord):
     __tablename__ = "invoice"
-    __table_args__ = (Index(None, "patient_id", "created_at"),)
+    __table_args__ = (
+        Index(None, "patient_id", "created_at"),
+        Index(None, "patient_id", "status"),
+        Index(None, "patient_id", postgresql_where=text("exception_at IS NOT NULL")),
+    )
 
     number: Mapped[str | None] = mapped_column(unique=True)
     items: Mapped[list[InvoiceLine]] = mapped_column(Encrypted(list[InvoiceLine]))

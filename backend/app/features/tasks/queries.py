@@ -4,7 +4,6 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
@@ -16,13 +15,16 @@ from sqlalchemy import (
     Subquery,
     Uuid,
     and_,
+    any_,
     bindparam,
+    case,
     cast,
     func,
     literal,
     select,
     union_all,
 )
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from app.core.actor import STAFF_ROLES, Role
 from app.db.base import PatientRecord
@@ -33,7 +35,7 @@ from app.features.appointments.models import (
     AppointmentMode,
     AppointmentStatus,
 )
-from app.features.appointments.queries import IS_ACTIVE, IS_UPCOMING
+from app.features.appointments.queries import IS_ACTIVE
 from app.features.billing.models import Invoice, InvoiceStatus
 from app.features.documents.models import Document, DocumentStatus
 from app.features.hormones.models import HormoneResult, ResultSource
@@ -53,7 +55,13 @@ STAFF_ID = bindparam("staff_id", type_=Uuid)
 NOW = bindparam("now", type_=DateTime(timezone=True))
 CLINIC_DATE = bindparam("clinic_date", type_=Date)
 
-IS_WITH_ASSIGNED_DOCTOR = Appointment.doctor_id == PatientProfile.assigned_doctor_id
+# With the ids in one array, each rule is one index scan, whatever the size of the clinic.
+ASSIGNED = (
+    select(func.array_agg(PatientProfile.patient_id).label("patient_ids"))
+    .where(build_assignment_filter(STAFF_ID))
+    .cte()
+)
+ASSIGNED_IDS = cast(select(ASSIGNED.c.patient_ids).scalar_subquery(), ARRAY(Uuid))
 
 
 @dataclass(frozen=True)
@@ -66,34 +74,6 @@ class TaskRule:
 
 
 TASK_RULES = {
-    TaskType.CONFIRM_BOOKING: TaskRule(
-        DOCTORS,
-        Appointment,
-        Appointment.start,
-        and_(
-            Appointment.status == AppointmentStatus.REQUESTED,
-            Appointment.end > NOW,
-            IS_WITH_ASSIGNED_DOCTOR,
-        ),
-    ),
-    TaskType.MOVE_APPOINTMENT: TaskRule(
-        STAFF_ROLES,
-        Appointment,
-        Appointment.start,
-        and_(IS_UPCOMING, ~IS_WITH_ASSIGNED_DOCTOR),
-    ),
-    TaskType.ADD_VIDEO_LINK: TaskRule(
-        STAFF_ROLES,
-        Appointment,
-        Appointment.start,
-        and_(
-            Appointment.status == AppointmentStatus.CONFIRMED,
-            Appointment.mode == AppointmentMode.VIDEO,
-            Appointment.video_url.is_(None),
-            Appointment.end > NOW,
-            IS_WITH_ASSIGNED_DOCTOR,
-        ),
-    ),
     TaskType.RESOLVE_PAYMENT: TaskRule(
         COORDINATORS, Invoice, Invoice.exception_at, Invoice.exception_at.is_not(None)
     ),
@@ -129,12 +109,6 @@ TASK_RULES = {
             Document.reviewed_at.is_(None),
         ),
     ),
-    TaskType.RECORD_OUTCOME: TaskRule(
-        STAFF_ROLES,
-        Appointment,
-        Appointment.start,
-        and_(IS_ACTIVE, Appointment.end <= NOW),
-    ),
     TaskType.OVERDUE_INVOICE: TaskRule(
         COORDINATORS,
         Invoice,
@@ -150,26 +124,52 @@ TASK_RULES = {
 }
 
 
-def build_rule_select(task_type: TaskType, rule: TaskRule) -> Select[int, Any, UUID, UUID]:
-    record_id = rule.record_type.id if rule.record_type else PatientProfile.patient_id
-    statement: Select[int, Any, UUID, UUID] = (
+def build_task_select(type_index: ColumnElement[int], rule: TaskRule) -> Select[*tuple[Any, ...]]:
+    record_type = rule.record_type
+    patient_id = record_type.patient_id if record_type else PatientProfile.patient_id
+    statement: Select[*tuple[Any, ...]] = (
         select(
-            literal(TASK_TYPES.index(task_type), Integer).label("type_index"),
+            type_index.label("type_index"),
             rule.at.label("at"),
-            record_id.label("record_id"),
-            PatientProfile.patient_id.label("patient_id"),
+            (record_type.id if record_type else patient_id).label("record_id"),
+            patient_id.label("patient_id"),
+            PatientProfile.full_name.label("patient_name"),
         )
         .select_from(PatientProfile)
-        .where(build_assignment_filter(STAFF_ID), rule.condition)
+        .where(patient_id == any_(ASSIGNED_IDS), rule.condition)
     )
-    return statement.join(rule.record_type) if rule.record_type else statement
+    return statement.join(record_type) if record_type else statement
+
+
+def build_appointment_select(role: Role) -> Select[*tuple[Any, ...]]:
+    """An active appointment has at most one task, so one scan finds all four types."""
+    is_with_former_doctor = Appointment.doctor_id.is_distinct_from(
+        PatientProfile.assigned_doctor_id
+    )
+    needs_video_link = and_(
+        Appointment.status == AppointmentStatus.CONFIRMED,
+        Appointment.mode == AppointmentMode.VIDEO,
+        Appointment.video_url.is_(None),
+    )
+    conditions = {
+        TaskType.RECORD_OUTCOME: Appointment.end <= NOW,
+        TaskType.MOVE_APPOINTMENT: is_with_former_doctor,
+        TaskType.ADD_VIDEO_LINK: needs_video_link,
+    }
+    if role is Role.DOCTOR:
+        conditions[TaskType.CONFIRM_BOOKING] = Appointment.status == AppointmentStatus.REQUESTED
+    type_index = case(
+        *((condition, TASK_TYPES.index(task_type)) for task_type, condition in conditions.items())
+    )
+    has_task = and_(IS_ACTIVE, type_index.is_not(None))
+    return build_task_select(type_index, TaskRule({role}, Appointment, Appointment.start, has_task))
 
 
 def build_task_union(role: Role) -> Subquery:
     """Return every task of `role`. It takes the parameters staff_id, now and clinic_date."""
     selects = [
-        build_rule_select(task_type, rule)
+        build_task_select(literal(TASK_TYPES.index(task_type), Integer), rule)
         for task_type, rule in TASK_RULES.items()
         if role in rule.roles
     ]
-    return union_all(*selects).subquery()
+    return union_all(build_appointment_select(role), *selects).subquery()

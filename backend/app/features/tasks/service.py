@@ -9,9 +9,9 @@ from sqlalchemy import Select, Subquery, bindparam, func, select, tuple_
 
 from app.core.actor import STAFF_ROLES
 from app.db.pagination import decode_cursor, encode_cursor
+from app.db.rows import fetch_rows
 from app.db.transaction import ActorTransaction
 from app.features.accounts.access import authorize_role
-from app.features.accounts.models import PatientProfile
 from app.features.audit.models import AuditAction, AuditResource
 from app.features.audit.service import Access, write_audit_entries
 from app.features.tasks.queries import TASK_TYPES, build_task_union
@@ -24,8 +24,7 @@ def build_page_select(tasks: Subquery) -> Select[*tuple[Any, ...]]:
     sort_key = (tasks.c.type_index, tasks.c.at, tasks.c.record_id)
     cursor_key = [bindparam(f"after_{column.name}", type_=column.type) for column in sort_key]
     return (
-        select(tasks, PatientProfile.full_name)
-        .join_from(tasks, PatientProfile, PatientProfile.patient_id == tasks.c.patient_id)
+        select(tasks)
         .where(tuple_(*sort_key) > tuple_(*cursor_key))
         .order_by(*sort_key)
         .limit(bindparam("limit"))
@@ -55,7 +54,8 @@ def decode_task_cursor(cursor: str) -> tuple[int, datetime, UUID]:
 async def list_tasks(transaction: ActorTransaction, cursor: str | None, limit: int) -> TaskPage:
     authorize_role(transaction.actor, STAFF_ROLES)
     type_index, at, record_id = decode_task_cursor(cursor) if cursor else FIRST_PAGE_KEY
-    result = await transaction.connection.execute(
+    rows = await fetch_rows(
+        transaction,
         SELECT_PAGE_BY_ROLE[transaction.actor.role],
         {
             **get_task_parameters(transaction),
@@ -65,15 +65,8 @@ async def list_tasks(transaction: ActorTransaction, cursor: str | None, limit: i
             "limit": limit + 1,
         },
     )
-    rows = result.all()
     items = [
-        TaskResponse(
-            type=TASK_TYPES[row.type_index],
-            record_id=row.record_id,
-            patient_id=row.patient_id,
-            patient_name=row.full_name,
-            at=row.at,
-        )
+        TaskResponse.model_validate(row | {"type": TASK_TYPES[row["type_index"]]})
         for row in rows[:limit]
     ]
     patient_ids = [task.patient_id for task in items]
@@ -83,8 +76,9 @@ async def list_tasks(transaction: ActorTransaction, cursor: str | None, limit: i
 
     next_cursor = None
     if len(rows) > limit:
-        last_row = rows[limit - 1]
-        next_cursor = f"{last_row.type_index}_{encode_cursor(last_row.at, last_row.record_id)}"
+        last_task = items[-1]
+        position = encode_cursor(last_task.at, last_task.record_id)
+        next_cursor = f"{TASK_TYPES.index(last_task.type)}_{position}"
     return TaskPage(items=items, next_cursor=next_cursor)
 
 

@@ -36,6 +36,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_invoice")),
         sa.UniqueConstraint("number", name=op.f("uq_invoice_number")),
     )
+    op.create_index(op.f("ix_invoice_patient_id_status"), "invoice", ["patient_id", "status"])
+    op.create_index(
+        op.f("ix_invoice_patient_id"),
+        "invoice",
+        ["patient_id"],
+        postgresql_where=sa.text("exception_at IS NOT NULL"),
+    )
     op.create_index(
         op.f("ix_invoice_patient_id_created_at"),
         "invoice",
