@@ -1,5 +1,6 @@
 """The ASGI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -19,6 +20,8 @@ from app.features.accounts.sockets import register_socket_handlers
 from app.features.registry import JOBS, ROUTERS
 
 MAX_BODY_BYTES = 256 * 1024
+# It exceeds the objects of one long list, so that a response is freed before it is scanned.
+GC_THRESHOLD = 10_000
 
 
 def create_app(settings: Settings, clock: Clock = get_system_time) -> FastAPI:
@@ -59,4 +62,8 @@ def create_app(settings: Settings, clock: Clock = get_system_time) -> FastAPI:
 def create_production_app() -> FastAPI:
     """Build the app from environment variables. It is uvicorn's factory."""
     configure_logging()
-    return create_app(Settings())
+    app = create_app(Settings())
+    # A full collection would otherwise scan every object from startup, and block for 100 ms.
+    gc.freeze()
+    gc.set_threshold(GC_THRESHOLD)
+    return app

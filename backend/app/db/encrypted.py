@@ -1,5 +1,6 @@
 """The column type that encrypts values at rest."""
 
+from collections.abc import Callable
 from typing import Any
 from weakref import WeakKeyDictionary
 
@@ -34,7 +35,7 @@ class Encrypted(TypeDecorator[Any]):
             return None
         return _cipher_by_dialect[dialect].encrypt(self._adapter.dump_json(value), b"")
 
-    def process_result_value(self, value: bytes | None, dialect: Dialect) -> Any:
-        if value is None:
-            return None
-        return self._adapter.validate_json(_cipher_by_dialect[dialect].decrypt(value, b""))
+    def result_processor(self, dialect: Dialect, coltype: Any) -> Callable[[Any], Any]:
+        """Look up the cipher once, which process_result_value would do for every value."""
+        decrypt, validate_json = _cipher_by_dialect[dialect].decrypt, self._adapter.validate_json
+        return lambda value: None if value is None else validate_json(decrypt(value, b""))

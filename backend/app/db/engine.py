@@ -1,5 +1,6 @@
 """Database engines."""
 
+from pydantic_core import from_json
 from sqlalchemy import NullPool
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from tink.aead import Aead
@@ -33,6 +34,7 @@ def create_restricted_engine(settings: Settings, cipher: Aead) -> AsyncEngine:
         pool_size=settings.database_pool_size,
         max_overflow=0,
         hide_parameters=True,
+        json_deserializer=from_json,
     )
     register_cipher(engine.dialect, cipher)
     return engine

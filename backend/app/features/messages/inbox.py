@@ -4,7 +4,7 @@ import unicodedata
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Boolean, DateTime, Uuid, and_, any_, bindparam, func, or_, select, tuple_
+from sqlalchemy import Boolean, DateTime, Uuid, and_, bindparam, func, or_, select, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from app.core.actor import STAFF_ROLES
@@ -64,7 +64,7 @@ PAGE = (
         NEEDS_REPLY.label("needs_reply"),
     )
     .where(
-        or_(MATCHING_IDS.is_(None), Thread.patient_id == any_(MATCHING_IDS)),
+        or_(MATCHING_IDS.is_(None), Thread.patient_id.in_(select(func.unnest(MATCHING_IDS)))),
         or_(~bindparam("only_needs_reply", type_=Boolean), NEEDS_REPLY),
         or_(CURSOR_KEY[0].is_(None), tuple_(*SORT_KEY) < tuple_(*CURSOR_KEY)),
     )
