@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/fixtures';
 import { openMessagesTab } from '../support/messageSteps';
 import {
@@ -6,6 +7,7 @@ import {
   createPdf,
   createPdfFile,
   getButton,
+  openPatientRecords,
   openRecords,
   postDocument,
   postResult,
@@ -102,6 +104,29 @@ test('hormones and cycles', async ({ openApp }) => {
   await getButton(page, 'Add a result').click();
   await getButton(page, 'Save').click();
   await captureScreen(page, 'hormone-form');
+});
+
+test('records for the doctor', async ({ openApp, careTeam, patientApi, doctorApi }) => {
+  const { patient, doctor } = careTeam;
+  const { id: documentId } = await postDocument(patientApi, 'Day 3 blood test');
+  await postResult(patientApi, patient.id, { documentId });
+  const data = { type: 'FET', status: 'in_progress', startDate: '2027-01-04', notes: 'On track.' };
+  await doctorApi.put(`/patients/${patient.id}/cycles/${randomUUID()}`, { data });
+  const page = await openApp(doctor.email);
+  await openPatientRecords(page, patient.fullName, 'Cycles');
+  await captureScreen(page, 'staff-cycles');
+  await getButton(page, /^Frozen embryo transfer/).click();
+  await captureScreen(page, 'staff-cycle-form');
+  await getButton(page, 'Close').click();
+
+  await page.getByRole('tab', { name: 'Documents' }).click();
+  await captureScreen(page, 'staff-documents');
+  await page.getByRole('tab', { name: 'Hormones' }).click();
+  await getButton(page, /^15.7 pmol/).click();
+  await captureScreen(page, 'staff-result');
+  await getButton(page, 'Remove result').click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('This is the LH value.');
+  await captureScreen(page, 'staff-result-removal');
 });
 
 test('charts of 0, 1 and 100 values', async ({ openApp, careTeam, doctorApi }) => {

@@ -2,6 +2,7 @@
 import { expect, type APIRequestContext, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { pickFile } from './device';
+import { openPatientView } from './intakeSteps';
 
 /** A PDF of one line a page. PDF readers rebuild the cross-reference table that it omits. */
 export function createPdf(pageCount = 1): Buffer {
@@ -32,6 +33,12 @@ export function getButton(page: Page, name: string | RegExp) {
 
 export async function openRecords(page: Page, segment = 'Documents'): Promise<void> {
   await page.getByRole('tab', { name: 'Records' }).click();
+  await page.getByRole('tab', { name: segment }).click();
+}
+
+export async function openPatientRecords(page: Page, patientName: string, segment: string) {
+  await openPatientView(page, patientName);
+  await getButton(page, /^Documents/).click();
   await page.getByRole('tab', { name: segment }).click();
 }
 

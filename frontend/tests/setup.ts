@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import '../src/shared/i18n';
@@ -8,6 +9,13 @@ import { terminateApp } from './support/app';
 setUpTests();
 // A cold screen renders slowly on a loaded machine.
 configure({ asyncUtilTimeout: 10_000 });
+// A fetch that settles after its test starts a cache timer, which would keep Jest from exiting.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

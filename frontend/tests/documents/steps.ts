@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { adapters } from '../support/adapters';
 import { createPickedFile } from './factories';
 
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 export async function chooseFile(file = createPickedFile()) {

@@ -7,10 +7,11 @@ import { useVerifyHormoneResultMutation, type HormoneResult } from '../../shared
 
 interface VerifyButtonProps {
   result: HormoneResult;
+  size?: 'regular' | 'small';
   style?: StyleProp<ViewStyle>;
 }
 
-export function VerifyButton({ result, style }: VerifyButtonProps) {
+export function VerifyButton({ result, size, style }: VerifyButtonProps) {
   const { t } = useTranslation();
   const verification = useVerifyHormoneResultMutation(result);
 
@@ -25,6 +26,7 @@ export function VerifyButton({ result, style }: VerifyButtonProps) {
   return (
     <Button
       requiresConnection
+      size={size}
       label={t('hormones.verify.action')}
       busy={verification.isPending}
       onPress={verifyResult}

@@ -36,12 +36,13 @@ export function VerifyCard({ result }: { result: HormoneResult }) {
       </Touchable>
       <Row align="flex-start">
         <Button
+          size="small"
           variant="secondary"
           label={t(documentId ? 'hormones.verify.viewReport' : 'hormones.verify.details')}
           onPress={documentId ? () => navigation.navigate('Document', { documentId }) : openResult}
           style={styles.action}
         />
-        {isDoctor && <VerifyButton result={result} style={styles.action} />}
+        {isDoctor && <VerifyButton size="small" result={result} style={styles.action} />}
       </Row>
     </Card>
   );
