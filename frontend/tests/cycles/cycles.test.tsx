@@ -49,7 +49,7 @@ test('the doctor edits a cycle', async () => {
   await renderTimeline('doctor');
   await pressButton('Edit');
 
-  fireEvent.changeText(screen.getByLabelText('Notes (optional)'), '2 embryos frozen.');
+  fireEvent.changeText(screen.getByLabelText(/Visible to the patient/), '2 embryos frozen.');
   await pressButton('Save');
 
   await screen.findByText('Cycle saved');

@@ -31,7 +31,7 @@ export function CycleEntry({ cycle, isLast, onEdit }: CycleEntryProps) {
         {!isLast && <View style={styles.line} />}
       </View>
       <Card onPress={onEdit} style={styles.card}>
-        <Row justify="space-between">
+        <Row wrap justify="space-between">
           <Text variant="heading" style={styles.title}>
             {formatCycleType(cycle.type)}
           </Text>
@@ -84,5 +84,5 @@ const useStyles = createStyles(({ borderWidths, colors, radii, spacing }) => ({
     backgroundColor: colors.border,
   },
   card: { flex: 1, gap: spacing.sm },
-  title: { flexShrink: 1 },
+  title: { flexGrow: 1, flexBasis: '58%' },
 }));

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/StatusBadge';
 import { formatDate } from '../../shared/format/dateTime';
-import { formatFileSize } from '../../shared/format/fileSize';
 import { useThumbnailQuery, type PatientDocument } from '../../shared/hooks/documents';
 import { useSession } from '../../shared/stores/session';
 import { Thumbnail } from './Thumbnail';
@@ -16,7 +15,6 @@ export function DocumentRow({ document }: { document: PatientDocument }) {
   const details = [
     t(`documents.categories.${document.category}`),
     formatDate(document.createdAt, 'short'),
-    formatFileSize(document.sizeBytes),
   ];
   return (
     <ListRow

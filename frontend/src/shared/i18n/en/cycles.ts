@@ -42,8 +42,8 @@ export const cycles = {
     startDateRequired: 'Choose the start date.',
     endDate: 'End date (optional)',
     endBeforeStart: 'The end date can’t be before the start date.',
-    notes: 'Notes (optional)',
-    notesHint: 'Visible to the patient. Saving sends no notification.',
+    notes: 'Notes · Visible to the patient',
+    notesHint: 'Optional. Saving sends no notification.',
     saved: 'Cycle saved',
   },
   deletion: {
