@@ -44,7 +44,7 @@ describe('Settings', () => {
     device.isConnected = false;
     await renderWithProviders(<SettingsScreen />);
     for (const body of ['One', 'Two']) {
-      await act(async () => enqueueMessage({ patientId: 'patient-1', body, attachment: null }));
+      await act(async () => enqueueMessage({ patientId: 'patient-1', body }));
     }
 
     pressButton('Sign out');

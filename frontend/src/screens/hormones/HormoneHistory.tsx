@@ -18,32 +18,27 @@ import { formatResult, formatResultOrigin } from './format';
 import { ResultBadge } from './ResultBadge';
 import { MARKERS, UNITS } from './resultForm';
 
-interface Selection {
-  marker: Marker;
-  resultId: string | undefined;
-}
-
 interface HormoneHistoryProps {
   patientId: string;
-  selection: Selection;
-  onSelect: (selection: Selection) => void;
+  marker: Marker;
+  onMarkerChange: (marker: Marker) => void;
   onAdd?: () => void;
 }
 
 /** One marker's chart and table. */
-export function HormoneHistory({ patientId, selection, onSelect, onAdd }: HormoneHistoryProps) {
+export function HormoneHistory({ patientId, marker, onMarkerChange, onAdd }: HormoneHistoryProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isPatient = useSession().role === 'patient';
   const query = useHormoneResultsQuery(patientId);
   const [chosenAmhUnit, setChosenAmhUnit] = useState<Unit>();
-  const { marker, resultId } = selection;
+  const [selectedId, setSelectedId] = useState<string>();
 
   function renderHistory(allResults: HormoneResult[]) {
     const markerResults = allResults.filter((result) => result.marker === marker);
     const results = markerResults.filter((result) => !result.removedAt);
     const removedResults = markerResults.filter((result) => result.removedAt);
-    const selected = results.find((result) => result.id === resultId) ?? results[0];
+    const selected = results.find((result) => result.id === selectedId) ?? results[0];
     const unit = (marker === 'AMH' && (chosenAmhUnit ?? results[0]?.unit)) || UNITS[marker][0];
 
     return (
@@ -70,7 +65,7 @@ export function HormoneHistory({ patientId, selection, onSelect, onAdd }: Hormon
               label={t('hormones.markerLabel')}
               options={MARKERS.map((value) => ({ value, label: value }))}
               value={marker}
-              onChange={(value) => onSelect({ marker: value, resultId: undefined })}
+              onChange={onMarkerChange}
             />
             {selected && (
               <ChartCard
@@ -78,7 +73,7 @@ export function HormoneHistory({ patientId, selection, onSelect, onAdd }: Hormon
                 selected={selected}
                 unit={unit}
                 onUnitChange={setChosenAmhUnit}
-                onSelect={(id) => onSelect({ marker, resultId: id })}
+                onSelect={setSelectedId}
               />
             )}
           </>

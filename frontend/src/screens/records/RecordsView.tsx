@@ -37,7 +37,7 @@ export function RecordsView({ patientId, headerVariant, subtitle }: RecordsViewP
   const { t } = useTranslation();
   const { role } = useSession();
   const navigation = useNavigation<NavigationProp<{ Records: RecordsTabParams }, 'Records'>>();
-  const { segment = 'documents', marker = 'AMH', resultId } = useRouteParams<'Records'>() ?? {};
+  const { segment = 'documents', marker = 'AMH' } = useRouteParams<'Records'>() ?? {};
   const [openForm, setOpenForm] = useState<RecordsSegment | null>(null);
   const onAdd = ROLES_THAT_ADD[segment].includes(role) ? () => setOpenForm(segment) : undefined;
   const closeForm = () => setOpenForm(null);
@@ -81,8 +81,8 @@ export function RecordsView({ patientId, headerVariant, subtitle }: RecordsViewP
       {segment === 'hormones' && (
         <HormoneHistory
           patientId={patientId}
-          selection={{ marker, resultId }}
-          onSelect={(selection) => navigation.setParams(selection)}
+          marker={marker}
+          onMarkerChange={(value) => navigation.setParams({ marker: value })}
           onAdd={onAdd}
         />
       )}
@@ -101,7 +101,7 @@ export function RecordsView({ patientId, headerVariant, subtitle }: RecordsViewP
         <HormoneResultSheet
           patientId={patientId}
           marker={marker}
-          onSaved={(result) => navigation.setParams({ marker: result.marker, resultId: undefined })}
+          onSaved={(result) => navigation.setParams({ marker: result.marker })}
           onClose={closeForm}
         />
       )}

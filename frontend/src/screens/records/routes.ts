@@ -8,8 +8,6 @@ export type RecordsSegment = 'documents' | 'hormones' | 'cycles';
 export type RecordsTabParams = {
   segment?: RecordsSegment;
   marker?: Marker;
-  /** The selected point of the chart. */
-  resultId?: string;
 };
 
 export type RecordsParamList = {
