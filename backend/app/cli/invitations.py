@@ -40,6 +40,13 @@ def invite_patient(
     typer.echo(f"Invited {email}.")
 
 
+@cli.command("withdraw-invitation")
+def withdraw_invitation(email: EmailArgument) -> None:
+    """Delete an unused invitation, with its email and name."""
+    run_in_transaction(lambda transaction: invitations.withdraw_invitation(transaction, email))
+    typer.echo(f"Withdrew the invitation of {email}.")
+
+
 def read_text_file(csv_file: Path) -> str:
     if csv_file.stat().st_size > MAX_FILE_BYTES:
         exit_with_error(f"{csv_file} exceeds {MAX_FILE_BYTES=}; split it")

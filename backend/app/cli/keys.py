@@ -1,6 +1,7 @@
 """Commands for the secret keys."""
 
 import typer
+from tink import TinkError
 
 from app.cli import rotation
 from app.cli.runner import create_progress_bar, exit_with_error, load_settings, run_with_context
@@ -51,13 +52,21 @@ def rotate_keys() -> None:
             await write_audit_entries(transaction, [None], access)
         value_count = await rotation.count_values_with_old_key(context)
         file_keys = rotation.list_files_with_old_key(context)
+        damaged_keys = []
         with create_progress_bar("Re-encrypting", value_count + len(file_keys)) as advance:
             for column in rotation.ENCRYPTED_COLUMNS:
                 async for row_count in rotation.reencrypt_column(context, column):
                     advance(row_count)
             for key in file_keys:
-                rotation.reencrypt_file(context.file_store, key)
+                try:
+                    rotation.reencrypt_file(context.file_store, key)
+                except TinkError:
+                    damaged_keys.append(key)
                 advance(1)
+        if damaged_keys:
+            exit_with_error(
+                *(f"no key decrypts {key}; restore it from a backup" for key in damaged_keys)
+            )
         typer.echo(f"Re-encrypted {value_count} values and {len(file_keys)} files.")
 
     run_with_context(reencrypt_all)

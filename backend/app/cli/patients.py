@@ -59,7 +59,7 @@ def export_patient(
 
 @cli.command("replay-purges")
 def replay_purges() -> None:
-    """After a restore, delete again every patient in PURGE_LOG_FILE."""
+    """After a restore, delete again every patient in PURGE_LOG_FILE. Run it before `serve`."""
     log_file = load_settings().purge_log_file
     if not log_file.exists():
         exit_with_error(

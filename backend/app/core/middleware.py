@@ -3,6 +3,7 @@
 import time
 
 import structlog
+from asyncpg import CannotConnectNowError, DeadlockDetectedError
 from sqlalchemy import exc
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -16,12 +17,18 @@ RESPONSE_HEADERS = [
     (b"referrer-policy", b"no-referrer"),
 ]
 
+# A purge or a key rotation locks rows in bulk, so it can deadlock with any request.
+TRANSIENT_SQLSTATES = {CannotConnectNowError.sqlstate, DeadlockDetectedError.sqlstate}
+
 logger = structlog.get_logger()
 
 
 def is_transient_error(error: Exception) -> bool:
-    is_disconnect = isinstance(error, exc.DBAPIError) and error.connection_invalidated
-    return is_disconnect or isinstance(error, ConnectionError | exc.TimeoutError)
+    """Return whether the same request can succeed later."""
+    if isinstance(error, exc.DBAPIError):
+        sqlstate = getattr(error.orig, "sqlstate", None)
+        return error.connection_invalidated or sqlstate in TRANSIENT_SQLSTATES
+    return isinstance(error, ConnectionError | exc.TimeoutError | CannotConnectNowError)
 
 
 class RequestMiddleware:

@@ -22,6 +22,11 @@ def get_local_date(instant: datetime, time_zone: str) -> date:
     return instant.astimezone(zoneinfo.ZoneInfo(time_zone)).date()
 
 
+def format_date(value: date) -> str:
+    """Return the date as the clinic writes it, such as "8 January 2027"."""
+    return f"{value.day} {value:%B %Y}"
+
+
 def validate_time_zone(name: str) -> str:
     if name not in TIME_ZONE_NAMES:
         raise ValueError("must be an IANA time zone name, such as Europe/London")

@@ -45,9 +45,14 @@ async def begin_restricted_transaction(context: AppContext) -> AsyncIterator[Tra
         await emit_event(context.socket_server, event)
 
 
+async def disable_row_level_security(transaction: Transaction) -> None:
+    """Show every patient's rows until `transaction` ends. The caller has authorized."""
+    await transaction.connection.execute(RESET_ROLE)
+
+
 @asynccontextmanager
 async def begin_system_transaction(context: AppContext) -> AsyncIterator[Transaction]:
     """Begin a transaction without row-level security. The caller audits what it touches."""
     async with begin_restricted_transaction(context) as transaction:
-        await transaction.connection.execute(RESET_ROLE)
+        await disable_row_level_security(transaction)
         yield transaction

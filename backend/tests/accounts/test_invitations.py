@@ -36,6 +36,30 @@ async def test_registration_deletes_invitation(invite, register, context):
     assert await list_rows(context, Invitation) == []
 
 
+async def test_adding_a_staff_member_deletes_the_invitation_to_their_email(
+    invite, run_cli, context
+):
+    await invite()
+
+    await run_cli("staff", "add", EMAIL, "--name", "Alex Morgan", "--role", "doctor")
+
+    assert await list_rows(context, Invitation) == []
+
+
+async def test_withdrawn_invitation_reveals_no_name(invite, run_cli, request_code, verify_code):
+    await invite()
+
+    await run_cli("patients", "withdraw-invitation", EMAIL)
+
+    assert get_json(await verify_code(await request_code()))["invitedName"] is None
+
+
+async def test_withdrawal_fails_without_an_invitation(run_cli):
+    result = await run_cli("patients", "withdraw-invitation", EMAIL)
+
+    assert (result.exit_code, result.stderr) == (1, f"error: no invitation has email={EMAIL}\n")
+
+
 async def test_verify_returns_invited_name(invite, request_code, verify_code):
     await invite()
 

@@ -109,3 +109,14 @@ async def test_adding_staff_assigns_backlog(create_patient, create_staff_member)
     new_doctor = await create_staff_member(Role.DOCTOR, accepts_new_patients=True)
 
     assert (await new_doctor.client.get(f"/patients/{patient.id}")).status_code == 200
+
+
+async def test_assigning_the_backlog_refreshes_the_patients_app(
+    create_patient, create_staff_member, connect_socket
+):
+    patient = await create_patient(doctor=None)
+    socket = await connect_socket(patient)
+
+    await create_staff_member(Role.DOCTOR, accepts_new_patients=True)
+
+    assert await socket.drain_events() == [("patient:update", {"patientId": str(patient.id)})]

@@ -1,6 +1,7 @@
 import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
+from tests.support.database import list_audit_entries
 from tests.support.responses import get_error, get_json
 
 
@@ -59,3 +60,10 @@ async def test_profile_update_keeps_omitted_fields(patient):
 
     profile = get_json(response)["patient"]
     assert (profile["timeZone"], profile["country"]) == ("Europe/London", "IN")
+
+
+async def test_sign_out_is_audited(context, patient):
+    await patient.client.post("/auth/sign-out")
+
+    entry = (await list_audit_entries(context, patient.id))[-1]
+    assert (entry.actor_id, entry.action, entry.resource) == (patient.id, "delete", "session")

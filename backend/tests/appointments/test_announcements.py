@@ -119,3 +119,21 @@ async def test_reminder_is_queued_again_for_a_new_start(context, clock, patient,
     await queue_reminders(context)
 
     assert (await list_channels(context, patient)).count("email") == email_count + 1
+
+
+async def test_cancellation_deletes_an_undelivered_reminder(context, patient, doctor):
+    appointment = await create_appointment(context, patient, doctor, 40)
+    await queue_reminders(context)
+
+    await cancel_appointment(patient, appointment)
+
+    assert await list_rows(context, Notification, is_reminder=True) == []
+
+
+async def test_move_deletes_an_undelivered_reminder(context, patient, doctor, slot):
+    appointment = await create_appointment(context, patient, doctor, 40)
+    await queue_reminders(context)
+
+    await move_appointment(patient, appointment, slot)
+
+    assert await list_rows(context, Notification, is_reminder=True) == []

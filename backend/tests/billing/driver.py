@@ -5,8 +5,8 @@ from dataclasses import dataclass
 import httpx
 
 from app.core.context import AppContext
+from app.core.http import get_ssl_context
 from app.features.billing.models import Invoice
-from app.features.billing.payment_client import get_ssl_context
 from dev.payment.server import WEBHOOK_KEY, sign_event
 from tests.support.payments import PaymentProxy
 from tests.support.responses import get_json

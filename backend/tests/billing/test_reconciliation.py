@@ -87,6 +87,17 @@ async def test_job_cancels_a_challenge_after_the_inactivity_timeout(
     assert driver.list_service_statuses() == [expected_status]
 
 
+async def test_job_cancels_an_abandoned_challenge_that_it_first_saw_as_processing(
+    driver, run_job_after, is_in_flight
+):
+    payment_id = await driver.submit_card(CHALLENGE_CARD)
+    await driver.send_event(payment_id, status="processing", amount_received=None)
+
+    await run_job_after(minutes=15)
+
+    assert not await is_in_flight()
+
+
 async def test_job_retries_the_cancellation_of_a_void_invoices_intent(
     driver, run_job_after, payment_proxy
 ):

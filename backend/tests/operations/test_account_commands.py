@@ -1,6 +1,7 @@
 import pytest
 
 from app.core.keysets import generate_key_settings
+from tests.privacy.factories import create_ready_export
 from tests.support.database import list_audit_entries
 from tests.support.responses import get_error, get_json
 
@@ -66,6 +67,17 @@ async def test_account_command_revokes_sessions(run_cli, patient, arguments):
     await run_cli("accounts", arguments[0], patient.email, *arguments[1:])
 
     assert (await patient.client.get("/me")).status_code == 401
+
+
+@pytest.mark.parametrize("arguments", [["revoke-sessions"], ["change-email", "new@example.com"]])
+async def test_account_command_ends_the_export_link(
+    run_cli, context, patient, anonymous_client, arguments
+):
+    export = await create_ready_export(context, patient)
+
+    await run_cli("accounts", arguments[0], patient.email, *arguments[1:])
+
+    assert (await anonymous_client.get(export["downloadUrl"])).status_code == 410
 
 
 async def test_check_passes_with_working_settings(run_cli, patient):

@@ -69,3 +69,17 @@ async def test_retire_refuses_while_data_needs_old_key(run_cli, patient, extende
     result = await run_cli("keys", "retire", **extended_keysets)
 
     assert (result.exit_code, result.stdout) == (1, "")
+
+
+async def test_rotation_names_a_damaged_file_and_reencrypts_the_others(
+    run_cli, context, patient, extended_keysets
+):
+    for _ in range(3):
+        await upload_document(patient)
+    damaged_key = context.file_store.list_keys()[0]
+    (context.file_store.directory / damaged_key).write_bytes(b"damaged")
+
+    result = await run_cli("keys", "rotate", **extended_keysets)
+
+    assert (result.exit_code, damaged_key in result.stderr) == (1, True)
+    assert "0 values and 1 files" in (await run_cli("keys", "retire", **extended_keysets)).stderr

@@ -6,6 +6,7 @@ from app.core.actor import Role
 from app.features.notifications.models import Notification
 from app.features.updates.models import Update
 from tests.intake.factories import submit_intake
+from tests.messages.factories import send_message
 from tests.support.database import list_audit_entries, list_rows
 from tests.support.responses import get_error, get_json
 
@@ -17,11 +18,6 @@ async def hand_over(user, patient, role, member):
 
 async def get_patient(user, patient):
     return await user.client.get(f"/patients/{patient.id}")
-
-
-async def send_message(patient):
-    body = {"clientId": "first", "body": "Hello"}
-    get_json(await patient.client.post(f"/patients/{patient.id}/messages", json=body))
 
 
 @pytest.mark.parametrize("role", ["doctor", "coordinator"])
@@ -44,7 +40,7 @@ async def test_former_member_gets_one_event_and_no_further_one(
     await socket.join_thread(patient.id)
 
     await hand_over(coordinator, patient, "doctor", other_doctor)
-    await send_message(patient)
+    await send_message(patient, patient)
     await submit_intake(patient)
 
     assert await socket.drain_events() == [("patient:update", {"patientId": str(patient.id)})]
@@ -61,7 +57,7 @@ async def test_new_member_gets_event(patient, coordinator, other_doctor, connect
 async def test_handover_deletes_former_members_pending_notifications(
     context, patient, doctor, coordinator, other_doctor
 ):
-    await send_message(patient)
+    await send_message(patient, patient)
     assert await list_rows(context, Notification, recipient_id=doctor.id)
 
     await hand_over(coordinator, patient, "doctor", other_doctor)
@@ -86,16 +82,26 @@ async def test_handover_to_wrong_role_is_refused_and_not_audited(
     assert await list_audit_entries(context, patient.id, actor_id=coordinator.id) == []
 
 
-async def test_one_of_parallel_coordinator_handovers_wins(
-    patient, coordinator, create_staff_member
-):
+@pytest.fixture
+async def parallel_handovers(patient, coordinator, create_staff_member):
     members = [await create_staff_member(Role.COORDINATOR) for _ in range(3)]
-
-    responses = await asyncio.gather(
+    return await asyncio.gather(
         *(hand_over(coordinator, patient, "coordinator", member) for member in members)
     )
 
-    assert sorted(response.status_code for response in responses) == [204, 403, 403]
+
+async def test_one_of_parallel_coordinator_handovers_wins(parallel_handovers):
+    assert sorted(response.status_code for response in parallel_handovers) == [204, 403, 403]
+
+
+async def test_losing_handovers_are_audited_as_refused(
+    parallel_handovers, context, patient, coordinator
+):
+    entries = await list_audit_entries(
+        context, patient.id, actor_id=coordinator.id, resource="care_team"
+    )
+
+    assert sorted(entry.is_refused for entry in entries) == [False, True, True]
 
 
 @pytest.mark.parametrize("action", ["handover", "discharge", "reactivate"])

@@ -7,7 +7,9 @@ from app.features.accounts.models import PatientProfile
 from app.features.appointments.models import Slot, SlotState
 from app.features.billing.models import PaymentIntent, PaymentState
 from app.features.privacy import purge
+from app.features.privacy.deletion import send_deletion_warnings
 from app.features.privacy.purge import purge_due_patients, replay_purge_log
+from app.features.privacy.purge_log import read_purge_log
 from tests.billing.factories import create_intent, create_invoice
 from tests.documents.factories import list_stored_files, upload_document
 from tests.privacy.factories import create_full_record, purge_patient, request_deletion
@@ -117,6 +119,14 @@ async def test_id_is_logged_once(context, clock, patient):
     assert context.settings.purge_log_file.read_text() == f"{patient.id}\n"
 
 
+async def test_id_is_logged_after_a_truncated_line(context, clock, patient):
+    context.settings.purge_log_file.write_text(str(patient.id)[:28])
+
+    await purge_patient(context, clock, patient)
+
+    assert patient.id in read_purge_log(context.settings.purge_log_file)
+
+
 async def test_replay_purges_a_restored_patient(context, patient, other_patient):
     await upload_document(patient)
     context.settings.purge_log_file.write_text(f"{patient.id}\n")
@@ -133,6 +143,30 @@ async def test_replay_ignores_staff_ids_and_truncated_lines(context, patient, do
     context.settings.purge_log_file.write_text(f"{doctor.id}\n{str(patient.id)[:20]}")
 
     assert await replay_purge_log(context) == 0
+
+
+class TestRestoredDeletionRequest:
+    """The patient may have cancelled the request after the backup was made."""
+
+    @pytest.fixture(autouse=True)
+    async def replay_with_overdue_request(self, context, clock, patient):
+        await request_deletion(patient)
+        await update_profile(context, patient.id, deletion_warned_at=clock.now)
+        clock.advance(days=31)
+        await replay_purge_log(context)
+
+    async def test_patient_is_warned_again(self, context, patient, smtp_server):
+        await send_deletion_warnings(context)
+
+        assert [mail.to for mail in smtp_server.mails] == [patient.email]
+
+    @pytest.mark.parametrize(("hours", "is_expected_stored"), [(47, True), (48, False)])
+    async def test_purge_waits_48_hours(self, context, clock, patient, hours, is_expected_stored):
+        clock.advance(hours=hours)
+
+        await purge_due_patients(context)
+
+        assert await is_stored(context, patient) is is_expected_stored
 
 
 class TestWithPaymentService:

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, bindparam, or_, select
+from sqlalchemy import ColumnElement, Select, Uuid, bindparam, or_, select
 
 from app.core.actor import ALL_ROLES, Actor, Role
 from app.core.context import AppContext
@@ -22,6 +22,8 @@ from app.features.audit.service import (
 )
 
 Record = TypeVar("Record", bound=PatientRecord)
+
+PROFILE_UPDATE = Access(AuditAction.UPDATE, AuditResource.PROFILE)
 
 
 class AccessDeniedError(ForbiddenError):
@@ -103,15 +105,43 @@ def authorize_role(actor: Actor, roles: Collection[Role]) -> None:
         raise ForbiddenError(ErrorCode.NO_ACCESS, f"role={actor.role} may not call this route")
 
 
-async def lock_patient(transaction: Transaction, patient_id: UUID) -> PatientProfile:
-    """Lock and return the profile, which serializes changes that span a patient's rows."""
+async def lock_patient(
+    transaction: Transaction, patient_id: UUID, access: Access = PROFILE_UPDATE
+) -> PatientProfile:
+    """Lock and return the profile, which serializes changes that span a patient's rows.
+
+    It refuses `access` if row-level security hides the profile or a purge has deleted it, also
+    when that happened while this transaction waited for the lock.
+    """
     profile = await transaction.db.get(
         PatientProfile, patient_id, with_for_update={"key_share": True}, populate_existing=True
     )
     if profile is None:
-        # A handover or a purge committed while this transaction waited for the lock.
-        raise AccessDeniedError(Access(AuditAction.UPDATE, AuditResource.PROFILE), patient_id)
+        raise AccessDeniedError(access, patient_id)
     return profile
+
+
+async def authorize_creation(
+    transaction: ActorTransaction,
+    patient_id: UUID,
+    resource: AuditResource,
+    record_id: UUID,
+    select_stored_id: Select[UUID],
+    *,
+    roles: Collection[Role] = ALL_ROLES,
+) -> UUID | None:
+    """Lock the patient and authorize the creation of `record_id`.
+
+    If `select_stored_id` finds the record of an earlier attempt, audit a read and return its id.
+    """
+    access = Access(AuditAction.CREATE, resource, record_id)
+    await lock_patient(transaction, patient_id, access)
+    stored_id = await transaction.db.scalar(select_stored_id)
+    action = AuditAction.READ if stored_id else AuditAction.CREATE
+    await authorize_patient_access(
+        transaction, patient_id, action, resource, stored_id or record_id, roles=roles
+    )
+    return stored_id
 
 
 async def audit_refusal(context: AppContext, actor: Actor, error: AccessDeniedError) -> None:

@@ -2,7 +2,7 @@
 
 from collections.abc import Collection
 
-from sqlalchemy import delete, func, or_, select
+from sqlalchemy import delete, func, or_, select, update
 
 from app.core.actor import ALL_ROLES, Role
 from app.core.error_codes import ErrorCode
@@ -10,9 +10,10 @@ from app.core.errors import ConflictError, NotFoundError
 from app.db.transaction import Transaction
 from app.features.accounts.access import build_assignment_filter
 from app.features.accounts.models import UserAccount, UserSession
-from app.features.accounts.service import find_account
+from app.features.accounts.service import delete_invitation, find_account
 from app.features.audit.models import AuditAction, AuditResource
 from app.features.audit.service import Access, write_audit_entries
+from app.features.privacy.models import ExportRequest
 from app.features.registration.models import Invitation
 
 PATIENT_COUNT = (
@@ -67,7 +68,13 @@ async def lock_active_staff(transaction: Transaction) -> list[UserAccount]:
 
 
 async def revoke_sessions(transaction: Transaction, account: UserAccount) -> int:
-    """Sign the account out on every device, and return the session count."""
+    """Sign the account out on every device, end its export link and return the session count."""
+    # The link needs no session, so whoever held one could still download the whole record.
+    await transaction.connection.execute(
+        update(ExportRequest)
+        .where(ExportRequest.patient_id == account.id, ExportRequest.expires_at > transaction.now)
+        .values(expires_at=transaction.now)
+    )
     result = await transaction.connection.execute(delete(UserSession).filter_by(user_id=account.id))
     await audit_account_change(transaction, account, AuditAction.DELETE, AuditResource.SESSION)
     return result.rowcount
@@ -79,7 +86,7 @@ async def change_email(transaction: Transaction, account: UserAccount, new_email
         raise ConflictError(ErrorCode.EMAIL_IN_USE, f"an account already has email={new_email}")
     account.email = new_email
     account.email_hash = transaction.context.keys.compute_lookup_hash(new_email)
-    await transaction.db.execute(delete(Invitation).filter_by(email_hash=account.email_hash))
+    await delete_invitation(transaction, new_email)
     await audit_account_change(transaction, account)
     await revoke_sessions(transaction, account)
 

@@ -30,7 +30,7 @@ async def verify_code(context: Context, body: VerifyRequest) -> TokenResponse:
 
 @router.post("/auth/sign-out", status_code=204)
 async def sign_out(transaction: RequestTransaction) -> None:
-    await sessions.sign_out(transaction)
+    await sessions.sign_out(transaction, transaction.actor.session_id)
 
 
 @router.get("/me")

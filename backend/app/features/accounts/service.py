@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from app.core.actor import STAFF_ROLES, Role
@@ -22,6 +22,7 @@ from app.features.accounts.schemas import (
     StaffMemberResponse,
 )
 from app.features.audit.models import AuditAction, AuditResource
+from app.features.registration.models import Invitation
 
 SELECT_STAFF = select(UserAccount.id, UserAccount.role, UserAccount.staff_name.label("full_name"))
 
@@ -30,6 +31,13 @@ async def find_account(transaction: Transaction, email: str) -> UserAccount | No
     email_hash = transaction.context.keys.compute_lookup_hash(email)
     return await transaction.db.scalar(
         select(UserAccount).where(UserAccount.email_hash == email_hash)
+    )
+
+
+async def delete_invitation(transaction: Transaction, email: str) -> Invitation | None:
+    email_hash = transaction.context.keys.compute_lookup_hash(email)
+    return await transaction.db.scalar(
+        delete(Invitation).filter_by(email_hash=email_hash).returning(Invitation)
     )
 
 

@@ -1,7 +1,7 @@
 """Signing in and out."""
 
 from datetime import timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy import delete, select
 
@@ -86,6 +86,19 @@ async def sign_in(context: AppContext, request: VerifyRequest) -> TokenResponse:
         return await create_session(transaction, account, request)
 
 
-async def sign_out(transaction: ActorTransaction) -> None:
-    session_id = transaction.actor.session_id
-    await transaction.db.execute(delete(UserSession).where(UserSession.id == session_id))
+async def audit_session_access(
+    transaction: ActorTransaction, action: AuditAction, session_id: UUID | None = None
+) -> None:
+    actor = transaction.actor
+    patient_id = actor.user_id if actor.role is Role.PATIENT else None
+    access = Access(action, AuditResource.SESSION, session_id)
+    await write_audit_entries(transaction, [patient_id], access)
+
+
+async def sign_out(transaction: ActorTransaction, session_id: UUID) -> None:
+    """Revoke one of the actor's sessions. Any other id changes nothing, so a retry succeeds."""
+    result = await transaction.connection.execute(
+        delete(UserSession).filter_by(id=session_id, user_id=transaction.actor.user_id)
+    )
+    if result.rowcount:
+        await audit_session_access(transaction, AuditAction.DELETE, session_id)

@@ -11,6 +11,7 @@ from app.core.error_codes import ErrorCode
 from app.core.errors import ConflictError, InvalidInputError
 from app.db.transaction import ActorTransaction
 from app.features.accounts.access import (
+    authorize_creation,
     authorize_patient_access,
     authorize_record_access,
     lock_patient,
@@ -34,6 +35,7 @@ from app.features.appointments.schemas import (
     AppointmentResponse,
 )
 from app.features.audit.models import AuditAction, AuditResource
+from app.features.notifications.service import delete_reminders
 
 
 async def list_appointments(
@@ -100,16 +102,16 @@ async def book_appointment(
     transaction: ActorTransaction, patient_id: UUID, request: AppointmentCreate
 ) -> AppointmentResponse:
     appointment = Appointment(id=uuid4(), patient_id=patient_id, notes=request.notes)
-    await authorize_patient_access(
-        transaction, patient_id, AuditAction.CREATE, AuditResource.APPOINTMENT, appointment.id
+    # Its lock serializes one patient's bookings, so parallel requests cannot exceed the limit.
+    stored_id = await authorize_creation(
+        transaction,
+        patient_id,
+        AuditResource.APPOINTMENT,
+        appointment.id,
+        select(Appointment.id).filter_by(patient_id=patient_id, slot_id=request.slot_id),
     )
-    # The lock serializes one patient's bookings, so parallel requests cannot exceed the limit.
-    await lock_patient(transaction, patient_id)
-    existing_id = await transaction.db.scalar(
-        select(Appointment.id).filter_by(patient_id=patient_id, slot_id=request.slot_id)
-    )
-    if existing_id:
-        return await queries.fetch_appointment(transaction, existing_id)
+    if stored_id:
+        return await queries.fetch_appointment(transaction, stored_id)
 
     slot = await lock_available_slot(transaction, patient_id, request.slot_id, enforces_limit=True)
     assign_slot(transaction, appointment, slot)
@@ -137,6 +139,7 @@ async def reschedule_appointment(
         assign_slot(transaction, appointment, slot)
         # The link may be valid only for the previous time or doctor.
         appointment.video_url = None
+        await delete_reminders(transaction, appointment_id)
         await announce_change(transaction, appointment, announcements.MOVED)
     return await queries.fetch_appointment(transaction, appointment_id)
 
@@ -157,6 +160,7 @@ async def cancel_appointment(
         appointment.cancelled_by = transaction.actor.role
         appointment.cancellation_reason = reason or None
         appointment.updated_at = transaction.now
+        await delete_reminders(transaction, appointment_id)
         text = announcements.CANCELLED_BY_CLINIC if is_staff else announcements.CANCELLED_BY_PATIENT
         await announce_change(transaction, appointment, text)
     return await queries.fetch_appointment(transaction, appointment_id)

@@ -2,7 +2,6 @@
 
 import secrets
 from datetime import timedelta
-from functools import cache
 from typing import Annotated, Any
 
 import httpx
@@ -11,6 +10,7 @@ from pydantic import AliasPath, BaseModel, Field, SecretStr, ValidationError
 
 from app.core.error_codes import ErrorCode
 from app.core.errors import ServiceUnavailableError
+from app.core.http import create_http_client
 from app.core.settings import PaymentSettings
 from app.features.billing.models import Currency, PaymentState
 
@@ -38,8 +38,6 @@ STATE_BY_STATUS = {
 }
 
 logger = structlog.get_logger()
-# Loading the CA bundle blocks for tens of milliseconds, so every client shares one context.
-get_ssl_context = cache(httpx.create_ssl_context)
 
 
 def define_nested_field(*path: str) -> Any:
@@ -111,14 +109,10 @@ def parse_payment_response(response: httpx.Response) -> Payment:
 async def send_request(
     settings: PaymentSettings, method: str, path: str, api_key: str | None = None, **options: Any
 ) -> Payment:
+    headers = {"api-key": api_key or settings.secret_key.get_secret_value()}
     try:
-        async with httpx.AsyncClient(
-            base_url=settings.url,
-            headers={"api-key": api_key or settings.secret_key.get_secret_value()},
-            timeout=REQUEST_TIMEOUT_SECONDS,
-            verify=get_ssl_context(),
-        ) as client:
-            response = await client.request(method, path, **options)
+        async with create_http_client(REQUEST_TIMEOUT_SECONDS) as client:
+            response = await client.request(method, settings.url + path, headers=headers, **options)
     except httpx.HTTPError as error:
         logger.warning("payment_service_unreachable", exc_info=error)
         detail = f"the payment service did not respond: {type(error).__name__}"

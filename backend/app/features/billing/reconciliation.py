@@ -24,7 +24,11 @@ from app.features.billing.payment_client import (
     cancel_payment,
     find_payment,
 )
-from app.features.billing.payment_events import FIRST_CHECK_DELAY, apply_payment_event
+from app.features.billing.payment_events import (
+    FIRST_CHECK_DELAY,
+    RANK_BY_STATE,
+    apply_payment_event,
+)
 
 # Shorter than CLIENT_SECRET_LIFETIME, so the secret of a reused intent is still valid.
 INACTIVITY_TIMEOUT = timedelta(minutes=15)
@@ -48,7 +52,9 @@ async def fetch_current_payment(
             return Payment(payment_id=intent.payment_id, status="cancelled", amount=0, currency="")
         return None
 
-    is_abandoned = is_timed_out and payment.state is intent.state
+    # The service can return to an earlier state, such as a challenge after `processing`.
+    has_advanced = RANK_BY_STATE[payment.state] > RANK_BY_STATE[intent.state]
+    is_abandoned = is_timed_out and not has_advanced
     # The app can open only a redirect. No challenge of another type can have started.
     is_unsupported = payment.state is PaymentState.AUTHENTICATING and not payment.redirect_url
     if payment.state in CANCELLABLE_STATES and (should_cancel or is_abandoned or is_unsupported):

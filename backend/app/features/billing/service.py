@@ -11,7 +11,7 @@ from app.core.actor import ALL_ROLES, Role
 from app.core.context import AppContext
 from app.core.error_codes import ErrorCode
 from app.core.errors import ConflictError, NotFoundError
-from app.core.time import get_local_date
+from app.core.time import format_date, get_local_date
 from app.db.pagination import fetch_page
 from app.db.transaction import ActorTransaction, Transaction
 from app.features.accounts.access import (
@@ -187,7 +187,7 @@ async def issue_invoice(transaction: ActorTransaction, invoice_id: UUID) -> Invo
     invoice.number = await allocate_invoice_number(transaction, today)
     invoice.status = InvoiceStatus.ISSUED
     invoice.issued_at = transaction.now
-    body = f"{invoice.number} is due on {due_date.day} {due_date:%B %Y}."
+    body = f"{invoice.number} is due on {format_date(due_date)}."
     await announce_invoice(transaction, invoice, "You have a new invoice", body)
     return build_invoice_response(invoice, today)
 

@@ -10,7 +10,7 @@ from app.core.context import AppContext
 from app.core.error_codes import ErrorCode
 from app.core.errors import ConflictError
 from app.db.pagination import fetch_page
-from app.db.transaction import ActorTransaction
+from app.db.transaction import ActorTransaction, Transaction
 from app.features.accounts.access import authorize_patient_access, authorize_record_access
 from app.features.accounts.authentication import begin_actor_transaction
 from app.features.accounts.events import publish_patient_update
@@ -44,6 +44,18 @@ async def list_documents(
     )
     items = list(map(DocumentResponse.model_validate, documents))
     return DocumentPage(items=items, next_cursor=next_cursor)
+
+
+async def find_stored_document(
+    transaction: Transaction, patient_id: UUID, document_id: UUID
+) -> Document | None:
+    """Return the patient's document for another record to refer to. The caller authorizes."""
+    return await transaction.db.scalar(
+        select(Document)
+        .filter_by(id=document_id, patient_id=patient_id, status=DocumentStatus.STORED)
+        # FOR KEY SHARE blocks a concurrent deletion until the reference is written.
+        .with_for_update(read=True, key_share=True)
+    )
 
 
 async def authorize_document(

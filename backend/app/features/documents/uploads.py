@@ -19,10 +19,11 @@ from app.core.errors import (
 )
 from app.db.rate_limits import RateLimit, enforce_rate_limit
 from app.db.transaction import ActorTransaction
-from app.features.accounts.access import authorize_patient_access
+from app.features.accounts.access import authorize_creation, lock_patient
 from app.features.accounts.authentication import begin_actor_transaction
 from app.features.accounts.events import publish_patient_update
 from app.features.audit.models import AuditAction, AuditResource
+from app.features.audit.service import Access
 from app.features.documents import storage
 from app.features.documents.file_types import (
     HEADER_SIZE_BYTES,
@@ -73,9 +74,13 @@ async def reserve_document(
     actor = transaction.actor
     patient_id = get_patient_id(actor, upload)
     key = {"uploader_id": actor.user_id, "client_id": upload.client_id}
-    document_id = await transaction.db.scalar(select(Document.id).filter_by(**key)) or uuid4()
-    await authorize_patient_access(
-        transaction, patient_id, AuditAction.CREATE, AuditResource.DOCUMENT, document_id
+    document_id = uuid4()
+    await authorize_creation(
+        transaction,
+        patient_id,
+        AuditResource.DOCUMENT,
+        document_id,
+        select(Document.id).filter_by(**key),
     )
     identity = {**key, "patient_id": patient_id, "mime_type": mime_type}
     await transaction.db.execute(
@@ -103,9 +108,9 @@ async def reserve_document(
 async def complete_upload(
     transaction: ActorTransaction, reserved: Document, storage_key: str
 ) -> Document:
-    await authorize_patient_access(
-        transaction, reserved.patient_id, AuditAction.CREATE, AuditResource.DOCUMENT, reserved.id
-    )
+    # The reservation audited the creation. The lock refuses an actor who has lost access since.
+    access = Access(AuditAction.CREATE, AuditResource.DOCUMENT, reserved.id)
+    await lock_patient(transaction, reserved.patient_id, access)
     document = await transaction.db.get(Document, reserved.id, with_for_update=True)
     if document is None:
         raise ConflictError(ErrorCode.DOCUMENT_NOT_STORED, "the document was deleted meanwhile")

@@ -3,6 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from app.core.actor import Role
@@ -11,11 +12,15 @@ from app.core.errors import ConflictError, InvalidInputError
 from app.core.time import get_local_date
 from app.db.rate_limits import RateLimit, enforce_rate_limit
 from app.db.transaction import ActorTransaction
-from app.features.accounts.access import authorize_patient_access, authorize_record_access
+from app.features.accounts.access import (
+    authorize_creation,
+    authorize_patient_access,
+    authorize_record_access,
+)
 from app.features.accounts.events import publish_patient_update
 from app.features.accounts.models import PatientProfile
 from app.features.audit.models import AuditAction, AuditResource
-from app.features.documents.models import Document, DocumentStatus
+from app.features.documents.service import find_stored_document
 from app.features.hormones.models import HormoneResult, ResultSource
 from app.features.hormones.queries import fetch_result, fetch_results
 from app.features.hormones.schemas import (
@@ -50,16 +55,8 @@ async def validate_entry(
     time_zones = (profile.time_zone, transaction.context.settings.clinic.time_zone)
     if request.taken_on > max(get_local_date(transaction.now, zone) for zone in time_zones):
         raise InvalidInputError(ErrorCode.DATE_IN_FUTURE, "takenOn is in the future", ["takenOn"])
-    if request.document_id is None:
-        return
-    # FOR KEY SHARE blocks a concurrent deletion until the foreign key is written.
-    document = await transaction.db.get(
-        Document, request.document_id, with_for_update={"read": True, "key_share": True}
-    )
-    if not document or (document.patient_id, document.status) != (
-        patient_id,
-        DocumentStatus.STORED,
-    ):
+    document_id = request.document_id
+    if document_id and not await find_stored_document(transaction, patient_id, document_id):
         raise InvalidInputError(
             ErrorCode.DOCUMENT_NOT_STORED, "documentId is not a stored document of this patient"
         )
@@ -70,25 +67,19 @@ async def announce_result(transaction: ActorTransaction, result: HormoneResult, 
     await create_update(transaction, result.patient_id, title, link=link)
 
 
-async def create_result(
+async def insert_result(
     transaction: ActorTransaction, patient_id: UUID, request: HormoneResultCreate
-) -> HormoneResultResponse:
-    """Add a result. A doctor's is verified at once. Repeating a request changes nothing."""
+) -> None:
     actor = transaction.actor
-    roles = {Role.PATIENT, Role.DOCTOR}
-    await authorize_patient_access(
-        transaction, patient_id, AuditAction.CREATE, RESOURCE, request.id, roles=roles
-    )
     await enforce_rate_limit(transaction, CREATE_LIMIT, str(actor.user_id))
     await validate_entry(transaction, patient_id, request)
     is_doctor = actor.role is Role.DOCTOR
-    measurement = request.create_measurement()
-    insertion = await transaction.connection.execute(
+    result = await transaction.db.scalar(
         insert(HormoneResult)
         .values(
             id=request.id,
             patient_id=patient_id,
-            measurement=measurement,
+            measurement=request.create_measurement(),
             source=ResultSource.CLINIC if is_doctor else ResultSource.PATIENT,
             verified_by=actor.user_id if is_doctor else None,
             document_id=request.document_id,
@@ -96,15 +87,34 @@ async def create_result(
             updated_at=transaction.now,
         )
         .on_conflict_do_nothing()
+        .returning(HormoneResult)
     )
-    result = await transaction.db.get(HormoneResult, request.id)
-    if result is None or (result.patient_id, result.measurement) != (patient_id, measurement):
+    if result is None:
         raise ConflictError(ErrorCode.RESULT_CHANGED, "id belongs to a different result")
-    if insertion.rowcount:
-        await publish_patient_update(transaction, patient_id)
-        if is_doctor:
-            await announce_result(transaction, result, "A new result is in your records")
-    return await fetch_result(transaction, result.id)
+    await publish_patient_update(transaction, patient_id)
+    if is_doctor:
+        await announce_result(transaction, result, "A new result is in your records")
+
+
+async def create_result(
+    transaction: ActorTransaction, patient_id: UUID, request: HormoneResultCreate
+) -> HormoneResultResponse:
+    """Add a result. A doctor's is verified at once. Repeating a request changes nothing."""
+    stored_id = await authorize_creation(
+        transaction,
+        patient_id,
+        RESOURCE,
+        request.id,
+        select(HormoneResult.id).filter_by(id=request.id, patient_id=patient_id),
+        roles={Role.PATIENT, Role.DOCTOR},
+    )
+    if stored_id is None:
+        await insert_result(transaction, patient_id, request)
+    else:
+        stored_result = await transaction.db.get_one(HormoneResult, stored_id)
+        if stored_result.measurement != request.create_measurement():
+            raise ConflictError(ErrorCode.RESULT_CHANGED, "id belongs to another measurement")
+    return await fetch_result(transaction, request.id)
 
 
 async def lock_current_result(

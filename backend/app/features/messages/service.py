@@ -15,11 +15,13 @@ from app.db.pagination import EPOCH, decode_cursor, encode_cursor
 from app.db.rate_limits import RateLimit, enforce_rate_limit
 from app.db.rows import Fields, fetch_rows
 from app.db.transaction import ActorTransaction, Transaction
-from app.features.accounts.access import authorize_patient_access
+from app.features.accounts.access import AccessDeniedError, authorize_patient_access
 from app.features.accounts.events import get_session_room, get_thread_room, list_member_session_ids
 from app.features.accounts.models import PatientProfile
 from app.features.audit.models import AuditAction, AuditResource
-from app.features.documents.models import Document, DocumentStatus
+from app.features.audit.service import Access
+from app.features.documents.models import Document
+from app.features.documents.service import find_stored_document
 from app.features.messages.models import Message, MessageContent, ReadCursor, Thread
 from app.features.messages.queries import UNREAD_COUNT
 from app.features.messages.schemas import (
@@ -151,12 +153,8 @@ async def list_messages(
 async def load_attachment(
     transaction: Transaction, patient_id: UUID, document_id: UUID
 ) -> AttachmentResponse:
-    document = await transaction.db.get(Document, document_id)
-    if (
-        not document
-        or document.patient_id != patient_id
-        or document.status != DocumentStatus.STORED
-    ):
+    document = await find_stored_document(transaction, patient_id, document_id)
+    if document is None:
         raise InvalidInputError(
             ErrorCode.INVALID_ATTACHMENT, "attachmentId is not a stored document of this patient"
         )
@@ -174,16 +172,24 @@ async def send_message(
 ) -> MessageResponse:
     """Store a message. Repeating a clientId returns the stored message and changes nothing."""
     actor, connection = transaction.actor, transaction.connection
+    # FOR UPDATE serializes sends, so messages commit in sent_at order and `after` misses none.
+    thread = (await connection.execute(LOCK_THREAD, {"patient_id": patient_id})).first()
+    if thread is None:
+        raise AccessDeniedError(Access(AuditAction.CREATE, AuditResource.MESSAGE), patient_id)
+
+    key = {"patient_id": patient_id, "sender_id": actor.user_id, "client_id": request.client_id}
+    if rows := await fetch_rows(transaction, SELECT_MESSAGE_BY_CLIENT_ID, key):
+        await authorize_patient_access(
+            transaction, patient_id, AuditAction.READ, AuditResource.MESSAGE, rows[0]["id"]
+        )
+        return create_message_response(rows[0])
+
     message_id = uuid4()
     await authorize_patient_access(
         transaction, patient_id, AuditAction.CREATE, AuditResource.MESSAGE, message_id
     )
     await enforce_rate_limit(transaction, SEND_LIMIT, str(actor.user_id))
-
-    # FOR UPDATE serializes sends, so messages commit in sent_at order and `after` misses none.
-    thread = (await connection.execute(LOCK_THREAD, {"patient_id": patient_id})).one()
     sent_at = get_next_sent_at(transaction.now, thread.last_message_at)
-    key = {"patient_id": patient_id, "sender_id": actor.user_id, "client_id": request.client_id}
     message = {
         **key,
         "id": message_id,
@@ -202,20 +208,13 @@ async def send_message(
         },
     )
     if result.rowcount == 0:
-        return await fetch_stored_message(transaction, key)
+        raise ConflictError(ErrorCode.INVALID_REQUEST, "clientId was used in another thread")
 
     response = create_message_response(message)
     if request.attachment_id:
         response.attachment = await load_attachment(transaction, patient_id, request.attachment_id)
     await announce_message(transaction, thread, message_id, sent_at)
     return response
-
-
-async def fetch_stored_message(transaction: Transaction, key: Fields) -> MessageResponse:
-    rows = await fetch_rows(transaction, SELECT_MESSAGE_BY_CLIENT_ID, key)
-    if not rows:
-        raise ConflictError(ErrorCode.INVALID_REQUEST, "clientId was used in another thread")
-    return create_message_response(rows[0])
 
 
 async def announce_message(

@@ -1,13 +1,12 @@
 """Sends a push message through the service of the phone's platform."""
 
-import ssl
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from functools import cache
 
 import httpx
 import jwt
 
+from app.core.http import create_http_client
 from app.core.settings import Settings
 from app.core.time import Clock, get_system_time
 from app.features.notifications.apns import ApnsClient
@@ -24,20 +23,12 @@ PROBE_MESSAGE = PushMessage(title="Anara", text="Configuration check", data={}, 
 PushClient = ApnsClient | FcmClient
 
 
-@cache
-def get_ssl_context() -> ssl.SSLContext:
-    """Cached, because loading the root certificates blocks the event loop."""
-    return httpx.create_ssl_context()
-
-
 @asynccontextmanager
 async def open_push_clients(
     settings: Settings, clock: Clock
 ) -> AsyncIterator[dict[PushPlatform, PushClient]]:
     """Yield a client for each platform that is configured."""
-    async with httpx.AsyncClient(
-        http2=True, verify=get_ssl_context(), timeout=PUSH_TIMEOUT_SECONDS
-    ) as http_client:
+    async with create_http_client(PUSH_TIMEOUT_SECONDS) as http_client:
         clients: dict[PushPlatform, PushClient] = {}
         if settings.apns:
             clients[PushPlatform.IOS] = ApnsClient(settings.apns, http_client, clock)

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import insert
+from sqlalchemy import delete, insert
 
 from app.db.transaction import Transaction
 from app.features.notifications.models import (
@@ -56,4 +56,11 @@ async def create_reminder(transaction: Transaction, patient_id: UUID, appointmen
         Link(type=LinkType.APPOINTMENT, id=appointment_id),
         tuple(NotificationChannel),
         is_reminder=True,
+    )
+
+
+async def delete_reminders(transaction: Transaction, appointment_id: UUID) -> None:
+    """Delete the reminders that still wait for delivery, for a time that no longer applies."""
+    await transaction.db.execute(
+        delete(Notification).filter_by(link_id=appointment_id, is_reminder=True)
     )

@@ -5,16 +5,17 @@ from uuid import UUID
 from sqlalchemy import delete
 
 from app.core.actor import Role
-from app.core.context import AppContext
-from app.core.error_codes import ErrorCode
-from app.core.errors import ForbiddenError
-from app.db.transaction import ActorTransaction, Transaction, begin_system_transaction
+from app.db.transaction import (
+    ActorTransaction,
+    Transaction,
+    disable_row_level_security,
+)
 from app.features.accounts.access import authorize_patient_access, lock_patient
-from app.features.accounts.authentication import begin_actor_transaction
 from app.features.accounts.events import publish_patient_update, publish_to_users
 from app.features.accounts.models import PatientProfile, PatientStatus
 from app.features.accounts.service import get_active_staff_member
 from app.features.audit.models import AuditAction, AuditResource
+from app.features.audit.service import Access
 from app.features.intake.state import load_intake_state
 from app.features.notifications.models import Notification
 from app.features.patients.schemas import HandoverRequest
@@ -30,7 +31,7 @@ HANDOVER_BODY_BY_ROLE = {
 async def reassign_patient(
     transaction: Transaction, patient_id: UUID, role: Role, staff_id: UUID
 ) -> None:
-    """Make `staff_id` the patient's `role`, in a system transaction.
+    """Make `staff_id` the patient's `role`, in a transaction without row-level security.
 
     The caller authorizes and audits. The former member gets one last `patient:update`.
     """
@@ -61,23 +62,16 @@ async def lock_as_coordinator(
     await authorize_patient_access(
         transaction, patient_id, AuditAction.UPDATE, resource, roles={Role.COORDINATOR}
     )
-    return await lock_patient(transaction, patient_id)
+    return await lock_patient(transaction, patient_id, Access(AuditAction.UPDATE, resource))
 
 
 async def hand_over_patient(
-    context: AppContext, token: str, patient_id: UUID, request: HandoverRequest
+    transaction: ActorTransaction, patient_id: UUID, request: HandoverRequest
 ) -> None:
-    async with begin_actor_transaction(context, token) as actor_transaction:
-        await lock_as_coordinator(actor_transaction, patient_id, AuditResource.CARE_TEAM)
-        # Failing here rolls back the audit entry of a handover that cannot happen.
-        await get_active_staff_member(actor_transaction, request.staff_id, request.role)
-
+    await lock_as_coordinator(transaction, patient_id, AuditResource.CARE_TEAM)
     # Row-level security refuses an update that removes the actor's own access.
-    async with begin_system_transaction(context) as transaction:
-        profile = await lock_patient(transaction, patient_id)
-        if profile.coordinator_id != actor_transaction.actor.user_id:
-            raise ForbiddenError(ErrorCode.NO_ACCESS, "a concurrent handover replaced the actor")
-        await reassign_patient(transaction, patient_id, request.role, request.staff_id)
+    await disable_row_level_security(transaction)
+    await reassign_patient(transaction, patient_id, request.role, request.staff_id)
 
 
 async def discharge_patient(transaction: ActorTransaction, patient_id: UUID) -> None:

@@ -1,7 +1,6 @@
 from fastapi import APIRouter
 
-from app.core.context import Context
-from app.features.accounts.authentication import PatientId, RequestTransaction, SessionToken
+from app.features.accounts.authentication import PatientId, RequestTransaction
 from app.features.patients import care_team, summary
 from app.features.patients.schemas import HandoverRequest, PatientSummaryResponse
 
@@ -18,10 +17,10 @@ async def get_patient_summary(
 
 @router.post("/handover", status_code=204)
 async def hand_over_patient(
-    context: Context, token: SessionToken, patient_id: PatientId, body: HandoverRequest
+    transaction: RequestTransaction, patient_id: PatientId, body: HandoverRequest
 ) -> None:
     """Replace the patient's doctor or coordinator. The former member loses access at once."""
-    await care_team.hand_over_patient(context, token, patient_id, body)
+    await care_team.hand_over_patient(transaction, patient_id, body)
 
 
 @router.post("/discharge", status_code=204)

@@ -5,13 +5,14 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import select, update
 
+from app.core.actor import Role
 from app.core.context import AppContext
 from app.core.errors import RateLimitError, ServiceUnavailableError
 from app.core.mail import send_mail
-from app.core.time import get_local_date
+from app.core.time import format_date, get_local_date
 from app.db.rate_limits import RateLimit, commit_rate_limits
 from app.db.transaction import ActorTransaction, Transaction, begin_system_transaction
-from app.features.accounts.access import lock_patient
+from app.features.accounts.access import authorize_role, lock_patient
 from app.features.accounts.events import publish_patient_update
 from app.features.accounts.models import PatientProfile, UserAccount
 from app.features.appointments.queries import fetch_upcoming_appointments
@@ -20,7 +21,6 @@ from app.features.audit.service import Access, write_audit_entries
 from app.features.billing.models import Invoice, InvoiceStatus
 from app.features.privacy.access import authorize_own_access
 from app.features.privacy.schemas import DeletionResponse, UnpaidInvoice
-from app.features.privacy.summary import format_date
 
 GRACE_PERIOD = timedelta(days=30)
 WARNING_LEAD_TIME = timedelta(hours=48)
@@ -67,8 +67,10 @@ async def get_deletion(transaction: ActorTransaction) -> DeletionResponse:
 
 async def request_deletion(transaction: ActorTransaction) -> DeletionResponse:
     """Start the grace period. Repeating the request does not extend it."""
-    patient_id = await authorize_own_access(transaction, AuditAction.CREATE, RESOURCE)
-    profile = await lock_patient(transaction, patient_id)
+    authorize_role(transaction.actor, {Role.PATIENT})
+    profile = await lock_patient(transaction, transaction.actor.user_id)
+    action = AuditAction.READ if profile.deletion_requested_at else AuditAction.CREATE
+    patient_id = await authorize_own_access(transaction, action, RESOURCE)
     profile.deletion_requested_at = profile.deletion_requested_at or transaction.now
     await publish_patient_update(transaction, patient_id)
     return await load_deletion(transaction, profile)
@@ -81,6 +83,18 @@ async def cancel_deletion(transaction: ActorTransaction) -> DeletionResponse:
     profile.deletion_warned_at = None
     await publish_patient_update(transaction, patient_id)
     return await load_deletion(transaction, profile)
+
+
+async def postpone_imminent_deletions(transaction: Transaction) -> None:
+    """Give each request at least WARNING_LEAD_TIME and a new warning, in a system transaction."""
+    earliest_request = transaction.now - GRACE_PERIOD + WARNING_LEAD_TIME
+    patient_ids = await transaction.db.scalars(
+        update(PatientProfile)
+        .where(PatientProfile.deletion_requested_at < earliest_request)
+        .values(deletion_requested_at=earliest_request, deletion_warned_at=None)
+        .returning(PatientProfile.patient_id)
+    )
+    await write_audit_entries(transaction, patient_ids.all(), Access(AuditAction.UPDATE, RESOURCE))
 
 
 async def send_deletion_warning(context: AppContext, profile: PatientProfile, email: str) -> None:

@@ -1,19 +1,20 @@
 """Export requests, their signed links, and the jobs that build and expire their files."""
 
 from datetime import timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import structlog
 from anyio import to_thread
 from fastapi.concurrency import contextmanager_in_threadpool
 from sqlalchemy import select, update
 
+from app.core.actor import Role
 from app.core.context import AppContext
 from app.core.error_codes import ErrorCode
 from app.core.errors import ExpiredError
 from app.db.rate_limits import RateLimit, enforce_rate_limit
 from app.db.transaction import ActorTransaction, Transaction, begin_system_transaction
-from app.features.accounts.access import lock_patient
+from app.features.accounts.access import authorize_creation, authorize_role
 from app.features.accounts.events import publish_to_users
 from app.features.audit.models import AuditAction, AuditResource
 from app.features.audit.service import Access, write_audit_entries
@@ -75,23 +76,31 @@ async def get_latest_export(transaction: ActorTransaction) -> ExportResponse | N
 
 async def request_export(transaction: ActorTransaction) -> ExportResponse:
     """Return the pending request, or create one and end the link of the previous export."""
-    patient_id = await authorize_own_access(transaction, AuditAction.CREATE, AuditResource.EXPORT)
-    await lock_patient(transaction, patient_id)
-    latest_export = await find_latest_export(transaction, patient_id)
-    if latest_export and latest_export.status is ExportStatus.PENDING:
-        return create_export_response(transaction, latest_export)
+    authorize_role(transaction.actor, {Role.PATIENT})
+    patient_id, export_id = transaction.actor.user_id, uuid4()
+    pending_id = await authorize_creation(
+        transaction,
+        patient_id,
+        AuditResource.EXPORT,
+        export_id,
+        select(ExportRequest.id).filter_by(patient_id=patient_id, status=ExportStatus.PENDING),
+    )
+    if pending_id:
+        pending_export = await transaction.db.get_one(ExportRequest, pending_id)
+        return create_export_response(transaction, pending_export)
 
     await enforce_rate_limit(transaction, EXPORT_LIMIT, str(patient_id))
+    latest_export = await find_latest_export(transaction, patient_id)
     if latest_export and get_current_status(transaction, latest_export) is ExportStatus.READY:
         latest_export.expires_at = transaction.now
     export = ExportRequest(
+        id=export_id,
         patient_id=patient_id,
         status=ExportStatus.PENDING,
         requested_at=transaction.now,
         build_due_at=transaction.now,
     )
     transaction.db.add(export)
-    await transaction.db.flush()
     return create_export_response(transaction, export)
 
 

@@ -4,10 +4,6 @@ Each step finds its work in what the previous one made durable, so the next run 
 that was interrupted at any point.
 """
 
-import os
-import re
-from collections.abc import Collection
-from pathlib import Path
 from uuid import UUID
 
 import structlog
@@ -15,7 +11,6 @@ from anyio import to_thread
 from sqlalchemy import ColumnElement, delete, select
 
 from app.core.context import AppContext
-from app.core.file_store import sync_directory
 from app.db.transaction import Transaction, begin_system_transaction
 from app.features.accounts.access import lock_patient
 from app.features.accounts.events import publish_patient_update
@@ -25,28 +20,12 @@ from app.features.audit.models import AuditAction, AuditResource
 from app.features.audit.service import Access, write_audit_entries
 from app.features.billing.reconciliation import cancel_open_intents, has_payment_in_flight
 from app.features.documents.models import FileDeletion
-from app.features.privacy.deletion import GRACE_PERIOD
+from app.features.privacy.deletion import GRACE_PERIOD, postpone_imminent_deletions
 from app.features.privacy.models import UnloggedPurge
+from app.features.privacy.purge_log import append_to_purge_log, read_purge_log
 from app.features.registration.models import Invitation
 
-UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
-
 logger = structlog.get_logger()
-
-
-def read_purge_log(path: Path) -> set[UUID]:
-    """Return the logged ids. A line that a crash truncated is skipped, and is written again."""
-    return set(map(UUID, UUID_PATTERN.findall(path.read_text()))) if path.exists() else set()
-
-
-def append_to_purge_log(path: Path, patient_ids: Collection[UUID]) -> None:
-    new_ids = set(patient_ids) - read_purge_log(path)
-    path.parent.mkdir(parents=True, exist_ok=True)
-    with path.open("a") as file:
-        file.writelines(f"{patient_id}\n" for patient_id in new_ids)
-        file.flush()
-        os.fsync(file.fileno())
-    sync_directory(path.parent)
 
 
 def delete_purged_files(context: AppContext) -> None:
@@ -127,5 +106,7 @@ async def replay_purge_log(context: AppContext) -> int:
         for patient_id in restored_ids:
             await lock_patient(transaction, patient_id)
             await delete_patient_rows(transaction, patient_id)
+        # A request in the backup may have been cancelled since, and only the patient knows.
+        await postpone_imminent_deletions(transaction)
     await finish_purges(context)
     return len(restored_ids)

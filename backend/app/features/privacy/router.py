@@ -9,6 +9,7 @@ from app.core.errors import ExpiredError
 from app.core.pages import render_page
 from app.core.schemas import CalendarDate
 from app.features.accounts.authentication import RequestTransaction
+from app.features.accounts.sessions import sign_out
 from app.features.privacy import deletion, devices, exports, history
 from app.features.privacy.schemas import (
     AccessGroupPage,
@@ -30,7 +31,7 @@ async def list_devices(transaction: RequestTransaction) -> list[DeviceResponse]:
 
 @router.delete("/me/devices/{sessionId}", status_code=204)
 async def sign_out_device(transaction: RequestTransaction, session_id: SessionId) -> None:
-    await devices.sign_out_device(transaction, session_id)
+    await sign_out(transaction, session_id)
 
 
 @router.get("/me/access-history")

@@ -7,16 +7,13 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from app.core.pages import templates
+from app.core.time import format_date
 from app.db.transaction import Transaction
 from app.features.accounts.service import load_patient
 from app.features.intake.definition import IntakeQuestion, QuestionType
 from app.features.intake.models import AnswerValue
 from app.features.intake.service import load_intake
 from app.features.privacy.export_data import JsonObject
-
-
-def format_date(value: date) -> str:
-    return f"{value.day} {value:%B %Y}"
 
 
 def format_answer(question: IntakeQuestion, value: AnswerValue) -> str:

@@ -9,11 +9,13 @@ from sqlalchemy import ARRAY, LargeBinary, any_, bindparam, select, union
 from sqlalchemy.dialects.postgresql import insert
 
 from app.core.actor import Role
+from app.core.error_codes import ErrorCode
+from app.core.errors import NotFoundError
 from app.db.rate_limits import RateLimit, enforce_rate_limit
 from app.db.transaction import ActorTransaction, Transaction
 from app.features.accounts.access import authorize_role
 from app.features.accounts.models import UserAccount
-from app.features.accounts.service import find_account, get_active_staff_member
+from app.features.accounts.service import delete_invitation, find_account, get_active_staff_member
 from app.features.audit.models import AuditAction, AuditResource
 from app.features.audit.service import Access, write_audit_entries
 from app.features.registration.models import Invitation
@@ -40,8 +42,10 @@ def build_invitation_row(
     }
 
 
-async def audit_invitation(transaction: Transaction, invitation_id: UUID | None) -> None:
-    access = Access(AuditAction.CREATE, AuditResource.INVITATION, invitation_id)
+async def audit_invitation(
+    transaction: Transaction, invitation_id: UUID | None, action: AuditAction = AuditAction.CREATE
+) -> None:
+    access = Access(action, AuditResource.INVITATION, invitation_id)
     await write_audit_entries(transaction, [None], access)
 
 
@@ -69,6 +73,13 @@ async def invite_patient(transaction: ActorTransaction, request: InvitationReque
     await save_invitation(
         transaction, InvitationDetails(**request.model_dump(), coordinator_id=actor.user_id)
     )
+
+
+async def withdraw_invitation(transaction: Transaction, email: str) -> None:
+    invitation = await delete_invitation(transaction, email)
+    if invitation is None:
+        raise NotFoundError(ErrorCode.NOT_FOUND, f"no invitation has email={email}")
+    await audit_invitation(transaction, invitation.id, AuditAction.DELETE)
 
 
 async def filter_new_invitations(

@@ -3,7 +3,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import func, select, update
 
 from app.core.actor import Role
 from app.core.context import AppContext
@@ -14,12 +14,11 @@ from app.db.transaction import Transaction, begin_system_transaction
 from app.features.accounts.events import publish_patient_update
 from app.features.accounts.models import PatientProfile, UserAccount
 from app.features.accounts.schemas import TokenResponse
-from app.features.accounts.service import create_account
+from app.features.accounts.service import create_account, delete_invitation
 from app.features.accounts.sessions import create_session
 from app.features.audit.models import AuditAction, AuditResource
 from app.features.audit.service import Access, write_audit_entries
 from app.features.messages.models import Thread
-from app.features.registration.models import Invitation
 from app.features.registration.schemas import PatientDetails, RegistrationRequest
 
 MINIMUM_AGE = 18
@@ -86,11 +85,7 @@ async def create_patient(
 
 async def choose_care_team(transaction: Transaction, email: str) -> tuple[UUID | None, UUID | None]:
     """Return the doctor's and the coordinator's id, and consume the invitation if there is one."""
-    email_hash = transaction.context.keys.compute_lookup_hash(email)
-    invitation = await transaction.db.scalar(
-        delete(Invitation).where(Invitation.email_hash == email_hash).returning(Invitation)
-    )
-    if invitation:
+    if invitation := await delete_invitation(transaction, email):
         return invitation.doctor_id, invitation.coordinator_id
     return (
         await find_least_assigned_staff_id(transaction, Role.DOCTOR),
@@ -125,21 +120,25 @@ async def activate_staff_member(
     account.accepts_new_patients = accepts_new_patients
     if accepts_new_patients:
         column = ASSIGNMENT_COLUMN_BY_ROLE[account.role]
-        patient_ids = await transaction.db.scalars(
+        result = await transaction.db.scalars(
             update(PatientProfile)
             .where(column.is_(None))
             .values({column: account.id})
             .returning(PatientProfile.patient_id)
         )
+        patient_ids = result.all()
         await write_audit_entries(
-            transaction, patient_ids.all(), Access(AuditAction.UPDATE, AuditResource.CARE_TEAM)
+            transaction, patient_ids, Access(AuditAction.UPDATE, AuditResource.CARE_TEAM)
         )
+        for patient_id in patient_ids:
+            await publish_patient_update(transaction, patient_id)
 
 
 async def add_staff_member(
     transaction: Transaction, role: Role, email: str, full_name: str, accepts_new_patients: bool
 ) -> UserAccount:
     account = await create_account(transaction, role, email, full_name)
+    await delete_invitation(transaction, email)
     await write_audit_entries(
         transaction, [None], Access(AuditAction.CREATE, AuditResource.ACCOUNT, account.id)
     )

@@ -12,9 +12,9 @@ from app.core.errors import ConflictError
 from app.db.pagination import decode_cursor, encode_cursor
 from app.db.transaction import ActorTransaction, Transaction
 from app.features.accounts.access import (
+    authorize_creation,
     authorize_patient_access,
     authorize_record_access,
-    lock_patient,
 )
 from app.features.accounts.events import publish_patient_update
 from app.features.accounts.models import UserAccount
@@ -109,32 +109,28 @@ async def create_post(
 ) -> UpdateResponse:
     """Add a post. Repeating a clientId returns the stored post and changes nothing."""
     update_id = uuid4()
-    await authorize_patient_access(
+    key = {"patient_id": patient_id, "client_id": request.client_id}
+    stored_id = await authorize_creation(
         transaction,
         patient_id,
-        AuditAction.CREATE,
         AuditResource.UPDATE,
         update_id,
+        select(Update.id).filter_by(**key),
         roles=STAFF_ROLES,
     )
-    # The lock serializes repeats of one clientId.
-    await lock_patient(transaction, patient_id)
-    key = {"patient_id": patient_id, "client_id": request.client_id}
-    if stored_post := (await transaction.connection.execute(SELECT_POST, key)).first():
-        return create_update_response(stored_post)
-
-    if request.link:
-        await validate_link(transaction, patient_id, request.link)
-    await create_update(
-        transaction,
-        patient_id,
-        request.title,
-        request.body,
-        link=request.link,
-        update_id=update_id,
-        client_id=request.client_id,
-    )
-    await publish_patient_update(transaction, patient_id)
+    if stored_id is None:
+        if request.link:
+            await validate_link(transaction, patient_id, request.link)
+        await create_update(
+            transaction,
+            patient_id,
+            request.title,
+            request.body,
+            link=request.link,
+            update_id=update_id,
+            client_id=request.client_id,
+        )
+        await publish_patient_update(transaction, patient_id)
     return create_update_response((await transaction.connection.execute(SELECT_POST, key)).one())
 
 
