@@ -47,6 +47,30 @@ test('changing the region changes the number', async () => {
   expect(screen.getByRole('button', { name: 'Call 000' })).toBeOnTheScreen();
 });
 
+async function chooseRegionAndClose(name: string) {
+  await openSheet();
+  pressButton(/^Where you are now/);
+  fireEvent.press(screen.getByRole('radio', { name }));
+  pressButton('Close');
+}
+
+test('the chosen region is remembered', async () => {
+  await chooseRegionAndClose('Australia');
+
+  pressButton(/^SOS/);
+
+  expect(await screen.findByRole('button', { name: 'Call 000' })).toBeOnTheScreen();
+});
+
+test('the chosen region is ignored in another time zone', async () => {
+  await chooseRegionAndClose('Australia');
+  jest.mocked(adapters.device.getTimeZone).mockReturnValue('Asia/Dubai');
+
+  await act(async () => pressButton(/^SOS/));
+
+  expect(screen.getByRole('button', { name: 'Call 998' })).toBeOnTheScreen();
+});
+
 test('gives the general advice in an unlisted region', async () => {
   jest.mocked(adapters.device.getTimeZone).mockReturnValue('Africa/Lagos');
 

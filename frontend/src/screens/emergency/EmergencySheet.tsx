@@ -9,7 +9,8 @@ import { ListRow } from '../../components/ListRow';
 import { SelectField } from '../../components/SelectField';
 import { Text } from '../../components/Text';
 import { useAdapters } from '../../shared/adapters';
-import { EMERGENCY_NUMBERS, getRegionForTimeZone, REGIONS } from './regions';
+import { EMERGENCY_NUMBERS, REGIONS } from './regions';
+import { useEmergencyRegion } from './useEmergencyRegion';
 
 interface EmergencySheetProps {
   outOfHoursPhone: string | undefined;
@@ -18,8 +19,8 @@ interface EmergencySheetProps {
 
 export function EmergencySheet({ outOfHoursPhone, onClose }: EmergencySheetProps) {
   const { t } = useTranslation();
-  const { device, system } = useAdapters();
-  const [region, setRegion] = useState(() => getRegionForTimeZone(device.getTimeZone()));
+  const { system } = useAdapters();
+  const [region, setRegion] = useEmergencyRegion();
   const [failedNumber, setFailedNumber] = useState<string | null>(null);
   const emergencyNumber = EMERGENCY_NUMBERS[region];
 
