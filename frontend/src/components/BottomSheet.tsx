@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createStyles, useTheme } from '../shared/theme';
 import { DiscardDialog } from './DiscardDialog';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Overlay, OverlayTitle } from './Overlay';
 import { SheetScrollView } from './SheetScrollView';
@@ -77,7 +78,7 @@ function SheetPanel({
   scrollable = true,
 }: SheetPanelProps) {
   const { t } = useTranslation();
-  const { durations, spacing } = useTheme();
+  const { compactFontScale, durations, spacing } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dragOffset = useSharedValue(0);
@@ -116,7 +117,11 @@ function SheetPanel({
                 <View style={styles.title}>
                   <OverlayTitle title={title} />
                   {subtitle ? (
-                    <Text variant="label" color="textMuted">
+                    <Text
+                      variant="label"
+                      color="textMuted"
+                      maxFontSizeMultiplier={compactFontScale}
+                    >
                       {subtitle}
                     </Text>
                   ) : null}
@@ -130,14 +135,18 @@ function SheetPanel({
           ) : (
             <View style={[styles.content, styles.fullHeight]}>{children}</View>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.footer}>
+              <FontScaleLimit>{footer}</FontScaleLimit>
+            </View>
+          ) : null}
         </Animated.View>
       </Animated.View>
     </KeyboardAvoidingView>
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createStyles(({ borderWidths, colors, radii, sizes, spacing }) => ({
   container: { flex: 1, justifyContent: 'flex-end' },
   contentHeight: { flexShrink: 1 },
   fullHeight: { flex: 1 },
@@ -157,5 +166,11 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
-  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: borderWidths.thin,
+    borderTopColor: colors.border,
+  },
 }));

@@ -114,7 +114,8 @@ const useStyles = createStyles(({ opacity, radii, sizes, spacing }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.sm,
-    borderRadius: radii.full,
+    // A pill on one line. A label that wraps keeps straight sides.
+    borderRadius: radii.sheet,
   },
   regular: { minHeight: sizes.control, paddingHorizontal: spacing.xl },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },

@@ -60,7 +60,7 @@ const useStyles = createStyles(({ borderWidths, colors, opacity, radii, sizes, s
     paddingVertical: spacing.xs,
     borderWidth: borderWidths.thin,
     borderColor: colors.border,
-    borderRadius: radii.full,
+    borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },

@@ -42,6 +42,7 @@ export function ChoiceRow({
         style={[styles.row, disabled && styles.disabled]}
       >
         <Icon
+          isInline
           name={ICONS[role][checked ? 'checked' : 'unchecked']}
           color={checked ? 'primary' : uncheckedColor}
         />

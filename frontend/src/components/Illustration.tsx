@@ -1,5 +1,10 @@
+import { useWindowDimensions } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../shared/theme';
+
+/** With less room than this, a smaller drawing keeps the text and the action in view. */
+const MIN_HEIGHT_FOR_FULL_SIZE = 640;
+const COMPACT_SCALE = 0.6;
 
 const BLOB_PATH = 'M76 2c42 0 80 30 80 74 0 40-28 66-74 66C36 142 4 116 4 72 4 32 34 2 76 2Z';
 const PAGE_PATH =
@@ -61,9 +66,11 @@ export type IllustrationName = keyof typeof DRAWINGS;
 
 export function Illustration({ name }: { name: IllustrationName }) {
   const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const scale = height / fontScale < MIN_HEIGHT_FOR_FULL_SIZE ? COMPACT_SCALE : 1;
   const { shape, lines } = DRAWINGS[name];
   return (
-    <Svg aria-hidden width={160} height={144} viewBox="0 0 160 144">
+    <Svg aria-hidden width={160 * scale} height={144 * scale} viewBox="0 0 160 144">
       <Path d={BLOB_PATH} fill={colors.primarySoft} />
       <Rect
         x={32}

@@ -6,6 +6,7 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import type { Tone } from './tones';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ListRowProps {
   title: string;
@@ -17,7 +18,10 @@ interface ListRowProps {
   tone?: Tone;
   /** Replaces the icon tile, for example with an `Avatar`. */
   leading?: ReactNode;
+  /** A badge or a button. It moves under the subtitle at a large text size. */
   trailing?: ReactNode;
+  /** An icon or a switch, which stays at the end of the row in place of the chevron. */
+  accessory?: ReactNode;
   /** Extra lines under the subtitle. */
   children?: ReactNode;
   onPress?: () => void;
@@ -36,16 +40,19 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  accessory,
   children,
   onPress,
   disabled,
-  hasChevron = onPress !== undefined && !trailing,
+  hasChevron = onPress !== undefined && !trailing && !accessory,
   'aria-label': accessibleName,
 }: ListRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {/* Large text needs the tile's width, or its words would break. */}
+      {icon ? !isLargeText && <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
         <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}
@@ -56,8 +63,10 @@ export function ListRow({
           </Text>
         ) : null}
         {children}
+        {trailing && isLargeText ? <View style={styles.stacked}>{trailing}</View> : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing && !isLargeText ? <View style={styles.trailing}>{trailing}</View> : null}
+      {accessory}
       {hasChevron && <Icon name="chevron-right" color="textMuted" />}
     </>
   );
@@ -85,5 +94,6 @@ const useStyles = createStyles(({ opacity, sizes, spacing }) => ({
   },
   disabled: { opacity: opacity.disabled },
   text: { flex: 1, gap: spacing.xxs },
+  stacked: { alignItems: 'flex-start', paddingTop: spacing.xs },
   trailing: { maxWidth: '50%', alignItems: 'flex-end', gap: spacing.xs },
 }));

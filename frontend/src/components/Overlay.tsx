@@ -1,13 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
-import {
-  use,
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-  useSyncExternalStore,
-  type ReactNode,
-} from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
 import {
   AccessibilityInfo,
   BackHandler,
@@ -21,6 +12,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { createStyles, useTheme } from '../shared/theme';
 import { Portal } from './Portal';
 import { Text } from './Text';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 interface OverlayProps {
   /** Called for a press on the scrim, Android's back button and VoiceOver's escape gesture. */
@@ -64,6 +56,7 @@ export function Overlay({ onDismiss, children }: OverlayProps) {
 
 /** The heading of a sheet or dialog, which takes the screen reader's focus when it appears. */
 export function OverlayTitle({ title }: { title: string }) {
+  const { compactFontScale } = useTheme();
   const titleRef = useRef<View>(null);
 
   useEffect(() => {
@@ -75,25 +68,11 @@ export function OverlayTitle({ title }: { title: string }) {
 
   return (
     <View ref={titleRef} accessible role="heading">
-      <Text variant="heading">{title}</Text>
+      <Text variant="heading" maxFontSizeMultiplier={compactFontScale}>
+        {title}
+      </Text>
     </View>
   );
-}
-
-/** Like `useIsFocused`, but true outside a navigator instead of throwing. */
-function useIsScreenFocused(): boolean {
-  const navigation = use(NavigationContext);
-
-  function subscribe(onChange: () => void) {
-    const removeFocusListener = navigation?.addListener('focus', onChange);
-    const removeBlurListener = navigation?.addListener('blur', onChange);
-    return () => {
-      removeFocusListener?.();
-      removeBlurListener?.();
-    };
-  }
-
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -11,6 +11,8 @@ import {
 import { useIsOnline } from '../shared/hooks/useIsOnline';
 import { createStyles, useTheme } from '../shared/theme';
 import { Banner } from './Banner';
+import { FontScaleLimit } from './FontScaleLimit';
+import { useToastClearance } from './Toast';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -45,14 +47,16 @@ export function Screen({
   const bottomInset = useBottomInset();
   const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
   const refreshControl = useRefreshControl(onRefresh);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredFooterHeight, setFooterHeight] = useState(0);
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  useToastClearance(footerHeight, tabBarHeight);
 
   const footerBar = footer ? (
     <View
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
       style={[styles.footer, styles[footerVariant], { paddingBottom: bottomInset + spacing.md }]}
     >
-      {footer}
+      <FontScaleLimit>{footer}</FontScaleLimit>
     </View>
   ) : null;
 
@@ -77,7 +81,7 @@ export function Screen({
       <OfflineBanner message={offlineMessage} />
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={(footer ? footerHeight : 0) + spacing.xxl}
+        bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[
@@ -100,14 +104,16 @@ function OfflineBanner({ message }: { message: string | undefined }) {
   if (useIsOnline()) return null;
   return (
     <View aria-live="polite" style={styles.banner}>
-      <Banner tone="warning" icon="wifi-off" message={message ?? t('common.offline.banner')} />
+      <FontScaleLimit>
+        <Banner tone="warning" icon="wifi-off" message={message ?? t('common.offline.banner')} />
+      </FontScaleLimit>
     </View>
   );
 }
 
 const useStyles = createStyles(({ borderWidths, colors, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  banner: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  banner: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },

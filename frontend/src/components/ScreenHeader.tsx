@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, useTheme } from '../shared/theme';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { SosButton } from './SosButton';
 import { Text } from './Text';
@@ -69,7 +70,7 @@ export function ScreenHeader({
           <SosButton />
         </View>
       </View>
-      {children}
+      <FontScaleLimit>{children}</FontScaleLimit>
     </View>
   );
 }

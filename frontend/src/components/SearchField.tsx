@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { createStyles, useTheme } from '../shared/theme';
+import { useMaxFontScale } from './FontScaleLimit';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { useInputStyles } from './useInputStyles';
@@ -17,6 +18,7 @@ interface SearchFieldProps {
 export function SearchField({ label, ...inputProps }: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale();
   const styles = useStyles();
   const inputStyles = useInputStyles();
   return (
@@ -28,7 +30,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
         placeholder={label}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScale}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -35,7 +35,7 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
     >
       <ListRow
         {...rowProps}
-        trailing={
+        accessory={
           <View style={[styles.track, value && styles.checkedTrack, disabled && styles.disabled]}>
             <Animated.View style={[styles.thumb, thumbStyle]} />
           </View>

@@ -34,7 +34,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, maxFontScale } = useTheme();
   const styles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
   const { value = '', maxLength, editable = true } = inputProps;
@@ -58,7 +58,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           multiline={multiline}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontScale}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           onFocus={(event) => {

@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
@@ -8,6 +9,7 @@ import { create } from 'zustand';
 import { createStyles, useTheme } from '../shared/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -17,6 +19,17 @@ interface Toast {
 }
 
 const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+const useClearanceStore = create(() => ({ footerHeight: 0, tabBarHeight: 0 }));
+
+/** Keeps toasts above this screen's footer and tab bar while it is focused. */
+export function useToastClearance(footerHeight: number, tabBarHeight: number): void {
+  const isInNavigator = use(NavigationContext) !== undefined;
+  const isFocused = useIsScreenFocused();
+  useEffect(() => {
+    if (isInNavigator && isFocused) useClearanceStore.setState({ footerHeight, tabBarHeight });
+  }, [footerHeight, isFocused, isInNavigator, tabBarHeight]);
+}
 
 /** Shows and announces a short message, replacing the current one. */
 export function showToast(message: string, kind: Toast['kind'] = 'success'): void {
@@ -30,10 +43,11 @@ function hideToast() {
 }
 
 export function ToastHost() {
-  const { durations, sizes, spacing } = useTheme();
+  const { durations, spacing } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  const { footerHeight, tabBarHeight } = useClearanceStore();
 
   useEffect(() => {
     if (!toast) return;
@@ -42,12 +56,13 @@ export function ToastHost() {
   }, [toast]);
   useEffect(() => hideToast, []);
 
-  // Clears a tab bar with a footer button above it.
-  const bottom = insets.bottom + sizes.control * 2 + spacing.xxl + spacing.md;
+  // The tab bar's height includes the inset. The keyboard covers both, but not the footer.
+  const coveredHeight = Math.max(tabBarHeight, insets.bottom);
+  const bottom = coveredHeight + footerHeight + spacing.md;
   return (
     <KeyboardStickyView
       pointerEvents="none"
-      offset={{ opened: bottom - sizes.control * 2 }}
+      offset={{ opened: coveredHeight }}
       style={[styles.container, { bottom }]}
     >
       {toast && (

@@ -1,34 +1,23 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { FormTextField } from '../../components/FormFields';
+import { ReasonSheet } from '../../components/ReasonSheet';
 import { showToast } from '../../components/Toast';
 import { formatDateTime } from '../../shared/format/dateTime';
 import { useCancelAppointmentMutation, type Appointment } from '../../shared/hooks/appointments';
-import { i18n } from '../../shared/i18n';
 import { PatientIdentity } from '../patients/PatientIdentity';
 import { MAX_NOTES_LENGTH } from './rules';
-
-const reasonSchema = z.object({
-  reason: z.string().trim().min(1, i18n.t('appointments.cancellation.reasonRequired')),
-});
 
 interface CancellationProps {
   appointment: Appointment;
   onClose: () => void;
 }
 
-function useCancellation({ appointment, onClose }: CancellationProps) {
+export function PatientCancelDialog({ appointment, onClose }: CancellationProps) {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useCancelAppointmentMutation(appointment);
+  const mutation = useCancelAppointmentMutation(appointment);
 
-  function cancelAppointment(reason: string) {
-    mutate(reason, {
+  function cancelAppointment() {
+    mutation.mutate('', {
       onSuccess: () => {
         showToast(t('appointments.cancellation.done'));
         onClose();
@@ -36,67 +25,42 @@ function useCancellation({ appointment, onClose }: CancellationProps) {
     });
   }
 
-  return { cancelAppointment, isPending, error };
-}
-
-export function PatientCancelDialog(props: CancellationProps) {
-  const { t } = useTranslation();
-  const { cancelAppointment, isPending, error } = useCancellation(props);
-  const time = formatDateTime(props.appointment.start);
   return (
     <ConfirmDialog
       visible
       destructive
       requiresConnection
       title={t('appointments.cancellation.title')}
-      message={t('appointments.cancellation.message', { time })}
+      message={t('appointments.cancellation.message', { time: formatDateTime(appointment.start) })}
       confirmLabel={t('appointments.cancellation.action')}
       cancelLabel={t('appointments.cancellation.keep')}
-      busy={isPending}
-      error={error}
-      onConfirm={() => cancelAppointment('')}
-      onCancel={props.onClose}
+      busy={mutation.isPending}
+      error={mutation.error}
+      onConfirm={cancelAppointment}
+      onCancel={onClose}
     />
   );
 }
 
-export function StaffCancelSheet(props: CancellationProps) {
+export function StaffCancelSheet({ appointment, onClose }: CancellationProps) {
   const { t } = useTranslation();
-  const { cancelAppointment, isPending, error } = useCancellation(props);
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(reasonSchema),
-    defaultValues: { reason: '' },
-  });
+  const mutation = useCancelAppointmentMutation(appointment);
+
   return (
-    <BottomSheet
-      visible
+    <ReasonSheet
+      destructive
       title={t('appointments.cancellation.title')}
-      subtitle={formatDateTime(props.appointment.start)}
-      isDirty={formState.isDirty}
-      busy={isPending}
-      onClose={props.onClose}
-      footer={
-        <>
-          <ErrorBanner error={error} />
-          <Button
-            variant="danger"
-            label={t('appointments.cancellation.action')}
-            busy={isPending}
-            requiresConnection
-            onPress={handleSubmit(({ reason }) => cancelAppointment(reason))}
-          />
-        </>
-      }
+      subtitle={formatDateTime(appointment.start)}
+      label={t('appointments.cancellation.reason')}
+      hint={t('appointments.cancellation.reasonHint')}
+      maxLength={MAX_NOTES_LENGTH}
+      requiredMessage={t('appointments.cancellation.reasonRequired')}
+      submitLabel={t('appointments.cancellation.action')}
+      successMessage={t('appointments.cancellation.done')}
+      mutation={mutation}
+      onClose={onClose}
     >
-      <PatientIdentity patientId={props.appointment.patientId} />
-      <FormTextField
-        control={control}
-        name="reason"
-        label={t('appointments.cancellation.reason')}
-        hint={t('appointments.cancellation.reasonHint')}
-        multiline
-        maxLength={MAX_NOTES_LENGTH}
-      />
-    </BottomSheet>
+      <PatientIdentity patientId={appointment.patientId} />
+    </ReasonSheet>
   );
 }

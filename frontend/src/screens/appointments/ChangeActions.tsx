@@ -7,6 +7,7 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatDateTime } from '../../shared/format/dateTime';
 import type { Appointment } from '../../shared/hooks/appointments';
+import { useIsOnline } from '../../shared/hooks/useIsOnline';
 import { navigateToTab } from '../../shared/navigation';
 import { PatientCancelDialog, StaffCancelSheet } from './Cancellation';
 import { getChangeDeadline, isActive, isUpcoming } from './rules';
@@ -17,6 +18,7 @@ export function ChangeActions({ appointment, now }: { appointment: Appointment; 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isPatient = useAudience() === 'patient';
+  const isOnline = useIsOnline();
   const [isCancelling, setIsCancelling] = useState(false);
   const { id: appointmentId, patientId } = appointment;
   const deadline = getChangeDeadline(appointment);
@@ -50,6 +52,8 @@ export function ChangeActions({ appointment, now }: { appointment: Appointment; 
         <Button
           variant="text"
           label={t('appointments.cancellation.action')}
+          // The button above it already shows the reason.
+          disabled={!isOnline}
           onPress={() => setIsCancelling(true)}
         />
         {isPatient && (

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatDate } from '../../shared/format/dateTime';
+import { formatDate, getDateKey } from '../../shared/format/dateTime';
 import { createStyles, useTheme } from '../../shared/theme';
 
 interface DayButtonProps {
@@ -35,7 +35,12 @@ export function DayButton({
       style={styles.target}
     >
       <View
-        style={[styles.circle, isHighlighted && styles.highlighted, isSelected && styles.selected]}
+        style={[
+          styles.circle,
+          date === getDateKey() && styles.today,
+          isHighlighted && styles.highlighted,
+          isSelected && styles.selected,
+        ]}
       >
         <Text
           variant={isHighlighted || isSelected ? 'bodyStrong' : 'body'}
@@ -49,7 +54,7 @@ export function DayButton({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createStyles(({ borderWidths, colors, radii, sizes, spacing }) => ({
   target: {
     height: sizes.touchTarget,
     alignSelf: 'stretch',
@@ -65,6 +70,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     justifyContent: 'center',
     borderRadius: radii.full,
   },
+  today: { borderWidth: borderWidths.thin, borderColor: colors.primary },
   highlighted: { backgroundColor: colors.primarySoft },
   selected: { backgroundColor: colors.primary },
 }));

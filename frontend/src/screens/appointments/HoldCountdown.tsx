@@ -6,6 +6,7 @@ import { createStyles } from '../../shared/theme';
 import { useServerTime } from './useServerTime';
 
 const SECOND_MS = 1_000;
+const HOLD_SECONDS = 5 * 60;
 
 function formatSeconds(totalSeconds: number): string {
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
@@ -15,7 +16,11 @@ export function HoldCountdown({ expiresAt }: { expiresAt: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useServerTime(SECOND_MS);
-  const remainingSeconds = Math.floor((Date.parse(expiresAt) - now) / SECOND_MS);
+  // The estimate of the server's clock can lag by a second, which would show as 5:01.
+  const remainingSeconds = Math.min(
+    HOLD_SECONDS,
+    Math.floor((Date.parse(expiresAt) - now) / SECOND_MS),
+  );
   const isHeld = remainingSeconds > 0;
   const color = isHeld ? 'textMuted' : 'warning';
   return (

@@ -1,16 +1,19 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import Calendar, { type CalendarProps } from 'react-native-calendars/src/calendar';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { formatDate } from '../../shared/format/dateTime';
+import { formatDate, toZonedMoment } from '../../shared/format/dateTime';
 import { createStyles, useTheme } from '../../shared/theme';
 import { DayButton } from './DayButton';
 import { WeekdayLabels } from './WeekdayLabels';
 
 const MONDAY = 1;
+/** On a narrower screen, seven 44-point days need the page's margins too. */
+const MIN_WIDTH_FOR_MARGINS = 360;
 
 interface SlotCalendarProps {
   /** The dates that have slots, in order. */
@@ -28,7 +31,8 @@ function getMonth(date: string): string {
 /** The month of `selectedDate`. The arrows select the nearest date with slots in another month. */
 export function SlotCalendar({ dates, selectedDate, onSelect, onDayPress }: SlotCalendarProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, compactFontScale } = useTheme();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_MARGINS;
   const styles = useStyles();
   const month = getMonth(selectedDate);
   const previousDate = dates.findLast((date) => getMonth(date) < month);
@@ -38,10 +42,10 @@ export function SlotCalendar({ dates, selectedDate, onSelect, onDayPress }: Slot
   );
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.wideCard]}>
       <Row gap="xxs" style={styles.header}>
         <Stack fill>
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={compactFontScale}>
             {formatDate(selectedDate, 'monthYear')}
           </Text>
         </Stack>
@@ -71,17 +75,23 @@ export function SlotCalendar({ dates, selectedDate, onSelect, onDayPress }: Slot
           onSelect(dateString);
           onDayPress();
         }}
+        style={styles.calendar}
         theme={{ calendarBackground: colors.transparent, weekVerticalMargin: 0 }}
       />
     </Card>
   );
 }
 
+/** Nothing can be booked before tomorrow, so the rows of earlier weeks are left out. */
+function isInPastWeek(date: string): boolean {
+  return toZonedMoment(date).isBefore(toZonedMoment(Date.now()).add(1, 'day'), 'isoWeek');
+}
+
 type CalendarDayProps = ComponentProps<NonNullable<CalendarProps['dayComponent']>>;
 
 function CalendarDay({ date, marking, onPress }: CalendarDayProps) {
   const { t } = useTranslation();
-  if (!date) return null;
+  if (!date || isInPastWeek(date.dateString)) return null;
   const hasSlots = Boolean(marking?.marked);
   return (
     <DayButton
@@ -99,5 +109,7 @@ function CalendarDay({ date, marking, onPress }: CalendarDayProps) {
 
 const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  wideCard: { marginHorizontal: -spacing.md, paddingHorizontal: 0 },
+  calendar: { paddingLeft: 0, paddingRight: 0 },
   header: { paddingLeft: spacing.md },
 }));

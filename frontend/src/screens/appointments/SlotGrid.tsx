@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { formatDate, formatTime, formatTimeZonePlace } from '../../shared/format/dateTime';
 import type { Slot } from '../../shared/hooks/appointments';
 import { useIsOnline } from '../../shared/hooks/useIsOnline';
-import { createStyles, useTheme } from '../../shared/theme';
+import { createStyles } from '../../shared/theme';
 import { useClinicTime } from './useClinicTime';
 
 interface SlotGridProps {
@@ -18,13 +19,14 @@ interface SlotGridProps {
 
 export function SlotGrid({ date, slots, selectedId, onSelect }: SlotGridProps) {
   const { t } = useTranslation();
-  const { compactFontScale } = useTheme();
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const { getShortClinicTimeLabel } = useClinicTime();
-  const columnWidth = useWindowDimensions().fontScale > compactFontScale ? '50%' : '33.33%';
+  const { getShortClinicTimeLabel, isOtherDateAtClinic } = useClinicTime();
+  const isLargeText = useIsLargeText();
   const title = formatDate(date, 'weekdayLong');
   const hasClinicTimes = slots.some((slot) => getShortClinicTimeLabel(slot.start));
+  const needsWideCells = isLargeText || slots.some((slot) => isOtherDateAtClinic(slot.start));
+  const columnWidth = needsWideCells ? '50%' : '33.33%';
 
   function renderSlot(slot: Slot) {
     const isSelected = slot.id === selectedId;

@@ -69,6 +69,7 @@ export function VideoLinkSheet({ appointment, onClose }: VideoLinkSheetProps) {
         name="videoUrl"
         label={t('appointments.videoLink.label')}
         hint={t('appointments.videoLink.hint')}
+        placeholder={t('appointments.videoLink.placeholder')}
         inputMode="url"
         textContentType="URL"
         autoCapitalize="none"

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatClinicTime, formatTimeZonePlace } from '../../shared/format/dateTime';
+import { formatClinicTime, formatTimeZonePlace, getDateKey } from '../../shared/format/dateTime';
 import { useClinicQuery } from '../../shared/hooks/clinic';
 
 /** Labels an instant with the clinic's time. Each label is null when the device shows the same. */
@@ -20,5 +20,10 @@ export function useClinicTime() {
     return t('appointments.time.inPlace', { time, place: formatTimeZonePlace(timeZone) });
   }
 
-  return { getClinicTimeLabel, getShortClinicTimeLabel };
+  /** Whether the labels include the clinic's date. */
+  function isOtherDateAtClinic(instant: string): boolean {
+    return getDateKey(instant, timeZone) !== getDateKey(instant);
+  }
+
+  return { getClinicTimeLabel, getShortClinicTimeLabel, isOtherDateAtClinic };
 }

@@ -124,7 +124,7 @@ export function CodeEntryForm({ email, onVerified }: CodeEntryFormProps) {
         />
         {remainingSeconds > 0 ? (
           <Text variant="label" color="textMuted" align="center" style={styles.countdown}>
-            {t('auth.code.resendCountdown', { seconds: remainingSeconds })}
+            {t('auth.code.resendCountdown', { count: remainingSeconds })}
           </Text>
         ) : (
           <Button variant="text" {...resendProps} />

@@ -11,6 +11,7 @@ import { FormTextField } from '../../components/FormFields';
 import { SosButton } from '../../components/SosButton';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useRequestCodeMutation } from '../../shared/hooks/auth';
 import { useIsOnline } from '../../shared/hooks/useIsOnline';
 import { useSessionStore } from '../../shared/stores/session';
@@ -29,6 +30,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
   const hasSessionExpired = useSessionStore((state) => state.hasExpired);
   const requestCode = useRequestCodeMutation();
@@ -57,7 +59,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
           <Stack gap="sm">
             <Text
               role="heading"
-              variant={width < MIN_DISPLAY_WIDTH ? 'title' : 'display'}
+              variant={width < MIN_DISPLAY_WIDTH || isLargeText ? 'title' : 'display'}
               maxFontSizeMultiplier={compactFontScale}
             >
               {t('auth.welcome.title')}

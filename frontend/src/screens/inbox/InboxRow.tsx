@@ -6,9 +6,11 @@ import { Row, Stack } from '../../components/Stack';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import type { Schemas } from '../../shared/api/types';
 import { formatCompactRelativeTime } from '../../shared/format/dateTime';
 import { getFirstName } from '../../shared/format/names';
+import { useTimeDependentText } from '../../shared/hooks/useTimeDependentText';
 import { i18n } from '../../shared/i18n';
 import { useSession } from '../../shared/stores/session';
 import { createStyles } from '../../shared/theme';
@@ -27,6 +29,7 @@ function formatPreview(message: Schemas['MessagePreview'] | null, userId: string
 export function InboxRow({ row }: { row: Schemas['InboxRow'] }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { userId } = useSession();
   const { patientId, fullName, unreadCount, needsReply, lastMessage } = row;
@@ -34,7 +37,9 @@ export function InboxRow({ row }: { row: Schemas['InboxRow'] }) {
   const isUnread = unreadCount > 0;
   const isDischarged = row.status === 'discharged';
   const preview = formatPreview(lastMessage, userId);
-  const time = lastMessage && formatCompactRelativeTime(lastMessage.sentAt);
+  const time = useTimeDependentText(() =>
+    lastMessage ? formatCompactRelativeTime(lastMessage.sentAt) : '',
+  );
   const labelParts = [
     fullName,
     isDischarged && t('inbox.row.discharged'),
@@ -50,7 +55,7 @@ export function InboxRow({ row }: { row: Schemas['InboxRow'] }) {
       onPress={() => navigation.navigate('Thread', { patientId })}
       style={styles.row}
     >
-      <Avatar name={fullName} tone={isDischarged ? 'neutral' : 'primary'} />
+      {!isLargeText && <Avatar name={fullName} tone={isDischarged ? 'neutral' : 'primary'} />}
       <Stack fill gap="xxs">
         <Row>
           <Text variant="bodyStrong" numberOfLines={2} style={styles.fill}>
@@ -87,5 +92,5 @@ export function InboxRow({ row }: { row: Schemas['InboxRow'] }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 }));

@@ -49,12 +49,14 @@ export function InvitePatientScreen() {
     <Screen
       header={<ScreenHeader variant="back" title={t('inbox.invite.title')} />}
       footer={
-        <Button
-          label={t('inbox.invite.submit')}
-          busy={invite.isPending}
-          requiresConnection
-          onPress={submitInvitation}
-        />
+        staffQuery.data && (
+          <Button
+            label={t('inbox.invite.submit')}
+            busy={invite.isPending}
+            requiresConnection
+            onPress={submitInvitation}
+          />
+        )
       }
     >
       <QueryBoundary query={staffQuery}>

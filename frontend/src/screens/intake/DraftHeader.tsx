@@ -1,4 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Row, Stack } from '../../components/Stack';
@@ -34,13 +37,26 @@ interface DraftHeaderProps {
 export function DraftHeader({ title, subtitle, percent }: DraftHeaderProps) {
   const { t } = useTranslation();
   const status = useSaveStatus();
+  const label = t(`intake.saveStatus.${status}`);
+  const isFocused = useIsFocused();
+
+  // The status at opening is not announced, and neither is the brief "Saving" before "Saved".
+  const previousStatusRef = useRef(status);
+  useEffect(() => {
+    const hasChanged = status !== previousStatusRef.current;
+    previousStatusRef.current = status;
+    if (hasChanged && isFocused && status !== 'saving') {
+      AccessibilityInfo.announceForAccessibility(label);
+    }
+  }, [isFocused, label, status]);
+
   return (
     <ScreenHeader variant="back" title={title} subtitle={subtitle}>
       <Row gap="md">
         <Stack fill>
           <ProgressBar percent={percent} label={t('intake.progressLabel')} />
         </Stack>
-        <StatusBadge label={t(`intake.saveStatus.${status}`)} {...BADGES[status]} />
+        <StatusBadge label={label} {...BADGES[status]} />
       </Row>
     </ScreenHeader>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ReasonSheet } from '../../components/ReasonSheet';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
@@ -14,7 +15,7 @@ import {
 } from '../../shared/hooks/intake';
 import { useSession } from '../../shared/stores/session';
 import { PatientIdentity } from '../patients/PatientIdentity';
-import { ReasonSheet } from './ReasonSheet';
+import { MAX_NOTE_LENGTH } from './schemas';
 import { StatusSummary } from './StatusSummary';
 
 interface EditRequestCardProps {
@@ -102,14 +103,13 @@ function DecisionButtons({ patientId, request }: EditRequestCardProps) {
       </ConfirmDialog>
       {decision === 'decline' && (
         <ReasonSheet
-          text={{
-            title: t('intake.staff.declineTitle'),
-            label: t('intake.staff.declineLabel'),
-            hint: t('intake.staff.declineHint'),
-            required: t('intake.staff.declineRequired'),
-            submit: t('intake.staff.decline'),
-            success: t('intake.staff.declined'),
-          }}
+          title={t('intake.staff.declineTitle')}
+          label={t('intake.staff.declineLabel')}
+          hint={t('intake.staff.declineHint')}
+          requiredMessage={t('intake.staff.declineRequired')}
+          submitLabel={t('intake.staff.decline')}
+          successMessage={t('intake.staff.declined')}
+          maxLength={MAX_NOTE_LENGTH}
           mutation={decline}
           onClose={closeDecision}
         >

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ReasonSheet } from '../../components/ReasonSheet';
 import { formatDate } from '../../shared/format/dateTime';
 import { useRequestEditMutation, type Intake } from '../../shared/hooks/intake';
 import { AnswerList } from './AnswerList';
-import { ReasonSheet } from './ReasonSheet';
 import { RefusedEdits } from './RefusedEdits';
+import { MAX_NOTE_LENGTH } from './schemas';
 import { StatusSummary } from './StatusSummary';
 
 /** The patient's read-only answers, and the way to ask for a change. */
@@ -60,14 +61,13 @@ export function SubmittedIntake({ intake }: { intake: Intake }) {
       <AnswerList intake={intake} />
       {isAsking && (
         <ReasonSheet
-          text={{
-            title: t('intake.editRequest.ask'),
-            label: t('intake.editRequest.reasonLabel'),
-            hint: t('intake.editRequest.reasonHint'),
-            required: t('intake.editRequest.reasonRequired'),
-            submit: t('intake.editRequest.send'),
-            success: t('intake.editRequest.sent'),
-          }}
+          title={t('intake.editRequest.ask')}
+          label={t('intake.editRequest.reasonLabel')}
+          hint={t('intake.editRequest.reasonHint')}
+          requiredMessage={t('intake.editRequest.reasonRequired')}
+          submitLabel={t('intake.editRequest.send')}
+          successMessage={t('intake.editRequest.sent')}
+          maxLength={MAX_NOTE_LENGTH}
           mutation={requestEdit}
           onClose={() => setIsAsking(false)}
         />

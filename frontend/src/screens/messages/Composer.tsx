@@ -6,6 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAdapters } from '../../shared/adapters';
 import { useAttachmentDraft } from '../../shared/hooks/attachmentDraft';
 import { useMessageDraft } from '../../shared/hooks/messageDraft';
@@ -21,7 +22,7 @@ const MAX_VISIBLE_LINES = 5;
 /** Owns the draft, so that a keystroke renders nothing but this component. */
 export function Composer({ patientId }: { patientId: string }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, maxFontScale } = useTheme();
   const styles = useStyles();
   const [draft, setDraft] = useMessageDraft(patientId);
   const { files } = useAdapters();
@@ -30,6 +31,7 @@ export function Composer({ patientId }: { patientId: string }) {
   const body = draft.trim();
   // The input has no maxLength, which would cut pasted text without notice.
   const isTooLong = body.length > MAX_BODY_LENGTH;
+  useAnnouncement(isTooLong ? t('messages.composer.tooLong') : undefined);
 
   function sendMessage() {
     void impactAsync(ImpactFeedbackStyle.Light);
@@ -82,7 +84,7 @@ export function Composer({ patientId }: { patientId: string }) {
           placeholder={t('messages.composer.label')}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontScale}
           autoComplete="off"
           value={draft}
           onChangeText={setDraft}

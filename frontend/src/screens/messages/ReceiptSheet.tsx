@@ -47,7 +47,7 @@ export function ReceiptSheet({ patientId, message, onClose }: ReceiptSheetProps)
               }
               icon={name ? undefined : 'account-outline'}
               leading={name && <Avatar name={name} />}
-              trailing={
+              accessory={
                 <Icon
                   name={readAt ? 'check-all' : 'check'}
                   color={readAt ? 'primary' : 'textMuted'}

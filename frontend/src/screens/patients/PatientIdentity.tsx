@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { formatDate } from '../../shared/format/dateTime';
 import { usePatientQuery } from '../../shared/hooks/patient';
 import { createStyles } from '../../shared/theme';
@@ -10,11 +11,12 @@ import { createStyles } from '../../shared/theme';
 export function PatientIdentity({ patientId }: { patientId: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { data: patient, isFetching } = usePatientQuery(patientId);
 
   return (
     <Row accessible gap="md" style={styles.container}>
-      <Avatar name={patient?.fullName ?? ''} />
+      {!isLargeText && <Avatar name={patient?.fullName ?? ''} />}
       {patient ? (
         <Stack gap="xxs" fill>
           <Text variant="bodyStrong">{patient.fullName}</Text>

@@ -46,7 +46,7 @@ export function AccessGroupCard({ group }: { group: AccessGroup }) {
               ? t('privacy.history.hideActivities')
               : t('privacy.history.showActivities', { count: group.activities.length })
           }
-          trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" />}
+          accessory={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" />}
           onPress={() => setIsExpanded(!isExpanded)}
         />
       ) : (

@@ -5,6 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { Row, Stack } from '../../components/Stack';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { formatTime } from '../../shared/format/dateTime';
 import type { ScheduleSlot } from '../../shared/hooks/schedule';
 import { useTheme } from '../../shared/theme';
@@ -19,7 +20,8 @@ export function AgendaRow({ slot, onEdit }: { slot: ScheduleSlot; onEdit?: () =>
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sizes } = useTheme();
-  const timeColumnWidth = sizes.avatarLarge * Math.min(useWindowDimensions().fontScale, 2);
+  const isLargeText = useIsLargeText();
+  const timeColumnWidth = sizes.avatarLarge * useWindowDimensions().fontScale;
   const clinicTime = useClinicTime().getShortClinicTimeLabel(slot.start);
   const { appointment, mode, state } = slot;
   const hasEnded = useServerTime(CLOCK_INTERVAL_MS) >= Date.parse(slot.end);
@@ -34,20 +36,22 @@ export function AgendaRow({ slot, onEdit }: { slot: ScheduleSlot; onEdit?: () =>
     return () => navigation.navigate('Appointment', { appointmentId: appointment.id });
   }
 
+  const times = (
+    <Stack gap="xxs" style={!isLargeText && { width: timeColumnWidth }}>
+      <Text variant="labelStrong" color={state === 'booked' ? 'primary' : 'textMuted'}>
+        {formatTime(slot.start)}
+      </Text>
+      {clinicTime && (
+        <Text variant="caption" color="textMuted">
+          {clinicTime}
+        </Text>
+      )}
+    </Stack>
+  );
+
   return (
     <ListRow
-      leading={
-        <Stack gap="xxs" style={{ width: timeColumnWidth }}>
-          <Text variant="labelStrong" color={state === 'booked' ? 'primary' : 'textMuted'}>
-            {formatTime(slot.start)}
-          </Text>
-          {clinicTime && (
-            <Text variant="caption" color="textMuted">
-              {clinicTime}
-            </Text>
-          )}
-        </Stack>
-      }
+      leading={!isLargeText && times}
       title={appointment?.patientName ?? t(`schedule.agenda.states.${state}`)}
       subtitle={t('schedule.agenda.details', {
         mode: t(`appointments.modes.${mode}`),
@@ -55,6 +59,7 @@ export function AgendaRow({ slot, onEdit }: { slot: ScheduleSlot; onEdit?: () =>
       })}
       onPress={getPressHandler()}
     >
+      {isLargeText && times}
       {appointment && (
         <Row wrap gap="xs">
           <AppointmentStatusBadge status={appointment.status} />

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -15,6 +16,7 @@ import {
   type ScheduleSlot,
 } from '../../shared/hooks/schedule';
 import { useSession } from '../../shared/stores/session';
+import { createStyles } from '../../shared/theme';
 import { groupSlotsByDate } from '../appointments/rules';
 import { AgendaRow } from './AgendaRow';
 import { SlotEditor, type SlotAction } from './SlotEditor';
@@ -95,6 +97,7 @@ interface AgendaProps extends DateSelection {
 
 function Agenda({ doctorId, date, onSelectDate, doctorField, onSlotAction }: AgendaProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const weekStart = getDateKey(toZonedMoment(date).startOf('isoWeek').valueOf());
   const query = useScheduleQuery(doctorId, weekStart);
   const slotsByDate = groupSlotsByDate(query.data?.slots ?? []);
@@ -120,7 +123,7 @@ function Agenda({ doctorId, date, onSelectDate, doctorField, onSlotAction }: Age
           trailing={
             onSlotAction && (
               <IconButton
-                variant="primary"
+                variant="secondary"
                 icon="plus"
                 label={t('schedule.menu.title')}
                 onPress={() => onSlotAction({ type: 'menu' })}
@@ -137,6 +140,8 @@ function Agenda({ doctorId, date, onSelectDate, doctorField, onSlotAction }: Age
         </ScreenHeader>
       }
     >
+      {/* Without this, a week that cannot load would leave no way to choose another doctor. */}
+      {!query.data && doctorField && <View style={styles.doctorField}>{doctorField}</View>}
       <QueryBoundary query={query}>
         {() => (
           <CardList
@@ -183,3 +188,7 @@ function Agenda({ doctorId, date, onSelectDate, doctorField, onSlotAction }: Age
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  doctorField: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+}));

@@ -79,6 +79,13 @@ const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** As in the system's text styles, larger type grows less, so that its words stay whole. */
+const variantFontScales: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.5,
+  heading: 1.7,
+};
+
 const sharedTokens = {
   fonts,
   typography,
@@ -100,6 +107,10 @@ const sharedTokens = {
   durations: { short: 150, medium: 240 },
   /** `maxFontSizeMultiplier` for text inside a shape that cannot grow. */
   compactFontScale: 1.3,
+  /** The same for headers and footers, which must leave room for the content between them. */
+  pinnedFontScale: 1.5,
+  maxFontScale: 2,
+  variantFontScales,
 };
 
 export const lightTheme = {

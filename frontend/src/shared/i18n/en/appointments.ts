@@ -133,6 +133,7 @@ export const appointments = {
     title: 'Video link',
     add: 'Add video link',
     label: 'Link to the call',
+    placeholder: 'https://',
     missing: 'The patient can’t join without one',
     hint: 'The patient sees Join from 15 minutes before the start.',
     invalid: 'Enter a full link that starts with https://',

@@ -7,7 +7,7 @@ export const auth = {
     emailPlaceholder: 'name@example.com',
     emailInvalid: 'Enter an email address like name@example.com',
     submit: 'Email me a code',
-    offline: 'You’re offline. Connect to the internet to sign in.',
+    offline: 'You’re offline. Reconnect to sign in.',
     footnote: 'Anara is for adults aged 18 and over. It is not for emergencies.',
   },
   code: {
@@ -18,7 +18,8 @@ export const auth = {
     expiredTitle: 'Code expired',
     tooManyAttemptsTitle: 'Too many attempts',
     resend: 'Send a new code',
-    resendCountdown: 'You can ask for a new code in {{seconds}} s',
+    resendCountdown_one: 'You can ask for a new code in 1 second',
+    resendCountdown_other: 'You can ask for a new code in {{count}} seconds',
     resent: 'We’ve sent a new code. Earlier ones no longer work.',
   },
   register: {
@@ -33,7 +34,7 @@ export const auth = {
     dateOfBirthInvalid: 'Enter a real date as day, month and year, like 24/03/1990',
     dateOfBirthFuture: 'Your date of birth needs to be in the past',
     countryLabel: 'Country where you live',
-    countryHint: 'We’ll show times in {{place}} time, as set on your phone.',
+    countryHint: 'Times follow your phone, which is on {{place}} time.',
     countryRequired: 'Choose the country where you live',
     beforeYouStart: 'Before you start',
     termsLabel: 'I accept the terms of use and have read the privacy notice',

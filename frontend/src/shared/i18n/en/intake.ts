@@ -15,7 +15,7 @@ export const intake = {
     message: 'Go at your own pace. Answers save as you go, and only your care team can see them.',
     completeMessage: 'Every question we need has an answer. Have a last look, then submit.',
     percent: '{{percent}}%',
-    requiredProgress: '{{answeredCount}} of {{requiredCount}} needed answers',
+    requiredProgress: '{{answeredCount}} of {{requiredCount}} required questions',
     sections: 'Sections',
     questionCount_one: '1 question',
     questionCount_other: '{{count}} questions',
