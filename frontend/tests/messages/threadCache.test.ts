@@ -4,6 +4,7 @@ import {
   fetchOlderMessages,
   fetchThread,
   getThreadKey,
+  refreshThreadHistory,
   type Thread,
 } from '../../src/shared/offline/threadCache';
 import { launchServices } from '../support/app';
@@ -49,6 +50,18 @@ test('a catch-up does not fetch the read history again', async () => {
   await refetchThread();
 
   expect(list.mock.results[1]?.value.items).toHaveLength(20);
+});
+
+test('a history refresh adds a second reader to a message that a catch-up skips', async () => {
+  const messages = createMessages(40, READ_BY_DOCTOR);
+  stubThread(messages);
+  await refetchThread();
+  const readBy = { ...READ_BY_DOCTOR.readBy, 'coordinator-1': '2027-01-05T10:00:00Z' };
+  messages[0] = createMessage(0, { readBy });
+
+  await refreshThreadHistory('patient-1', new AbortController().signal);
+
+  expect(queryClient.getQueryData<Thread>(queryKey)?.messages).toEqual(messages);
 });
 
 test('a catch-up updates the receipts of every message that was unread', async () => {

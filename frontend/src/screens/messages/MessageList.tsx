@@ -2,11 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type NativeScrollEvent } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Spinner } from '../../components/Spinner';
-import { useMarkThreadRead, useOlderMessagesMutation } from '../../shared/hooks/messages';
+import {
+  useMarkThreadRead,
+  useOlderMessagesMutation,
+  useThreadHistoryRefresh,
+} from '../../shared/hooks/messages';
 import { usePatientQuery } from '../../shared/hooks/patient';
 import type { UnsentMessage } from '../../shared/offline/messageOutbox';
 import type { OutboxItem } from '../../shared/offline/outbox';
@@ -16,19 +20,13 @@ import { createStyles } from '../../shared/theme';
 import { MessageRow } from './MessageRow';
 import { ReceiptSheet } from './ReceiptSheet';
 import { buildThreadRows, type ThreadRow } from './threadRows';
+import { END_THRESHOLD, useIsScrolledToEnd } from './useIsScrolledToEnd';
 
-/** Within this fraction of the list's height from the end, new messages scroll into view. */
-const END_THRESHOLD = 0.25;
 const SCROLL_ANCHOR = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: END_THRESHOLD,
   animateAutoScrollToBottom: false,
 };
-
-function isScrolledToEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
-  const distance = contentSize.height - contentOffset.y - layoutMeasurement.height;
-  return distance <= layoutMeasurement.height * END_THRESHOLD;
-}
 
 interface MessageListProps {
   patientId: string;
@@ -44,10 +42,11 @@ export function MessageList({ patientId, thread, unsentMessages, empty }: Messag
   const patientName = usePatientQuery(patientId).data?.fullName;
   const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const { isAtEnd, scrollProps } = useIsScrolledToEnd();
   const [receiptMessageId, setReceiptMessageId] = useState<string | null>(null);
   const olderMutation = useOlderMessagesMutation(patientId);
   useMarkThreadRead(patientId, thread, isFocused && isAtEnd);
+  useThreadHistoryRefresh(patientId, isFocused && !isAtEnd);
 
   const rows = buildThreadRows(thread.messages, unsentMessages, userId);
   const receiptMessage = thread.messages.find(({ id }) => id === receiptMessageId);
@@ -97,7 +96,7 @@ export function MessageList({ patientId, thread, unsentMessages, empty }: Messag
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setIsAtEnd(isScrolledToEnd(nativeEvent))}
+        {...scrollProps}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={thread.olderCursor ? olderMessagesStatus : null}

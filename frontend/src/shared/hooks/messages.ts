@@ -10,6 +10,7 @@ import {
   fetchOlderMessages,
   fetchThread,
   getThreadKey,
+  refreshThreadHistory,
   scheduleThreadRefetch,
   type Thread,
 } from '../offline/threadCache';
@@ -35,6 +36,17 @@ export function useThreadQuery(patientId: string) {
     queryFn: ({ signal }) => fetchThread(patientId, signal),
     // Adding an older page or a sent message must not make the thread count as fresh.
     staleTime: 0,
+  });
+}
+
+/** Keeps the receipts and attachments of older messages current while the user reads them. */
+export function useThreadHistoryRefresh(patientId: string, isHistoryVisible: boolean): void {
+  useQuery({
+    queryKey: [...getThreadKey(patientId), 'history'],
+    // The messages go to the thread's own cache entry, so this one only tracks staleness.
+    queryFn: ({ signal }) => refreshThreadHistory(patientId, signal).then(() => null),
+    enabled: isHistoryVisible,
+    meta: { persist: false },
   });
 }
 

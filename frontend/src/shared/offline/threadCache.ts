@@ -62,6 +62,11 @@ async function fetchMessagesAfter(patientId: string, after: string, signal: Abor
   return messages;
 }
 
+/** The latest `after` value whose result includes `message`. */
+function getBoundBefore(message: Message): string {
+  return new Date(Date.parse(message.sentAt) - 1).toISOString();
+}
+
 /** The exclusive bound of a catch-up: `lastFetchedSentAt`, less the messages that may change. */
 function getCatchUpBound(thread: Thread, patientId: string): string | undefined {
   const { messages, lastFetchedSentAt } = thread;
@@ -71,9 +76,7 @@ function getCatchUpBound(thread: Thread, patientId: string): string | undefined 
     (message, index) =>
       index > lastFetchedIndex - REFRESHED_MESSAGE_COUNT || !isReadByRecipient(message, patientId),
   );
-  return (
-    firstChangingMessage && new Date(Date.parse(firstChangingMessage.sentAt) - 1).toISOString()
-  );
+  return firstChangingMessage && getBoundBefore(firstChangingMessage);
 }
 
 /** Fetches the latest page, or only what the cached thread lacks. */
@@ -111,6 +114,17 @@ export async function fetchOlderMessages(patientId: string, cursor: string): Pro
     ...thread,
     messages: mergeMessages(items, thread.messages),
     olderCursor: nextCursor,
+  }));
+}
+
+/** Fetches the cached messages that a catch-up skips, for their receipts and attachments. */
+export async function refreshThreadHistory(patientId: string, signal: AbortSignal): Promise<void> {
+  const messages = queryClient.getQueryData<Thread>(getThreadKey(patientId))?.messages ?? [];
+  if (!messages[0] || messages.length <= REFRESHED_MESSAGE_COUNT) return;
+  const freshMessages = await fetchMessagesAfter(patientId, getBoundBefore(messages[0]), signal);
+  updateThread(patientId, (thread) => ({
+    ...thread,
+    messages: mergeMessages(thread.messages, freshMessages),
   }));
 }
 
