@@ -11,6 +11,7 @@ import {
   reviewBooking,
 } from './support/appointments';
 import { getDeviceLog } from './support/device';
+import { SMALL_PHONE_VIEWPORT } from './support/environment';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 4: of two patients who book one slot, one sees "Slot just taken"', async ({
@@ -126,4 +127,34 @@ test('a coordinator adds a weekly pattern and clears one day of it', async ({
   await expect(page.getByText('Nothing on')).toBeVisible();
   await getButton(page, 'Next week').click();
   await expect(page.getByText('0 booked, 2 free')).toBeVisible();
+});
+
+test('choosing a day scrolls its times into view on a small phone', async ({
+  careTeam,
+  coordinatorApi,
+  openApp,
+}) => {
+  await createSlots(coordinatorApi, careTeam, ['10:00']);
+  const page = await openApp(careTeam.patient.email);
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await openBooking(page);
+
+  await page.getByRole('radio', { name: /times available/ }).click();
+
+  await expect(page.getByRole('radio', { name: '10:00 am' })).toBeInViewport({ ratio: 1 });
+});
+
+test('calendar days are 44 points wide on a small phone', async ({
+  careTeam,
+  coordinatorApi,
+  openApp,
+}) => {
+  await createSlots(coordinatorApi, careTeam, ['10:00']);
+  const page = await openApp(careTeam.patient.email);
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+
+  await openBooking(page);
+
+  const box = await page.getByRole('radio', { name: /times available/ }).boundingBox();
+  expect(box?.width).toBeGreaterThanOrEqual(44);
 });

@@ -12,6 +12,7 @@ export const EXPORT_DIRECTORY = path.resolve(__dirname, '../../dev/dist');
 export const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 
 export function findChromium(): string {
   const candidates = (process.env.PATH ?? '')

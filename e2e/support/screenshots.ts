@@ -2,9 +2,8 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import path from 'node:path';
 import { darkTheme, lightTheme } from '../../frontend/src/shared/theme/tokens';
-import { PHONE_VIEWPORT, SCREENSHOT_DIRECTORY } from './environment';
+import { PHONE_VIEWPORT, SCREENSHOT_DIRECTORY, SMALL_PHONE_VIEWPORT } from './environment';
 
-const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 const MAX_SCREENSHOT_ATTEMPTS = 6;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 // These test keyboard focus in a browser, which react-native-web decides and a phone does not use.
@@ -63,6 +62,11 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
   );
 }
 
+function getSelectedVariants(): [string, Variant][] {
+  const selectedNames = process.env.SCREENSHOT_VARIANTS?.split(',');
+  return Object.entries(VARIANTS).filter(([name]) => selectedNames?.includes(name) ?? true);
+}
+
 async function applyVariant(page: Page, variant: Variant): Promise<void> {
   await page.setViewportSize(variant.viewport);
   await applyColorScheme(page, variant.colorScheme);
@@ -74,9 +78,7 @@ async function applyVariant(page: Page, variant: Variant): Promise<void> {
  * A violation fails the test at its end, so the remaining screenshots are still taken.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  const selectedNames = process.env.SCREENSHOT_VARIANTS?.split(',');
-  for (const [variantName, variant] of Object.entries(VARIANTS)) {
-    if (selectedNames && !selectedNames.includes(variantName)) continue;
+  for (const [variantName, variant] of getSelectedVariants()) {
     await applyVariant(page, variant);
     await saveStableScreenshot(page, `${name}-${variantName}.png`);
     if (variant.viewport === PHONE_VIEWPORT && variant.fontScale === 1) {
@@ -85,4 +87,18 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     }
   }
   await applyVariant(page, VARIANTS.light);
+}
+
+/** Like `captureScreen`, for the whole of a page that the server renders. */
+export async function captureWebPage(page: Page, name: string): Promise<void> {
+  for (const [variantName, { colorScheme, viewport, fontScale }] of getSelectedVariants()) {
+    // A browser enlarges a page by zooming, which the small viewport already covers.
+    if (fontScale !== 1) continue;
+    await page.setViewportSize(viewport);
+    await page.emulateMedia({ colorScheme });
+    const fileName = `${name}-${variantName}.png`;
+    await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, fileName), fullPage: true });
+    const violations = await findAccessibilityViolations(page);
+    expect.soft(violations, `axe violations in ${fileName}`).toEqual([]);
+  }
 }
