@@ -47,5 +47,7 @@ def serve_api(
         log_config=None,
         access_log=False,
         server_header=False,
+        # Events are under 200 bytes, and compression holds a zlib state for each socket.
+        ws_per_message_deflate=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
