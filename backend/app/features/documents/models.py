@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.db.base import Base, PatientRecord
@@ -27,6 +27,7 @@ class Document(PatientRecord):
     __table_args__ = (
         UniqueConstraint("uploader_id", "client_id"),
         Index(None, "patient_id", "created_at"),
+        Index(None, "patient_id", postgresql_where=text("reviewed_at IS NULL")),
     )
 
     uploader_id: Mapped[UUID] = mapped_column(ForeignKey("user_account.id", ondelete="CASCADE"))

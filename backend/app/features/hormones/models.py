@@ -5,7 +5,7 @@ from typing import Literal
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.db.base import PatientRecord
@@ -39,7 +39,10 @@ class Measurement(BaseModel):
 
 class HormoneResult(PatientRecord):
     __tablename__ = "hormone_result"
-    __table_args__ = (Index(None, "patient_id"),)
+    __table_args__ = (
+        Index(None, "patient_id"),
+        Index(None, "patient_id", "created_at", postgresql_where=text("verified_by IS NULL")),
+    )
 
     measurement: Mapped[Measurement] = mapped_column(Encrypted(Measurement))
     source: Mapped[ResultSource]

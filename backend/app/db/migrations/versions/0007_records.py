@@ -105,6 +105,19 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_cycle")),
     )
+    # Tasks reads these two.
+    op.create_index(
+        op.f("ix_document_patient_id"),
+        "document",
+        ["patient_id"],
+        postgresql_where=sa.text("reviewed_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_hormone_result_patient_id_created_at"),
+        "hormone_result",
+        ["patient_id", "created_at"],
+        postgresql_where=sa.text("verified_by IS NULL"),
+    )
     op.create_index(op.f("ix_cycle_patient_id"), "cycle", ["patient_id"], unique=False)
     enable_patient_policy("document")
     enable_patient_policy("hormone_result")
