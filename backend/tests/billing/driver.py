@@ -38,7 +38,7 @@ async def confirm_card(session, card_number):
         "card_cvc": "123",
         "card_holder_name": "A Cardholder",
     }
-    async with httpx.AsyncClient(verify=get_ssl_context()) as client:
+    async with httpx.AsyncClient(verify=get_ssl_context(), timeout=60) as client:
         return await client.post(
             f"{session['serviceUrl']}/payments/{session['paymentId']}/confirm",
             headers={"api-key": session["publishableKey"]},

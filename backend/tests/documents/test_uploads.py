@@ -8,8 +8,9 @@ from app.features.documents import jobs, storage
 from app.features.documents.models import Document, FileDeletion
 from app.features.documents.uploads import MAX_UPLOAD_BYTES, UPLOAD_LIMIT
 from tests.documents.factories import (
+    MEGABYTE,
     SMALL_PDF,
-    build_upload_request,
+    ChunkedUpload,
     list_stored_files,
     post_document,
     upload_document,
@@ -17,27 +18,6 @@ from tests.documents.factories import (
 from tests.documents.sample_files import create_heic
 from tests.support.database import list_rows
 from tests.support.responses import get_error, get_json
-
-MEGABYTE = 1024 * 1024
-
-
-class ChunkedUpload:
-    """A multipart request without Content-Length that counts the bytes that the server reads."""
-
-    def __init__(self, client, content):
-        request = client.build_request("POST", "/documents", **build_upload_request(content))
-        self.client = client
-        self.body = request.read()
-        self.headers = {"Content-Type": request.headers["Content-Type"]}
-        self.read_bytes = 0
-
-    async def generate_chunks(self):
-        for offset in range(0, len(self.body), MEGABYTE):
-            self.read_bytes += MEGABYTE
-            yield self.body[offset : offset + MEGABYTE]
-
-    def send(self):
-        return self.client.post("/documents", content=self.generate_chunks(), headers=self.headers)
 
 
 async def assert_nothing_stored(context):

@@ -3,7 +3,7 @@ from app.features.billing.models import Currency, InvoiceStatus
 from tests.appointments.factories import create_appointment
 from tests.billing.factories import create_invoice
 from tests.intake.factories import save_answers
-from tests.notifications.factories import send_message
+from tests.messages.factories import send_message
 from tests.support.responses import get_error, get_json
 from tests.updates.factories import post_update
 

@@ -1,5 +1,8 @@
+from uuid import uuid4
+
 import pytest
 
+from app.features.accounts.sockets import MAX_ROOMS_PER_SOCKET
 from tests.messages.factories import mark_read, send_message
 from tests.support.database import update_profile
 
@@ -65,3 +68,12 @@ async def test_former_member_gets_no_event(open_thread, context, patient, doctor
     await send_message(patient, patient)
 
     assert await socket.drain_events() == []
+
+
+async def test_socket_joins_a_limited_number_of_rooms(connect_socket, context, patient):
+    socket = await connect_socket(patient)
+
+    for _ in range(MAX_ROOMS_PER_SOCKET + 1):
+        await socket.join_thread(uuid4())
+
+    assert len(context.socket_server.rooms(socket.client.get_sid())) == MAX_ROOMS_PER_SOCKET

@@ -16,11 +16,6 @@ async def set_category(user, category, is_enabled):
     (await user.client.put(url, json={"isEnabled": is_enabled})).raise_for_status()
 
 
-async def send_message(sender, patient, body="Hello"):
-    message = {"clientId": uuid4().hex, "body": body}
-    (await sender.client.post(f"/patients/{patient.id}/messages", json=message)).raise_for_status()
-
-
 async def queue_reminder(context, patient):
     async with begin_system_transaction(context) as transaction:
         await create_reminder(transaction, patient.id, uuid4())

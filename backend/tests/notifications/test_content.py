@@ -6,7 +6,8 @@ from app.features.appointments.models import AppointmentStatus
 from app.features.notifications.delivery import deliver_notifications
 from tests.appointments.factories import create_appointment
 from tests.hormones.factories import create_result
-from tests.notifications.factories import queue_reminder, register_token, send_message
+from tests.messages.factories import send_message
+from tests.notifications.factories import queue_reminder, register_token
 from tests.updates.factories import post_update
 
 PRIVATE_WORDS = ["Priya", "Nair", "Marsh", "ICSI", "AMH", "12.9", "spotting", "Fertility"]

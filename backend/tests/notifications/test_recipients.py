@@ -2,7 +2,8 @@ import pytest
 
 from app.features.notifications.delivery import deliver_notifications
 from app.features.notifications.models import PushToken
-from tests.notifications.factories import queue_reminder, register_token, send_message, set_category
+from tests.messages.factories import send_message
+from tests.notifications.factories import queue_reminder, register_token, set_category
 from tests.support.database import list_rows, update_profile
 from tests.support.responses import get_error, get_json
 from tests.updates.factories import post_update

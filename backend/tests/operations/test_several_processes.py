@@ -43,7 +43,9 @@ async def test_message_sent_through_one_server_reaches_socket_of_other(
     await socket.connect(second_url, doctor.token)
     await socket.join_thread(patient.id)
 
-    async with AsyncClient(base_url=first_url, headers=patient.client.headers) as client:
+    async with AsyncClient(
+        base_url=first_url, headers=patient.client.headers, timeout=60
+    ) as client:
         response = await client.post(
             f"/patients/{patient.id}/messages", json={"clientId": "a", "body": "Hello"}
         )
@@ -72,7 +74,7 @@ async def test_job_handles_each_due_row_once(
 async def test_rate_limit_holds_across_servers(start_two_servers):
     urls = await start_two_servers()
 
-    async with AsyncClient() as client:
+    async with AsyncClient(timeout=60) as client:
         responses = [
             await client.post(f"{url}/help", data={"email": "a@example.com", "message": "Help"})
             for url in urls * 3

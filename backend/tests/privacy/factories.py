@@ -7,7 +7,7 @@ from app.features.appointments.models import Slot, SlotState
 from app.features.billing.models import PaymentState
 from app.features.documents.models import FileDeletion
 from app.features.notifications.models import NotificationOptOut, PushPlatform, PushToken
-from app.features.privacy.exports import build_pending_exports
+from app.features.privacy.export_files import build_pending_exports
 from app.features.privacy.purge import purge_due_patients
 from tests.appointments.factories import SLOT_DURATION, create_appointment
 from tests.billing.factories import create_intent, create_invoice

@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from app.features.billing.models import InvoiceStatus
-from app.features.privacy.deletion import send_deletion_warnings
+from app.features.privacy.deletion_warnings import send_deletion_warnings
 from tests.appointments.factories import create_appointment, create_slot
 from tests.billing.factories import create_invoice
 from tests.privacy.factories import request_deletion

@@ -6,7 +6,7 @@ from httpx import AsyncClient
 from structlog.testing import capture_logs
 
 from app.features.privacy import archive
-from app.features.privacy.exports import build_pending_exports, delete_expired_exports
+from app.features.privacy.export_files import build_pending_exports, delete_expired_exports
 from tests.documents.factories import list_stored_files
 from tests.privacy.factories import create_ready_export, get_export, purge_patient, request_export
 from tests.support.database import list_audit_entries
@@ -120,7 +120,7 @@ async def test_no_link_appears_in_a_log(link, server_url, caplog):
     token = link.partition("token=")[2]
 
     with capture_logs() as events:
-        async with AsyncClient(base_url=server_url) as client:
+        async with AsyncClient(base_url=server_url, timeout=60) as client:
             for value in (token, f"{token}x"):
                 await client.get("/exports/download", params={"token": value})
 

@@ -12,7 +12,7 @@ from httpx import AsyncClient
 
 from app.features.accounts.models import PatientProfile
 from app.features.documents.uploads import MAX_UPLOAD_BYTES
-from app.features.privacy.exports import build_pending_exports
+from app.features.privacy.export_files import build_pending_exports
 from app.features.privacy.purge import purge_due_patients
 from dev.settings import build_environment
 from tests.documents.factories import list_stored_files, upload_document

@@ -7,7 +7,7 @@ from app.features.accounts.models import PatientProfile
 from app.features.appointments.models import Slot, SlotState
 from app.features.billing.models import PaymentIntent, PaymentState
 from app.features.privacy import purge
-from app.features.privacy.deletion import send_deletion_warnings
+from app.features.privacy.deletion_warnings import send_deletion_warnings
 from app.features.privacy.purge import purge_due_patients, replay_purge_log
 from app.features.privacy.purge_log import read_purge_log
 from tests.billing.factories import create_intent, create_invoice

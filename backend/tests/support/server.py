@@ -8,6 +8,7 @@ from httpx import ASGITransport, AsyncClient
 from sqlalchemy import delete
 
 from app.core.logging import configure_logging
+from app.core.time import get_system_time
 from app.db.transaction import begin_system_transaction
 from app.features.intake.models import IntakeForm
 from app.features.tables import metadata
@@ -89,6 +90,12 @@ async def context(app, clock, smtp_server):
                 await transaction.db.execute(delete(table))
         await transaction.db.execute(delete(IntakeForm).where(IntakeForm.version > 1))
     return context
+
+
+@pytest.fixture
+def system_time(context, clock):
+    """Set the test clock to the real time, so that a server process accepts the test's sessions."""
+    clock.now = get_system_time()
 
 
 @pytest.fixture

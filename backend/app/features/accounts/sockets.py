@@ -16,6 +16,9 @@ from app.core.schemas import RequestModel
 from app.features.accounts.authentication import begin_actor_transaction
 from app.features.accounts.events import get_session_room, get_thread_room
 
+# Any id can be joined, so a client could otherwise fill the memory with rooms.
+MAX_ROOMS_PER_SOCKET = 50
+
 logger = structlog.get_logger()
 
 
@@ -52,6 +55,10 @@ def register_socket_handlers(context: AppContext) -> None:
             patient_id = ThreadReference.model_validate(payload).patient_id
             await change_room(socket_id, get_thread_room(patient_id, session["session_id"]))
 
+    async def enter_room(socket_id: str, room: str) -> None:
+        if len(server.rooms(socket_id)) < MAX_ROOMS_PER_SOCKET:
+            await server.enter_room(socket_id, room)
+
     server.on("connect", handle_connect)
-    server.on("thread:join", partial(change_thread_room, server.enter_room))
+    server.on("thread:join", partial(change_thread_room, enter_room))
     server.on("thread:leave", partial(change_thread_room, server.leave_room))

@@ -2,6 +2,7 @@ from collections.abc import Callable, Coroutine
 from typing import Annotated, Any
 from uuid import UUID
 
+import anyio
 from fastapi import APIRouter, File, Path, Request, Response
 from fastapi.responses import StreamingResponse
 from fastapi.routing import APIRoute
@@ -29,11 +30,15 @@ from app.features.documents.schemas import (
     ThumbnailResponse,
 )
 
+MAX_CONCURRENT_UPLOADS = 20
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 MAX_UPLOAD_BODY_BYTES = uploads.MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES
 
 # Starlette would otherwise spool any file over 1 MB to disk as plaintext.
 MultiPartParser.spool_max_size = MAX_UPLOAD_BODY_BYTES
+
+# Each upload in progress holds its whole body in memory. Further ones wait with theirs unread.
+upload_limiter = anyio.CapacityLimiter(MAX_CONCURRENT_UPLOADS)
 
 DocumentId = Annotated[UUID, Path(alias="documentId")]
 
@@ -46,7 +51,8 @@ class UploadRoute(APIRoute):
 
         async def handle_upload(request: Request) -> Response:
             await uploads.admit_upload(await get_context(request), await get_session_token(request))
-            return await handle_request(request)
+            async with upload_limiter:
+                return await handle_request(request)
 
         return handle_upload
 

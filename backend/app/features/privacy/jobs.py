@@ -1,8 +1,8 @@
 from datetime import timedelta
 
 from app.core.scheduler import Job
-from app.features.privacy.deletion import send_deletion_warnings
-from app.features.privacy.exports import build_pending_exports, delete_expired_exports
+from app.features.privacy.deletion_warnings import send_deletion_warnings
+from app.features.privacy.export_files import build_pending_exports, delete_expired_exports
 from app.features.privacy.purge import purge_due_patients
 
 JOBS = [

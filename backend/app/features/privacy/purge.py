@@ -20,7 +20,8 @@ from app.features.audit.models import AuditAction, AuditResource
 from app.features.audit.service import Access, write_audit_entries
 from app.features.billing.reconciliation import cancel_open_intents, has_payment_in_flight
 from app.features.documents.models import FileDeletion
-from app.features.privacy.deletion import GRACE_PERIOD, postpone_imminent_deletions
+from app.features.privacy.deletion import GRACE_PERIOD
+from app.features.privacy.deletion_warnings import postpone_imminent_deletions
 from app.features.privacy.models import UnloggedPurge
 from app.features.privacy.purge_log import append_to_purge_log, read_purge_log
 from app.features.registration.models import Invitation

@@ -11,6 +11,7 @@ from app.core.schemas import CalendarDate
 from app.features.accounts.authentication import RequestTransaction
 from app.features.accounts.sessions import sign_out
 from app.features.privacy import deletion, devices, exports, history
+from app.features.privacy.export_files import get_file_key
 from app.features.privacy.schemas import (
     AccessGroupPage,
     DeletionConfirmation,
@@ -60,7 +61,7 @@ async def download_export(context: Context, token: str = "") -> Response:
         export = await exports.authorize_download(context, token)
         return await create_download_response(
             context.file_store,
-            exports.get_file_key(export),
+            get_file_key(export),
             "application/zip",
             f"anara-export-{export.requested_at:%Y-%m-%d}.zip",
         )
