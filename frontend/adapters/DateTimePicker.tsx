@@ -53,6 +53,8 @@ function DialogPicker(props: DateTimePickerProps) {
         props.onClose();
       },
       onDismiss: props.onClose,
+      // Otherwise the picker stays mounted with no dialog, and its field cannot open it again.
+      onError: props.onClose,
     });
   });
 

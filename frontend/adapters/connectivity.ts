@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import type { ConnectivityAdapter } from '../src/shared/adapters';
 
 export function createConnectivity(apiUrl: string): ConnectivityAdapter {
@@ -8,6 +9,10 @@ export function createConnectivity(apiUrl: string): ConnectivityAdapter {
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.ok,
     useNativeReachability: false,
+  });
+  // iOS sends no event for a change in the background, and NetInfo stops polling while offline.
+  AppState.addEventListener('change', (status) => {
+    if (status === 'active') void NetInfo.refresh();
   });
 
   return {

@@ -19,27 +19,38 @@ export function deleteTemporaryFiles(): void {
   }
 }
 
-/** Makes `fileName` safe as a path segment and in the multipart header that iOS does not escape. */
+/**
+ * Makes `fileName` safe as a path segment, in the multipart header that iOS does not escape, and
+ * for Android's `URI.create`, which throws on the `[`, `]` and `^` that expo-file-system leaves.
+ */
 function sanitizeFileName(fileName: string): string {
   const extension = /\.[a-z0-9]{1,8}$/i.exec(fileName)?.[0] ?? '';
   const baseName = fileName
     .slice(0, fileName.length - extension.length)
-    .replace(/[\u0000-\u001f"%*/:<>?\\|]/g, '_')
+    .replace(/[\u0000-\u001f"%*/:<>?[\\\]^|]/g, '_')
     .replace(/^\.+/, '');
   return ([...baseName].slice(0, MAX_BASE_NAME_LENGTH).join('') || 'file') + extension;
 }
 
-/** Calls `operation` with a path that does not exist yet, and deletes the file afterwards. */
+/**
+ * Calls `operation` with a path that does not exist yet. The file is deleted at once after a
+ * failure, and `retentionMs` after a success.
+ */
 export async function withTemporaryFile<Result>(
   fileName: string,
   operation: (file: File) => Promise<Result>,
+  retentionMs = 0,
 ): Promise<Result> {
   const directory = new Directory(Paths.cache, TRANSFER_DIRECTORY_NAME, randomUUID());
   directory.create({ intermediates: true });
+  let isRetained = false;
   try {
-    return await operation(new File(directory, sanitizeFileName(fileName)));
+    const result = await operation(new File(directory, sanitizeFileName(fileName)));
+    isRetained = retentionMs > 0;
+    return result;
   } finally {
-    deleteIfExists(directory);
+    if (isRetained) setTimeout(() => deleteIfExists(directory), retentionMs);
+    else deleteIfExists(directory);
   }
 }
 

@@ -1,4 +1,7 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import { Fragment, type ReactElement } from 'react';
 import { DeletionOffer } from '../screens/privacy/DeletionOffer';
 import { useTimeZoneSync } from '../shared/hooks/currentUser';
@@ -9,6 +12,11 @@ import { getScreens } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
+
+const SCREEN_OPTIONS: Record<string, NativeStackNavigationOptions> = {
+  // From iOS 26 a swipe anywhere goes back, which competes with panning and turning a page.
+  Document: { fullScreenGestureEnabled: false },
+};
 
 /**
  * Navigating to the focused route replaces its params. The key remounts the screen when an id
@@ -31,7 +39,13 @@ export function SignedInNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {Object.entries(getScreens(isPatient ? 'patient' : 'staff')).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} layout={renderScreen} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            layout={renderScreen}
+            options={SCREEN_OPTIONS[name]}
+          />
         ))}
       </Stack.Navigator>
       {isPatient && <DeletionOffer />}

@@ -54,3 +54,11 @@ test('a new callback does not reopen the Android dialog', () => {
 
   expect(native.DateTimePickerAndroid.open).toHaveBeenCalledTimes(isIos ? 0 : 1);
 });
+
+test('an Android dialog that fails to open closes the picker', () => {
+  const { props, nativeOptions } = renderPicker('date', '2027-01-10');
+
+  nativeOptions.onError?.(new Error('no activity'));
+
+  expect(props.onClose).toHaveBeenCalledTimes(isIos ? 0 : 1);
+});

@@ -1,8 +1,10 @@
+import { AppState } from 'react-native';
 import { createConnectivity } from '../../adapters/connectivity';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
+  refresh: jest.fn(),
 }));
 
 const native = jest.requireMock('@react-native-community/netinfo');
@@ -25,4 +27,15 @@ test('a check in flight does not change the reported state', () => {
   }
 
   expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+test('the state is read again on return to the foreground', () => {
+  const addAppStateListener = jest.spyOn(AppState, 'addEventListener');
+  createConnectivity('https://api.example');
+
+  for (const status of ['background', 'active'] as const) {
+    addAppStateListener.mock.lastCall![1](status);
+  }
+
+  expect(native.refresh).toHaveBeenCalledTimes(1);
 });
