@@ -1,9 +1,10 @@
 /** Picks files through a file input and queues them in Cache Storage, which survives a reload. */
-import type {
-  FilesAdapter,
-  PickedFile,
-  PickResult,
-  QueuedFile,
+import {
+  MissingFileError,
+  type FilesAdapter,
+  type PickedFile,
+  type PickResult,
+  type QueuedFile,
 } from '@anara/frontend/src/shared/adapters';
 import { deviceLog, previewDevice } from './previewDevice';
 
@@ -36,7 +37,7 @@ function openFileInput(accept: string): Promise<PickResult> {
 
 async function readQueuedFile(file: QueuedFile): Promise<Blob> {
   const response = await caches.match(file.id, { cacheName: QUEUE_CACHE_NAME });
-  if (!response) throw new Error(`queued file id=${file.id} does not exist`);
+  if (!response) throw new MissingFileError(file.id);
   return response.blob();
 }
 
@@ -66,8 +67,6 @@ export const files: FilesAdapter = {
   async deleteQueuedFile(file) {
     await (await caches.open(QUEUE_CACHE_NAME)).delete(file.id);
   },
-
-  getPreviewSource: async (file) => ({ uri: URL.createObjectURL(await readQueuedFile(file)) }),
 
   async uploadFile({ file, url, headers, fields, onProgress, signal }) {
     const form = new FormData();

@@ -81,7 +81,6 @@ export function createPreviewAdapters(apiUrl: string): NativeAdapters {
       dismissAll: async () => {},
     },
     links: {
-      createUrl: (path) => `anara://${path.replace(/^\//, '')}`,
       getInitialUrl: async () => initialUrl,
       subscribeToUrls: linkEvents.subscribe,
     },

@@ -4,23 +4,29 @@ import { File, UploadType } from 'expo-file-system';
 import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import type { FilesAdapter, QueuedFile } from '../src/shared/adapters';
+import { Platform } from 'react-native';
+import { MissingFileError, type FilesAdapter } from '../src/shared/adapters';
 import type { EncryptedFileStore } from './encryptedFileStore';
 import { toPermissionState } from './permissions';
 import { deleteIfExists, describePickedFile, withTemporaryFile } from './temporaryFiles';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
+/** On Android the receiving app can still be reading the file after the share sheet has closed. */
+const SHARED_FILE_RETENTION_MS = Platform.OS === 'android' ? 10 * 60_000 : 0;
+
+function shareTemporaryFile(
+  fileName: string,
+  mimeType: string,
+  writeFile: (file: File) => Promise<unknown>,
+): Promise<void> {
+  async function shareFile(file: File) {
+    await writeFile(file);
+    await shareAsync(file.uri, { mimeType });
+  }
+  return withTemporaryFile(fileName, shareFile, SHARED_FILE_RETENTION_MS);
+}
 
 export function createFiles(store: EncryptedFileStore): FilesAdapter {
-  function withDecryptedCopy<Result>(file: QueuedFile, operation: (copy: File) => Promise<Result>) {
-    return withTemporaryFile(file.name, async (copy) => {
-      const bytes = await store.read('uploads', file.id);
-      if (bytes === null) throw new Error(`queued file id=${file.id} is missing or unreadable`);
-      copy.write(bytes);
-      return operation(copy);
-    });
-  }
-
   return {
     async pickDocument(mimeTypes) {
       const asset = (await getDocumentAsync({ type: [...mimeTypes] })).assets?.[0];
@@ -53,13 +59,11 @@ export function createFiles(store: EncryptedFileStore): FilesAdapter {
 
     deleteQueuedFile: (file) => store.remove('uploads', file.id),
 
-    getPreviewSource: (file) =>
-      withDecryptedCopy(file, async (copy) => ({
-        uri: `data:${file.mimeType};base64,${await copy.base64()}`,
-      })),
-
     uploadFile: ({ file, url, headers, fields, onProgress, signal }) =>
-      withDecryptedCopy(file, async (copy) => {
+      withTemporaryFile(file.name, async (copy) => {
+        const bytes = await store.read('uploads', file.id);
+        if (bytes === null) throw new MissingFileError(file.id);
+        copy.write(bytes);
         const { status, body } = await copy.upload(url, {
           uploadType: UploadType.MULTIPART,
           fieldName: 'file',
@@ -78,16 +82,14 @@ export function createFiles(store: EncryptedFileStore): FilesAdapter {
       }),
 
     downloadAndShareFile: ({ url, headers, fileName, mimeType }) =>
-      withTemporaryFile(fileName, async (copy) => {
-        await File.downloadFileAsync(url, copy, { headers });
-        await shareAsync(copy.uri, { mimeType });
-      }),
+      shareTemporaryFile(fileName, mimeType, (copy) =>
+        File.downloadFileAsync(url, copy, { headers }),
+      ),
 
     shareHtmlAsPdf: ({ html, fileName }) =>
-      withTemporaryFile(fileName, async (copy) => {
+      shareTemporaryFile(fileName, 'application/pdf', async (copy) => {
         const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS });
         await new File(uri).move(copy);
-        await shareAsync(copy.uri, { mimeType: 'application/pdf' });
       }),
   };
 }

@@ -2,7 +2,6 @@ import * as Linking from 'expo-linking';
 import type { LinksAdapter } from '../src/shared/adapters';
 
 export const links: LinksAdapter = {
-  createUrl: (path) => Linking.createURL(path),
   getInitialUrl: () => Linking.getInitialURL(),
   subscribeToUrls(listener) {
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));

@@ -53,6 +53,14 @@ export interface QueuedFile extends FileMetadata {
   id: string;
 }
 
+/** A queued file was deleted or cannot be decrypted, so repeating its upload cannot succeed. */
+export class MissingFileError extends Error {
+  constructor(fileId: string) {
+    super(`queued file id=${fileId} is missing or unreadable`);
+    this.name = 'MissingFileError';
+  }
+}
+
 export type PickResult =
   { status: 'picked'; file: PickedFile } | { status: 'cancelled' } | { status: 'denied' };
 
@@ -81,9 +89,7 @@ export interface FilesAdapter {
   /** Encrypts `file` into the upload queue, then deletes the plaintext copy. */
   enqueueFile(file: PickedFile): Promise<QueuedFile>;
   deleteQueuedFile(file: QueuedFile): Promise<void>;
-  /** An in-memory image source for a queued image. */
-  getPreviewSource(file: QueuedFile): Promise<{ uri: string }>;
-  /** Resolves for every HTTP status. Rejects on a network error or an abort. */
+  /** Resolves for every HTTP status. Rejects on a network error, an abort or a missing file. */
   uploadFile(request: UploadRequest): Promise<{ status: number; body: string }>;
   /** Opens the share sheet, then deletes the copy. Rejects unless the response status is 2xx. */
   downloadAndShareFile(request: DownloadRequest): Promise<void>;
@@ -158,8 +164,6 @@ export interface NotificationsAdapter extends PermissionAdapter {
 }
 
 export interface LinksAdapter {
-  /** The app's own URL for `path`, such as `anara://updates`. */
-  createUrl(path: string): string;
   getInitialUrl(): Promise<string | null>;
   subscribeToUrls: Subscribe<string>;
 }

@@ -9,7 +9,7 @@ import { stubRoute } from '../support/api';
 import { API_URL } from '../support/app';
 import { patient } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
-import { emitSocketEvent, getOpenSocketCount } from '../support/socket';
+import { emitSocketEvent, getOpenSockets } from '../support/socket';
 
 test.each([
   ['patient', 'Messages', 'Inbox'],
@@ -27,17 +27,17 @@ test('signing out shows the welcome screen and closes the socket', async () => {
   await act(signOut);
 
   expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
-  expect(getOpenSocketCount()).toBe(0);
+  expect(getOpenSockets()).toHaveLength(0);
 });
 
 test('the socket is closed in the background and opened again in the foreground', async () => {
   await renderApp('patient');
 
   act(() => device.setAppState('background'));
-  expect(getOpenSocketCount()).toBe(0);
+  expect(getOpenSockets()).toHaveLength(0);
 
   act(() => device.setAppState('active'));
-  expect(getOpenSocketCount()).toBe(1);
+  expect(getOpenSockets()).toHaveLength(1);
 });
 
 test('a handover that happened while the socket was closed evicts that patient', async () => {
@@ -62,6 +62,14 @@ test("a draft does not follow a link to another patient's thread", async () => {
   await act(async () => navigationRef.navigate('Thread', { patientId: 'patient-2' }));
 
   expect(screen.getByLabelText('Write a message')).toHaveDisplayValue('');
+});
+
+test('only an edge swipe leaves the document viewer', async () => {
+  await renderApp('patient');
+
+  await act(async () => navigationRef.navigate('Document', { documentId: 'document-1' }));
+
+  expect(navigationRef.getCurrentOptions()).toMatchObject({ fullScreenGestureEnabled: false });
 });
 
 test("the device's time zone is copied to the profile", async () => {

@@ -1,4 +1,4 @@
-import { QueryObserver } from '@tanstack/react-query';
+import { QueryObserver, type QueryFunction } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { invalidatePatientQueries, queryClient } from '../../src/shared/api/queryClient';
 import { queryKeys } from '../../src/shared/api/queryKeys';
@@ -51,6 +51,32 @@ test.each([
     OTHER_PROFILE_KEY,
     OTHER_INVOICE_KEY,
   ]);
+});
+
+describe('a query that a screen observes during a 403', () => {
+  function observeInvoice(queryFn: QueryFunction) {
+    return new QueryObserver(queryClient, { queryKey: INVOICE_KEY, queryFn }).subscribe(() => {});
+  }
+
+  test('is evicted when the screen unmounts before its refetch ends', async () => {
+    const unsubscribe = observeInvoice(() => new Promise(() => {}));
+    await failFetch(PROFILE_KEY, createApiError(403, 'no_access'));
+
+    unsubscribe();
+
+    expect(queryClient.getQueryData(INVOICE_KEY)).toBeUndefined();
+  });
+
+  test('is kept when its refetch succeeds', async () => {
+    const invoice = { patientId: 'patient-1', status: 'paid' };
+    const unsubscribe = observeInvoice(() => invoice);
+    await failFetch(PROFILE_KEY, createApiError(403, 'no_access'));
+    await waitFor(() => expect(queryClient.getQueryData(INVOICE_KEY)).toEqual(invoice));
+
+    unsubscribe();
+
+    expect(queryClient.getQueryData(INVOICE_KEY)).toEqual(invoice);
+  });
 });
 
 test('data whose refetch failed is still restored after a restart', async () => {

@@ -4,10 +4,10 @@ import { queryClient } from '../../src/shared/api/queryClient';
 import { queryKeys } from '../../src/shared/api/queryKeys';
 import { messageOutbox } from '../../src/shared/offline/messageOutbox';
 import { userStorage } from '../../src/shared/offline/userStorage';
-import { signIn, signOut } from '../../src/shared/session/lifecycle';
+import { expireSession, signIn, signOut } from '../../src/shared/session/lifecycle';
 import { getDeviceId, useSessionStore } from '../../src/shared/stores/session';
 import { adapters, device } from '../support/adapters';
-import { createApiError, stubRoute } from '../support/api';
+import { createApiError, createNetworkError, stubRoute } from '../support/api';
 import { createSession, launchServices, storeSession, terminateApp } from '../support/app';
 
 const RECORD_KEY = queryKeys.patient('patient-1', 'profile');
@@ -19,16 +19,17 @@ function signInAs(userId: string) {
   return signIn({ ...createSession('patient', { userId, token: 'new-token' }), invitedName: null });
 }
 
+function enqueueUnsentMessage() {
+  const message = { clientId: 'client-1', patientId: 'patient-1', body: 'unsent text' };
+  return messageOutbox.enqueue(message.clientId, message);
+}
+
 /** Leaves a cached record and an unsent message on the device, which stays offline. */
 async function launchWithUserData() {
   await launchServices('patient');
   device.setConnected(false);
   queryClient.setQueryData(RECORD_KEY, 'cached record');
-  await messageOutbox.enqueue('client-1', {
-    clientId: 'client-1',
-    patientId: 'patient-1',
-    body: 'unsent text',
-  });
+  await enqueueUnsentMessage();
   await waitFor(() => expect(getStoredText()).toContain('cached record'));
 }
 
@@ -151,4 +152,60 @@ test('a keychain token that survived a reinstall is discarded', async () => {
 
   expect(getSession()).toBeNull();
   expect(device.secureValues.has('session')).toBe(false);
+});
+
+test('an item whose storage write failed survives a 401 for the same user', async () => {
+  await launchServices('patient');
+  device.setConnected(false);
+  jest.spyOn(adapters.encryptedStorage, 'setItem').mockRejectedValueOnce(new Error('disk is full'));
+  await expect(enqueueUnsentMessage()).rejects.toThrow('disk is full');
+  await receiveUnauthorized();
+
+  await signInAs('patient-1');
+
+  expect(messageOutbox.getItems()).toMatchObject([{ id: 'client-1' }]);
+});
+
+test("the next user's token never carries the previous user's item", async () => {
+  await launchWithUserData();
+  await receiveUnauthorized();
+  const send = stubRoute('post', '/patients/{patientId}/messages', createNetworkError());
+  device.setConnected(true);
+
+  await signInAs('patient-2');
+  await messageOutbox.flush();
+
+  expect(send).not.toHaveBeenCalled();
+});
+
+test('a sign-in that was interrupted before its wipe is completed at launch', async () => {
+  await launchWithUserData();
+  terminateApp();
+  storeSession(createSession('patient', { userId: 'patient-2' }));
+
+  await launchServices();
+
+  expect(queryClient.getQueryData(RECORD_KEY)).toBeUndefined();
+  expect(getStoredText()).not.toMatch(/cached record|unsent text/);
+});
+
+test('a sign-out that could not delete the token does not resume at the next launch', async () => {
+  await launchWithUserData();
+  jest.spyOn(adapters.secureStorage, 'removeItem').mockRejectedValueOnce(new Error('keychain'));
+  await expect(signOut()).rejects.toThrow('keychain');
+  await waitFor(() => expect(device.secureValues.has('pendingRevocations')).toBe(true));
+  terminateApp();
+
+  await launchServices();
+
+  expect(getSession()).toBeNull();
+});
+
+test('a 401 for the old token during a renewal keeps the new token in the keychain', async () => {
+  await launchServices('patient');
+
+  await Promise.all([signInAs('patient-1'), expireSession()]);
+
+  expect(getSession()?.token).toBe('new-token');
+  expect(device.secureValues.get('session')).toContain('new-token');
 });

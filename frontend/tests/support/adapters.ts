@@ -70,7 +70,6 @@ function createAdapters({ secureValues, encryptedValues, events }: typeof device
       deletePickedFile: createAction(),
       enqueueFile: jest.fn(async ({ uri, ...metadata }) => ({ ...metadata, id: `queued-${uri}` })),
       deleteQueuedFile: createAction(),
-      getPreviewSource: jest.fn(async () => ({ uri: 'data:image/png;base64,' })),
       uploadFile: jest.fn(async () => ({ status: 201, body: '{}' })),
       downloadAndShareFile: createAction(),
       shareHtmlAsPdf: createAction(),
@@ -96,7 +95,6 @@ function createAdapters({ secureValues, encryptedValues, events }: typeof device
       dismissAll: createAction(),
     },
     links: {
-      createUrl: (path) => `anara://${path}`,
       getInitialUrl: jest.fn(async () => null),
       subscribeToUrls: events.url.subscribe,
     },

@@ -6,6 +6,11 @@ const openSockets = new Set<FakeSocket>();
 
 class FakeSocket extends EventEmitter {
   active = true;
+  connect = jest.fn();
+
+  constructor(readonly auth: object) {
+    super();
+  }
 
   override off() {
     return this.removeAllListeners();
@@ -17,14 +22,14 @@ class FakeSocket extends EventEmitter {
 }
 
 /** Replaces `io` from socket.io-client. */
-export function createSocket() {
-  const socket = new FakeSocket();
+export function createSocket(_url: string, { auth }: { auth: object }) {
+  const socket = new FakeSocket(auth);
   openSockets.add(socket);
   return socket;
 }
 
-export function getOpenSocketCount() {
-  return openSockets.size;
+export function getOpenSockets() {
+  return [...openSockets];
 }
 
 /** Delivers a server event to an app that was started with `renderApp`. */

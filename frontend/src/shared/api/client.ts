@@ -49,12 +49,17 @@ export function getApiUrl(path: string): string {
   return `${httpClient.defaults.baseURL}${path}`;
 }
 
-function getSessionToken(): string | undefined {
+export function getSessionToken(): string | undefined {
   return useSessionStore.getState().session?.token;
 }
 
 export function getAuthorizationHeaders(token = getSessionToken()): Record<string, string> {
   return token === undefined ? {} : { Authorization: `Bearer ${token}` };
+}
+
+/** Ends the session after a 401 for `token`. A late one for an earlier session is ignored. */
+export function reportRejectedToken(token: string | undefined): void {
+  if (token !== undefined && token === getSessionToken()) handleUnauthorized();
 }
 
 function expandPath(template: string, parameters: object = {}): string {
@@ -91,10 +96,7 @@ async function executeRequest<Body>(
     if (isCancel(error) || !isAxiosError(error)) throw error;
     const { response } = error;
     setServerResponsive(response !== undefined);
-    // A late 401 for an earlier session must not end the current one.
-    if (response?.status === 401 && token !== undefined && token === getSessionToken()) {
-      handleUnauthorized();
-    }
+    if (response?.status === 401) reportRejectedToken(token);
     throw response ? convertToApiError(response.status, response.data) : new ApiError(null);
   }
 }

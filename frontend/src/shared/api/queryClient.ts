@@ -40,16 +40,30 @@ export function invalidateListQueries(): Promise<void> {
   return queryClient.invalidateQueries({ predicate: (query) => hasScope(query, 'list') });
 }
 
+/** The queries that a screen observed during an eviction, with their `dataUpdateCount` then. */
+const pendingEvictions = new WeakMap<Query, number>();
+
+// The first 403 usually unmounts the other observers, which cancels their refetches.
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  if (type !== 'observerRemoved' || query.getObserversCount() > 0) return;
+  if (pendingEvictions.get(query) === query.state.dataUpdateCount) {
+    queryClient.getQueryCache().remove(query);
+  }
+});
+
 /**
  * Removes the patient's data that no screen observes, and refetches the rest. Each refetch that
- * gets a 403 drops its own data and shows "No access", so the eviction terminates.
+ * gets a 403 drops its own data and shows "No access", so the eviction terminates. Data that no
+ * refetch has confirmed is removed with its last observer.
  */
 export function evictPatientQueries(patientId: string): void {
+  const queryCache = queryClient.getQueryCache();
   const predicate = (query: Query) =>
     query.state.data !== undefined && mayHoldPatientData(query, patientId);
-  queryClient.removeQueries({
-    predicate: (query) => predicate(query) && query.getObserversCount() === 0,
-  });
+  for (const query of queryCache.findAll({ predicate })) {
+    if (query.getObserversCount() === 0) queryCache.remove(query);
+    else pendingEvictions.set(query, query.state.dataUpdateCount);
+  }
   void queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
 }
 

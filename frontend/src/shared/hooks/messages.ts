@@ -75,15 +75,18 @@ export async function enqueueMessage(
   ]);
 }
 
+/** The state of an upload that a failed storage write lost before a restart. */
+const MISSING_UPLOAD = { status: 'refused', errorCode: 'file_missing', progress: 0 } as const;
+
 /** The state and actions of an unsent message, which are its upload's while it waits for one. */
 export function useMessageDelivery(message: OutboxItem<UnsentMessage>) {
   const upload = uploadOutbox.useItems().find(({ id }) => id === message.id);
-  const isWaiting = upload !== undefined && message.payload.attachment?.documentId === null;
-  const { status, errorCode } = isWaiting ? upload : message;
+  const isWaiting = message.payload.attachment?.documentId === null;
+  const { status, errorCode, progress } = isWaiting ? (upload ?? MISSING_UPLOAD) : message;
   return {
     status,
     errorCode,
-    uploadProgress: isWaiting && status === 'sending' ? upload.progress : null,
+    uploadProgress: isWaiting && status === 'sending' ? progress : null,
     retry: () => (isWaiting ? uploadOutbox : messageOutbox).retry(message.id),
     discard: () =>
       Promise.all([messageOutbox.discard(message.id), uploadOutbox.discard(message.id)]),

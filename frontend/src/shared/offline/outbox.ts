@@ -70,10 +70,11 @@ export function createOutbox<Payload>(options: OutboxOptions<Payload>) {
     return getItems().find((item) => item.status !== 'refused' && isReady(item.payload));
   }
 
-  function shouldRetry(item: Item, error: unknown): boolean {
-    // After a 401 the item is kept for the same user's next session.
-    if (error instanceof ApiError && error.status === 401) return true;
-    return isTransientError(error) && Date.now() - item.enqueuedAt < maxAgeMs;
+  function getFailureStatus(item: Item, error: unknown): Item['status'] {
+    // After a 401 the item waits for the same user's next session.
+    if (error instanceof ApiError && error.status === 401) return 'pending';
+    const shouldRetry = isTransientError(error) && Date.now() - item.enqueuedAt < maxAgeMs;
+    return shouldRetry ? 'retrying' : 'refused';
   }
 
   /** Resolves to false when the queue has to pause. */
@@ -88,10 +89,10 @@ export function createOutbox<Payload>(options: OutboxOptions<Payload>) {
       });
     } catch (error) {
       if (controller.signal.aborted) return true;
-      const status = shouldRetry(item, error) ? 'retrying' : 'refused';
+      const status = getFailureStatus(item, error);
       const failure = { status, errorCode: getErrorCode(error), progress: 0 } as const;
       updateItem(item, failure);
-      if (status === 'retrying') return false;
+      if (status !== 'refused') return false;
       if (isCurrent(item)) await storage.saveItem({ ...item, ...failure });
       return true;
     }

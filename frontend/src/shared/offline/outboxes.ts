@@ -13,11 +13,17 @@ interface ManagedOutbox {
 
 const outboxes: ManagedOutbox[] = [intakeOutbox, messageOutbox, uploadOutbox];
 
+let areOutboxesLoaded = false;
+
+/** Loaded outboxes are left as they are: they can hold items whose storage write failed. */
 export async function loadOutboxes(): Promise<void> {
+  if (areOutboxesLoaded) return;
   await Promise.all(outboxes.map((outbox) => outbox.load()));
+  areOutboxesLoaded = true;
 }
 
 export function unloadOutboxes(): void {
+  areOutboxesLoaded = false;
   outboxes.forEach((outbox) => outbox.unload());
 }
 

@@ -1,6 +1,11 @@
 import { getAdapters } from '../adapterRegistry';
-import type { QueuedFile } from '../adapters';
-import { getApiUrl, getAuthorizationHeaders } from '../api/client';
+import { MissingFileError, type QueuedFile } from '../adapters';
+import {
+  getApiUrl,
+  getAuthorizationHeaders,
+  getSessionToken,
+  reportRejectedToken,
+} from '../api/client';
 import { ApiError } from '../api/errors';
 import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
@@ -20,6 +25,13 @@ export interface UnsentUpload extends DocumentDraft {
   patientId: string;
 }
 
+/** A missing file is a refusal: as a network error it would block the queue for a day. */
+function convertUploadError(error: unknown): ApiError {
+  return error instanceof MissingFileError
+    ? new ApiError(422, { code: 'file_missing' })
+    : new ApiError(null);
+}
+
 /** Makes the message that waits for this upload ready to send, if there is one. */
 async function linkAttachment(clientId: string, document: Schemas['DocumentResponse']) {
   const message = messageOutbox.getItems().find((item) => item.id === clientId)?.payload;
@@ -35,16 +47,12 @@ export const uploadOutbox = createOutbox<UnsentUpload>({
   maxAgeMs: UPLOAD_MAX_AGE_MS,
   async send({ file, ...fields }, { signal, onProgress }) {
     const url = getApiUrl('/documents');
+    const token = getSessionToken();
+    const headers = getAuthorizationHeaders(token);
     const { status, body } = await getAdapters()
-      .files.uploadFile({
-        file,
-        url,
-        headers: getAuthorizationHeaders(),
-        fields,
-        signal,
-        onProgress,
-      })
-      .catch(() => Promise.reject(new ApiError(null)));
+      .files.uploadFile({ file, url, headers, fields, signal, onProgress })
+      .catch((error: unknown) => Promise.reject(convertUploadError(error)));
+    if (status === 401) reportRejectedToken(token);
     if (status !== 201) throw ApiError.fromText(status, body);
 
     await linkAttachment(fields.clientId, JSON.parse(body));

@@ -10,7 +10,7 @@ import { clearQueryCache } from '../offline/queryPersistence';
 import { openUserStorage, readStorageOwner, wipeUserStorage } from '../offline/userStorage';
 import { setLocked } from '../stores/activity';
 import { sessionSchema, useSessionStore, type Session } from '../stores/session';
-import { enqueueRevocation } from './revocation';
+import { enqueueRevocation, isRevocationPending } from './revocation';
 
 const SESSION_KEY = 'session';
 const DEVICE_ID_KEY = 'deviceId';
@@ -27,8 +27,7 @@ async function activateSession(session: Session): Promise<void> {
     if (ownerId !== null) await wipeUserStorage();
   }
   await openUserStorage(session.userId);
-  // When the lock screen's code renews a running session, its outboxes are already loaded.
-  if (useSessionStore.getState().session?.userId !== session.userId) await loadOutboxes();
+  await loadOutboxes();
   useSessionStore.setState({ session, hasExpired: false });
   flushOutboxes();
 }
@@ -48,8 +47,9 @@ async function deactivateSession({ hasExpired }: { hasExpired: boolean }): Promi
 export async function signIn(response: ResponseBody<'post', '/auth/verify'>): Promise<void> {
   const session = sessionSchema.parse(response);
   const previousSession = useSessionStore.getState().session;
-  await getAdapters().secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
   await activateSession(session);
+  // Until the activation, a 401 for the previous token would delete this keychain item.
+  await getAdapters().secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
   if (previousSession) await enqueueRevocation(previousSession.token);
 }
 
@@ -84,19 +84,28 @@ async function loadDeviceId(): Promise<string> {
   return deviceId;
 }
 
-/** Resumes the stored session at launch. Call it after the query cache has been restored. */
-export async function restoreSession(): Promise<void> {
+/** The keychain's session, unless it is left over from a previous installation or a sign-out. */
+async function loadStoredSession(): Promise<Session | null> {
   const { secureStorage, encryptedStorage } = getAdapters();
-  let session = parseStoredJson(await secureStorage.getItem(SESSION_KEY), sessionSchema);
+  const session = parseStoredJson(await secureStorage.getItem(SESSION_KEY), sessionSchema);
 
   // The iOS keychain survives a reinstall, which must not sign the previous user back in.
   if (await encryptedStorage.consumeFirstLaunch()) {
+    if (session) await enqueueRevocation(session.token);
     await secureStorage.removeItem(SESSION_KEY);
     await secureStorage.removeItem(DEVICE_ID_KEY);
-    if (session) await enqueueRevocation(session.token);
-    session = null;
+    return null;
   }
+  if (session && (await isRevocationPending(session.token))) {
+    await secureStorage.removeItem(SESSION_KEY);
+    return null;
+  }
+  return session;
+}
 
+/** Resumes the stored session at launch. Call it after the query cache has been restored. */
+export async function restoreSession(): Promise<void> {
+  const session = await loadStoredSession();
   useSessionStore.setState({ deviceId: await loadDeviceId() });
   if (session === null) {
     removeUserQueries();

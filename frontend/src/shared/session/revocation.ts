@@ -20,6 +20,10 @@ function writePendingTokens(tokens: string[]): Promise<void> {
     : secureStorage.setItem(PENDING_TOKENS_KEY, JSON.stringify(tokens.slice(-MAX_PENDING_TOKENS)));
 }
 
+export async function isRevocationPending(token: string): Promise<boolean> {
+  return (await readPendingTokens()).includes(token);
+}
+
 /** Ends the queued sessions on the server, which also stops their push notifications. */
 export async function flushRevocations(): Promise<void> {
   for (const token of await readPendingTokens()) {

@@ -99,6 +99,7 @@ export const documents = {
     document_not_stored: 'That document isn’t available. It may have been deleted.',
     file_damaged: 'The file is damaged or incomplete. Ask for a new copy, and add that instead.',
     file_empty: 'This file is empty. Choose another one.',
+    file_missing: 'This file is no longer on your phone. Remove it and add it again.',
     file_too_large: 'This file is larger than 25 MB. Try a smaller one.',
     not_uploader: 'Only the person who added this document can change it.',
     password_required: 'This PDF needs its password.',
