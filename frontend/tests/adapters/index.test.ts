@@ -1,6 +1,7 @@
 import { createNativeAdapters } from '../../adapters';
 import { listFiles, writeCacheFile } from './support/fileSystem';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 
