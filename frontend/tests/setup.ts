@@ -1,5 +1,5 @@
-import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import '../src/shared/i18n';
 import { resetApiStubs } from './support/api';
@@ -16,6 +16,12 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   setInterval: (callback, delayMs) => setInterval(callback, delayMs),
   clearInterval: (timer) => clearInterval(timer),
 });
+// Query results and FlashList's first frame arrive on timers. Inside `act` they render at once,
+// and otherwise possibly after the `findBy` that awaited them.
+notifyManager.setNotifyFunction((notify) => act(() => void notify()));
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) =>
+  requestFrame((time) => act(() => void callback(time)));
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

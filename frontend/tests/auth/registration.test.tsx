@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { dateOfBirthSchema, formatDateOfBirthInput } from '../../src/screens/auth/schemas';
 import { useSessionStore } from '../../src/shared/stores/session';
 import { createApiError, stubRoute } from '../support/api';
@@ -22,11 +22,11 @@ async function openRegistration(invitedName: string | null = null) {
   await screen.findByLabelText('Full name');
 }
 
-function submitRegistration(dateOfBirth = '24031990') {
+async function submitRegistration(dateOfBirth = '24031990') {
   fillField('Full name', 'प्रिया');
   fillField('Date of birth', dateOfBirth);
   screen.getAllByRole('checkbox').forEach((checkbox) => fireEvent.press(checkbox));
-  pressButton('Create my account');
+  await act(async () => pressButton('Create my account'));
 }
 
 test.each([
@@ -54,7 +54,7 @@ test('an adult registers with the device’s country and time zone', async () =>
   const register = stubRoute('post', '/auth/register', PATIENT_TOKEN_RESPONSE);
   await openRegistration();
 
-  submitRegistration();
+  await submitRegistration();
 
   await waitFor(() => expect(useSessionStore.getState().session).not.toBeNull());
   expect(register.mock.calls[0]?.[0].body).toMatchObject({
@@ -70,7 +70,7 @@ test('a minor sees the explanation and nothing is sent', async () => {
   const register = stubRoute('post', '/auth/register', PATIENT_TOKEN_RESPONSE);
   await openRegistration();
 
-  submitRegistration(`0101${new Date().getFullYear() - 17}`);
+  await submitRegistration(`0101${new Date().getFullYear() - 17}`);
 
   expect(await screen.findByText('Anara is for adults')).toBeVisible();
   expect(register).not.toHaveBeenCalled();
@@ -80,7 +80,7 @@ test('the server’s age refusal shows the same explanation', async () => {
   stubRoute('post', '/auth/register', createApiError(422, 'under_age'));
   await openRegistration();
 
-  submitRegistration();
+  await submitRegistration();
 
   expect(await screen.findByText('Anara is for adults')).toBeVisible();
 });
@@ -102,7 +102,7 @@ test('an invitation fills in the name', async () => {
 test('an expired registration leads back to Welcome', async () => {
   stubRoute('post', '/auth/register', createApiError(410, 'registration_expired'));
   await openRegistration();
-  submitRegistration();
+  await submitRegistration();
 
   fireEvent.press(await screen.findByRole('button', { name: 'Start again' }));
 

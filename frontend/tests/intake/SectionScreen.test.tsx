@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { SectionScreen } from '../../src/screens/intake/SectionScreen';
 import type { Intake } from '../../src/shared/hooks/intake';
 import { intakeOutbox } from '../../src/shared/offline/intakeOutbox';
@@ -73,6 +74,15 @@ test('the header says Saving offline, then Saved with the answer still shown', a
 
   expect(await screen.findByText('Saved')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'No' })).toBeChecked();
+});
+
+test('Saved is announced after an answer has been sent', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await renderSection(createIntake([allergic]));
+
+  fireEvent.press(screen.getByRole('radio', { name: 'No' }));
+
+  await waitFor(() => expect(announce.mock.calls).toEqual([['Saved']]));
 });
 
 test('an edit is newer than the answer that it replaces when the clock is behind', async () => {

@@ -62,6 +62,16 @@ test("another team's booking shows only Booked", async () => {
   expect(screen.queryByRole('button', { name: /Booked/ })).toBeNull();
 });
 
+test('the doctor can still be changed when a week fails to load', async () => {
+  await renderSchedule('coordinator', []);
+  stubRoute('get', '/schedule', createApiError(500, 'internal_error'));
+
+  fireEvent.press(screen.getByLabelText('Next week'));
+
+  await screen.findByText('We couldn’t load this');
+  expect(screen.getByRole('button', { name: 'Doctor, Dr Marsh' })).toBeOnTheScreen();
+});
+
 test("requests a week from Monday's midnight in the device's time zone", async () => {
   const { getSchedule } = await renderSchedule('doctor', []);
 
