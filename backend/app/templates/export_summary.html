@@ -34,7 +34,7 @@
 <h2>{{ patient.full_name }}</h2>
 <div class="card"><table>
   {% call render_row("Date of birth") %}{{ format_date(patient.date_of_birth) }}{% endcall %}
-  {% call render_row("Country") %}{{ patient.country }}{% endcall %}
+  {% call render_row("Country") %}{{ format_country(patient.country) }}{% endcall %}
   {% if patient.doctor %}{% call render_row("Doctor") %}{{ patient.doctor.full_name }}{% endcall %}{% endif %}
   {% if patient.coordinator %}{% call render_row("Care coordinator") %}{{ patient.coordinator.full_name }}{% endcall %}{% endif %}
 </table></div>
@@ -73,7 +73,7 @@
 <h2>Earlier treatments, as reported by the patient</h2>
 <div class="card"><table>
   {% for treatment in intake.prior_treatments %}
-    {% call render_row(treatment.year ~ ", " ~ treatment.clinic_country) %}
+    {% call render_row(treatment.year ~ ", " ~ format_country(treatment.clinic_country)) %}
       <strong>{{ format_label(treatment.type) }}</strong>
       <div class="preformatted">{{ treatment.outcome }}</div>
     {% endcall %}

@@ -53,6 +53,10 @@ async def test_amh_below_the_limit_keeps_its_comparator_in_both_units(context, p
     assert all(html.escape(text) in read_summary(archive) for text in texts)
 
 
+async def test_summary_names_the_country(context, patient):
+    assert "<td>India</td>" in read_summary(await download_archive(context, patient))
+
+
 async def test_summary_shows_false_and_zero_as_answers(context, patient):
     await publish_questions(
         context,

@@ -14,7 +14,7 @@ function pressButton(name: string | RegExp) {
 }
 
 describe('Settings', () => {
-  test('a patient sees their care team, and a place that is not filled yet', async () => {
+  test('a patient sees their care team, including an unassigned role', async () => {
     stubCurrentPatient({ coordinator: null });
 
     await renderWithProviders(<SettingsScreen />);

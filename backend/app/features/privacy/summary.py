@@ -2,6 +2,8 @@
 
 from collections.abc import Mapping
 from datetime import date, datetime
+from functools import cache
+from importlib.resources import files
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -14,6 +16,17 @@ from app.features.intake.definition import IntakeQuestion, QuestionType
 from app.features.intake.models import AnswerValue
 from app.features.intake.service import load_intake
 from app.features.privacy.export_data import JsonObject
+
+
+@cache
+def load_country_names() -> dict[str, str]:
+    """Return the names by ISO 3166-1 code, from the table in the time zone database."""
+    lines = files("tzdata.zoneinfo").joinpath("iso3166.tab").read_text("utf-8").splitlines()
+    return dict(line.split("\t") for line in lines if not line.startswith("#"))
+
+
+def format_country(code: str) -> str:
+    return load_country_names().get(code, code)
 
 
 def format_answer(question: IntakeQuestion, value: AnswerValue) -> str:
@@ -53,6 +66,7 @@ async def load_summary_values(transaction: Transaction, patient_id: UUID) -> dic
         "patient": patient,
         "intake": intake,
         "answers_by_section": answers_by_section,
+        "format_country": format_country,
         "format_date": format_date,
         "format_instant": format_instant,
     }

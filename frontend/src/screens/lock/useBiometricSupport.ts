@@ -7,9 +7,10 @@ interface BiometricSupport {
   kind: 'face' | 'fingerprint';
 }
 
-export const BIOMETRIC_ICONS = { face: 'face-recognition', fingerprint: 'fingerprint' } as const;
+// The `face-recognition` icon looks like a baby's face at this size.
+export const BIOMETRIC_ICONS = { face: 'line-scan', fingerprint: 'fingerprint' } as const;
 
-/** Undefined until known. Read again on each return, since enrolment changes in the system settings. */
+/** Undefined until known. Each return to the app reads it again, as enrolment can change. */
 export function useBiometricSupport(): BiometricSupport | undefined {
   const { biometrics } = useAdapters();
   const isActive = useAppState() === 'active';

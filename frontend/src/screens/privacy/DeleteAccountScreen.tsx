@@ -4,6 +4,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { Text } from '../../components/Text';
 import { useDeletionQuery } from '../../shared/hooks/privacy';
 import { DeletionConsequences } from './DeletionConsequences';
 import { DeletionForm } from './DeletionForm';
@@ -29,7 +30,11 @@ export function DeleteAccountScreen() {
       <QueryBoundary query={query}>
         {(deletion) => (
           <>
-            {isPending && <PendingDeletionCard purgeAt={deletion.purgeAt} />}
+            {isPending ? (
+              <PendingDeletionCard purgeAt={deletion.purgeAt} />
+            ) : (
+              <Text color="textMuted">{t('privacy.deletion.intro')}</Text>
+            )}
             <DeletionConsequences deletion={deletion} />
             {!isPending && <DeletionForm />}
           </>

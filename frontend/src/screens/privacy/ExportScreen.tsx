@@ -26,10 +26,7 @@ export function ExportScreen() {
         {(latestExport) => (
           <>
             <ExportStatusCard latestExport={latestExport} />
-            <SettingsSection
-              title={t('privacy.export.contentsTitle')}
-              footnote={t('privacy.export.warning')}
-            >
+            <SettingsSection title={t('privacy.export.contentsTitle')}>
               {CONTENTS.map(({ key, icon }) => (
                 <ListRow
                   key={key}

@@ -36,6 +36,7 @@ export function ExportStatusCard({ latestExport }: { latestExport: Export | null
           })}
         />
         <DownloadButtons url={downloadUrl} requestedAt={requestedAt} />
+        <Banner icon="shield-lock-outline" message={t('privacy.export.warning')} />
         <ReplaceExportButton />
       </Card>
     );

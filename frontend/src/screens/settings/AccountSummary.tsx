@@ -25,8 +25,8 @@ export function AccountSummary({ user }: { user: Schemas['CurrentUserResponse'] 
   return (
     <>
       <Card {...editProps}>
-        <Row gap="lg">
-          <Avatar name={user.fullName} size="large" />
+        <Row gap="md">
+          <Avatar name={user.fullName} />
           <Stack fill gap="xs">
             <Text variant="heading">{user.fullName}</Text>
             <Text variant="label" color="textMuted">

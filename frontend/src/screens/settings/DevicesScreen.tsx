@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { Row } from '../../components/Stack';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
@@ -14,6 +15,7 @@ import type { Schemas } from '../../shared/api/types';
 import { formatDateTime } from '../../shared/format/dateTime';
 import { useDevicesQuery, useSignOutDeviceMutation } from '../../shared/hooks/settings';
 import { i18n } from '../../shared/i18n';
+import { createStyles } from '../../shared/theme';
 
 type Device = Schemas['DeviceResponse'];
 
@@ -54,15 +56,15 @@ export function DevicesScreen() {
 /** The current device signs out from Settings, which also wipes it. */
 function DeviceRow({ device, onSignOut }: { device: Device; onSignOut: () => void }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const name = getDeviceName(device);
   const time = formatDateTime(device.signedInAt);
   return (
-    <ListRow
-      icon="cellphone"
-      title={name}
-      subtitle={t('settings.devices.signedIn', { time })}
-      trailing={
-        !device.isCurrent && (
+    <ListRow icon="cellphone" title={name} subtitle={t('settings.devices.signedIn', { time })}>
+      <Row style={styles.status}>
+        {device.isCurrent ? (
+          <StatusBadge tone="success" label={t('settings.devices.current')} />
+        ) : (
           <Button
             variant="secondary"
             size="small"
@@ -70,10 +72,8 @@ function DeviceRow({ device, onSignOut }: { device: Device; onSignOut: () => voi
             aria-label={t('settings.devices.signOutLabel', { name, time })}
             onPress={onSignOut}
           />
-        )
-      }
-    >
-      {device.isCurrent && <StatusBadge tone="success" label={t('settings.devices.current')} />}
+        )}
+      </Row>
     </ListRow>
   );
 }
@@ -101,3 +101,5 @@ function SignOutDeviceDialog({ device, onClose }: { device: Device; onClose: () 
     />
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({ status: { paddingTop: spacing.xs } }));

@@ -1,8 +1,8 @@
 export const lock = {
   title: 'Anara is locked',
   message: {
-    face: 'Use face recognition to carry on where you left off.',
-    fingerprint: 'Use your fingerprint to carry on where you left off.',
+    face: 'Use face recognition to carry on.',
+    fingerprint: 'Use your fingerprint to carry on.',
   },
   prompt: 'Unlock Anara',
   unlock: 'Unlock',

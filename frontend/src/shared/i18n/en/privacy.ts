@@ -3,7 +3,7 @@ export const privacy = {
     title: 'Access history',
     subtitle: 'See who has opened your record',
     intro:
-      'Only you and your assigned care team can open your record. Every visit is listed here, and so is every refused attempt.',
+      'Only you and your assigned care team can open your record. Every access is listed here, and so is every refused attempt.',
     emptyTitle: 'Nothing here yet',
     emptyMessage: 'Each time someone opens or changes your record, it will appear here.',
     actors: { self: 'You', other_patient: 'Another patient’s account', system: 'Anara' },
@@ -124,11 +124,12 @@ export const privacy = {
   deletion: {
     title: 'Delete my account',
     subtitle: 'With 30 days to change your mind',
+    intro: 'Please read this before you decide. You’ll have 30 days to change your mind.',
     appointmentsTitle: 'Upcoming appointments',
     appointmentsNote: 'Any still to come on {{date}} will be cancelled.',
     invoicesTitle: 'Unpaid invoices',
     invoicesNote: 'Deleting your account doesn’t cancel what you owe the clinic.',
-    invoiceDetails: '{{number}} · due {{date}}',
+    invoiceDetails: 'Due {{date}} · {{number}}',
     exportTitle: 'Export your data first',
     exportMessage: 'Keep a copy for yourself or another doctor',
     consequencesTitle: 'What happens',
