@@ -135,3 +135,32 @@ test('a long thread opens at its end and loads earlier messages on scroll', asyn
   await sendMessage(page, 'Latest');
   await expect(getMessage(page, 'Latest')).toBeInViewport();
 });
+
+test('scrolling back shows a second reader on an old message', async ({
+  careTeam,
+  coordinatorApi,
+  doctorApi,
+  patientApi,
+  openApp,
+}) => {
+  const { patient } = careTeam;
+  const messagesPath = `/patients/${patient.id}/messages`;
+  for (let index = 0; index < 25; index += 1)
+    await postMessage(patientApi, patient.id, `Note ${index}`);
+  const { items } = await (await patientApi.get(messagesPath)).json();
+  const data = { sentAt: items[0].sentAt };
+  await expect(await doctorApi.post(`${messagesPath}/read`, { data })).toBeOK();
+  const page = await openApp(patient.email);
+  await openMessagesTab(page);
+  await getMessage(page, 'Note 24').hover();
+  await expect(await coordinatorApi.post(`${messagesPath}/read`, { data })).toBeOK();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -5_000);
+    await expect(getMessage(page, 'Note 0')).toBeInViewport({ timeout: 1_000 });
+  }).toPass();
+  const oldestRow = getMessage(page, 'Note 0').locator('../..');
+  await oldestRow.getByRole('button', { name: /Show details/ }).click();
+
+  await expect(page.getByRole('dialog').getByText(/^Read /)).toHaveCount(2);
+});

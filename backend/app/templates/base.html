@@ -33,9 +33,19 @@
       .card > :last-child { margin-bottom: 0; }
       .notice { margin: 0 0 12px; padding: 12px 16px; border-radius: 14px; background: var(--danger-soft); color: var(--danger); }
       .notice.success { background: var(--success-soft); color: var(--success); }
+      article h2 + p { margin-top: -4px; }
       .preformatted { white-space: pre-line; }
       details + details { border-top: 1px solid var(--border); }
-      summary { padding: 12px 0; font-weight: 600; cursor: pointer; }
+      .card.questions { padding-block: 4px; }
+      summary { display: flex; align-items: center; justify-content: space-between; gap: 16px; padding: 14px 4px 14px 0; font-weight: 600; cursor: pointer; }
+      summary::-webkit-details-marker { display: none; }
+      summary::after { content: ""; flex: none; width: 7px; height: 7px; border: solid var(--muted); border-width: 0 2px 2px 0; transform: translateY(-2px) rotate(45deg); }
+      details[open] summary::after { transform: translateY(2px) rotate(-135deg); }
+      nav { display: flex; flex-wrap: wrap; justify-content: center; }
+      nav a { padding: 12px 16px; font-size: 14px; font-weight: 600; text-decoration: none; }
+      :focus-visible { outline: 2px solid var(--primary); }
+      a:active, button:active, summary:active { opacity: 0.7; }
+      textarea { resize: vertical; }
       details p { margin: 0 0 12px; color: var(--muted); }
       label { display: block; margin: 12px 0 4px; font-size: 14px; font-weight: 600; }
       input, textarea { width: 100%; padding: 14px; border: 1px solid var(--input-border); border-radius: 14px; background: var(--surface); color: inherit; font: inherit; }

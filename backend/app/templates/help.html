@@ -7,10 +7,10 @@
 </p>
 
 <h2>Common questions</h2>
-<div class="card">
+<div class="card questions">
   <details>
     <summary>My sign-in code has not arrived</summary>
-    <p>Check your spam folder and the spelling of your address, then ask for a new code. Only the newest code works, for 10 minutes.</p>
+    <p>Check your junk folder and the spelling of your address, then ask for a new code. Only the newest code works, for 10 minutes.</p>
   </details>
   <details>
     <summary>The app says “too many attempts”</summary>
@@ -58,5 +58,8 @@
   <textarea id="message" name="message" rows="5" maxlength="{{ max_length }}" required>{{ message }}</textarea>
   <button>Send message</button>
 </form>
-<p class="muted"><a href="terms">Terms of use</a> · <a href="privacy">Privacy notice</a></p>
+<nav>
+  <a href="terms">Terms of use</a>
+  <a href="privacy">Privacy notice</a>
+</nav>
 {% endblock %}

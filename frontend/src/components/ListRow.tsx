@@ -16,7 +16,7 @@ interface ListRowProps {
   icon?: IconName;
   /** Colours the icon tile; `danger` also colours the title. */
   tone?: Tone;
-  /** Replaces the icon tile, for example with an `Avatar`. */
+  /** Replaces the icon tile, for example with an `Avatar`. Both are left out at a large text size. */
   leading?: ReactNode;
   /** A badge or a button. It moves under the subtitle at a large text size. */
   trailing?: ReactNode;
@@ -51,8 +51,8 @@ export function ListRow({
   const isLargeText = useIsLargeText();
   const content = (
     <>
-      {/* Large text needs the tile's width, or its words would break. */}
-      {icon ? !isLargeText && <IconTile icon={icon} tone={tone} /> : leading}
+      {/* Large text needs this width, or its words would break. */}
+      {!isLargeText && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
       <View style={styles.text}>
         <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}

@@ -1,7 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { use, type ReactNode } from 'react';
+import { use, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { getErrorMessage, isForbiddenError, isOfflineError } from '../shared/api/errors';
 import { EmptyState } from './EmptyState';
 import { Spinner } from './Spinner';
@@ -26,7 +27,7 @@ export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data
   if (fetchStatus === 'fetching') return <Spinner />;
   if (fetchStatus === 'paused' || isOfflineError(error)) {
     return (
-      <EmptyState
+      <ScrollableState
         illustration="offline"
         title={t('common.offline.title')}
         message={t('common.offline.message')}
@@ -36,7 +37,7 @@ export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data
   }
   if (!error) return <Spinner />;
   return (
-    <EmptyState
+    <ScrollableState
       illustration="error"
       title={t('common.loadError.title')}
       message={getErrorMessage(error)}
@@ -49,7 +50,7 @@ function NoAccessState() {
   const { t } = useTranslation();
   const navigation = use(NavigationContext);
   return (
-    <EmptyState
+    <ScrollableState
       illustration="lock"
       title={t('common.noAccess.title')}
       message={t('common.noAccess.message')}
@@ -61,3 +62,18 @@ function NoAccessState() {
     />
   );
 }
+
+/** Scrolls by itself, because it may replace a list on a screen that does not scroll. */
+function ScrollableState(props: ComponentProps<typeof EmptyState>) {
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      <EmptyState {...props} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -60,7 +60,7 @@ const useStyles = createStyles(({ borderWidths, colors, radii, sizes, spacing })
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xxs,
+    paddingHorizontal: spacing.xs,
   },
   circle: {
     width: '100%',

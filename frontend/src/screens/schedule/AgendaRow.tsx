@@ -51,7 +51,7 @@ export function AgendaRow({ slot, onEdit }: { slot: ScheduleSlot; onEdit?: () =>
 
   return (
     <ListRow
-      leading={!isLargeText && times}
+      leading={times}
       title={appointment?.patientName ?? t(`schedule.agenda.states.${state}`)}
       subtitle={t('schedule.agenda.details', {
         mode: t(`appointments.modes.${mode}`),
