@@ -62,7 +62,7 @@ export function createSession(email: string): Promise<DevSession> {
   return requestDevRoute('/sessions', { email });
 }
 
-export function getLatestEmail(to: string): Promise<{ subject: string; text: string }> {
+function getLatestEmail(to: string): Promise<{ subject: string; text: string }> {
   return requestDevRoute(`/mailbox/latest?${new URLSearchParams({ to })}`);
 }
 
