@@ -29,6 +29,7 @@ export const common = {
   sos: { text: 'SOS', label: 'SOS, emergency help' },
   loading: 'Loading',
   pageUnavailable: 'We couldn’t open that page. Please try again.',
+  settingsUnavailable: 'We couldn’t open your phone’s settings. Please open them yourself.',
   offline: {
     banner: 'You’re offline. Showing what was last saved.',
     actionReason: 'You need a connection for this.',

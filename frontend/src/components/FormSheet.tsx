@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import { ErrorBanner } from './ErrorBanner';
+
+interface FormSheetProps {
+  title: string;
+  subtitle?: string;
+  /** Defaults to "Save". */
+  submitLabel?: string;
+  destructive?: boolean;
+  isDirty: boolean;
+  mutation: { isPending: boolean; error: unknown };
+  onSubmit: () => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A sheet whose form is sent by `mutation`. Mount it only while it is open. */
+export function FormSheet({
+  submitLabel,
+  destructive,
+  mutation,
+  onSubmit,
+  ...sheetProps
+}: FormSheetProps) {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      <ErrorBanner error={mutation.error} />
+      <Button
+        requiresConnection
+        variant={destructive ? 'danger' : 'primary'}
+        label={submitLabel ?? t('common.actions.save')}
+        busy={mutation.isPending}
+        onPress={onSubmit}
+      />
+    </>
+  );
+  return <BottomSheet visible busy={mutation.isPending} footer={footer} {...sheetProps} />;
+}
