@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DeleteRow } from '../../components/DeleteRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { showToast } from '../../components/Toast';
 import { useDocument } from '../../shared/hooks/documents';
 import { useRouteParams } from '../../shared/navigation';
 import { useSession } from '../../shared/stores/session';
@@ -18,7 +17,6 @@ export function DocumentScreen() {
   const { userId } = useSession();
   const { query, deletion } = useDocument(useRouteParams<'Document'>().documentId);
   const [isEditing, setIsEditing] = useState(false);
-  const [isDeleting, setIsDeleting] = useState(false);
   const document = query.data;
 
   if (!document) {
@@ -29,11 +27,6 @@ export function DocumentScreen() {
     );
   }
 
-  function finishDeletion() {
-    showToast(t('documents.deletion.done'));
-    navigation.goBack();
-  }
-
   return (
     <>
       <DocumentViewer
@@ -41,24 +34,14 @@ export function DocumentScreen() {
         onEdit={document.uploaderId === userId ? () => setIsEditing(true) : undefined}
       />
       {isEditing && (
-        <EditDocumentSheet
-          document={document}
-          onDelete={() => setIsDeleting(true)}
-          onClose={() => setIsEditing(false)}
-        />
+        <EditDocumentSheet document={document} onClose={() => setIsEditing(false)}>
+          <DeleteRow
+            text={t('documents.deletion', { returnObjects: true })}
+            mutation={deletion}
+            onDeleted={navigation.goBack}
+          />
+        </EditDocumentSheet>
       )}
-      <ConfirmDialog
-        destructive
-        requiresConnection
-        visible={isDeleting}
-        title={t('documents.deletion.title')}
-        message={t('documents.deletion.message')}
-        confirmLabel={t('common.actions.delete')}
-        busy={deletion.isPending}
-        error={deletion.error}
-        onConfirm={() => deletion.mutate(document, { onSuccess: finishDeletion })}
-        onCancel={() => setIsDeleting(false)}
-      />
     </>
   );
 }

@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
-import { ErrorBanner } from '../../components/ErrorBanner';
+import { FormSheet } from '../../components/FormSheet';
 import { showToast } from '../../components/Toast';
 import { useEditDocumentMutation, type PatientDocument } from '../../shared/hooks/documents';
 import { StaffFormIdentity } from '../records/StaffFormIdentity';
@@ -12,11 +11,12 @@ import { documentSchema, type DocumentValues } from './documentForm';
 
 interface EditDocumentSheetProps {
   document: PatientDocument;
-  onDelete: () => void;
   onClose: () => void;
+  /** Shown under the fields. */
+  children: ReactNode;
 }
 
-export function EditDocumentSheet({ document, onDelete, onClose }: EditDocumentSheetProps) {
+export function EditDocumentSheet({ document, onClose, children }: EditDocumentSheetProps) {
   const { t } = useTranslation();
   const edit = useEditDocumentMutation(document);
   const { control, handleSubmit, formState } = useForm<DocumentValues>({
@@ -30,32 +30,16 @@ export function EditDocumentSheet({ document, onDelete, onClose }: EditDocumentS
   }
 
   return (
-    <BottomSheet
-      visible
-      isDirty={formState.isDirty}
-      busy={edit.isPending}
+    <FormSheet
       title={t('documents.form.editTitle')}
+      isDirty={formState.isDirty}
+      mutation={edit}
+      onSubmit={handleSubmit((values) => edit.mutate(values, { onSuccess: finishEdit }))}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorBanner error={edit.error} />
-          <Button
-            requiresConnection
-            label={t('common.actions.save')}
-            busy={edit.isPending}
-            onPress={handleSubmit((values) => edit.mutate(values, { onSuccess: finishEdit }))}
-          />
-        </>
-      }
     >
       <StaffFormIdentity patientId={document.patientId} />
       <DocumentFields control={control} />
-      <Button
-        variant="dangerSoft"
-        icon="trash-can-outline"
-        label={t('documents.deletion.action')}
-        onPress={onDelete}
-      />
-    </BottomSheet>
+      {children}
+    </FormSheet>
   );
 }

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { BottomSheet } from '../../components/BottomSheet';
 import { ListRow } from '../../components/ListRow';
-import { showToast } from '../../components/Toast';
-import { useAdapters } from '../../shared/adapters';
+import { useOpenSystemSettings } from '../../shared/hooks/useOpenSystemSettings';
 
 const SOURCES = [
   { source: 'camera', icon: 'camera-outline' },
@@ -53,13 +52,7 @@ export function SourceSheet({ title, problem, busy, onSelect, onClose }: SourceS
 
 function ProblemBanner({ problem }: { problem: SourceProblem }) {
   const { t } = useTranslation();
-  const { system } = useAdapters();
-
-  function openSettings() {
-    system
-      .openSettings()
-      .catch(() => showToast(t('documents.source.settingsUnavailable'), 'error'));
-  }
+  const openSettings = useOpenSystemSettings();
 
   if (problem === 'cameraDenied' || problem === 'libraryDenied') {
     return (

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
-import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { getErrorCodeMessage } from '../../shared/api/errors';
 import { useDeleteDocumentMutation, type PatientDocument } from '../../shared/hooks/documents';
@@ -31,28 +30,27 @@ export function UploadRow({ upload }: { upload: OutboxItem<UnsentUpload> }) {
   const canRetry = hasFailed && !FILE_ERROR_CODES.includes(errorCode ?? '');
 
   return (
-    <View>
-      <ListRow
-        leading={<Thumbnail mimeType={payload.file.mimeType} />}
-        title={title}
-        subtitle={isAttachment ? t('documents.upload.attachment') : undefined}
-      >
-        <UploadStatus upload={upload} />
-      </ListRow>
-      <Row wrap justify="flex-end" style={styles.actions}>
-        {!isAttachment && <RemoveButton title={title} onConfirm={() => uploadOutbox.discard(id)} />}
-        {canRetry && (
-          <Button
-            size="small"
-            variant="secondary"
-            icon="refresh"
-            label={t('documents.upload.retry')}
-            aria-label={t('documents.upload.retryLabel', { title })}
-            onPress={() => void uploadOutbox.retry(id)}
-          />
-        )}
-      </Row>
-    </View>
+    <ListRow
+      leading={<Thumbnail mimeType={payload.file.mimeType} />}
+      title={title}
+      subtitle={isAttachment ? t('documents.upload.attachment') : undefined}
+      accessory={
+        !isAttachment && <RemoveButton title={title} onConfirm={() => uploadOutbox.discard(id)} />
+      }
+    >
+      <UploadStatus upload={upload} />
+      {canRetry && (
+        <Button
+          size="small"
+          variant="secondary"
+          icon="refresh"
+          label={t('documents.upload.retry')}
+          aria-label={t('documents.upload.retryLabel', { title })}
+          onPress={() => void uploadOutbox.retry(id)}
+          style={styles.retry}
+        />
+      )}
+    </ListRow>
   );
 }
 
@@ -88,25 +86,22 @@ function UploadStatus({ upload }: { upload: OutboxItem<UnsentUpload> }) {
 /** A row that the server holds without its file, and that this phone cannot resume. */
 export function UnfinishedDocumentRow({ document }: { document: PatientDocument }) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const deletion = useDeleteDocumentMutation();
+  const deletion = useDeleteDocumentMutation(document);
   const status = document.status === 'failed' ? 'unfinished' : 'pending';
   return (
-    <View>
-      <ListRow
-        leading={<Thumbnail mimeType={document.mimeType} />}
-        title={document.title}
-        subtitle={t(`documents.upload.${status}`)}
-      />
-      <Row justify="flex-end" style={styles.actions}>
+    <ListRow
+      leading={<Thumbnail mimeType={document.mimeType} />}
+      title={document.title}
+      subtitle={t(`documents.upload.${status}`)}
+      accessory={
         <RemoveButton
           title={document.title}
           busy={deletion.isPending || deletion.isSuccess}
           error={deletion.error}
-          onConfirm={() => deletion.mutate(document)}
+          onConfirm={() => deletion.mutate()}
         />
-      </Row>
-    </View>
+      }
+    />
   );
 }
 
@@ -123,10 +118,9 @@ function RemoveButton({ title, ...dialogProps }: RemoveButtonProps) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Button
-        variant="text"
-        label={t('documents.upload.remove')}
-        aria-label={t('documents.upload.removeLabel', { title })}
+      <IconButton
+        icon="close"
+        label={t('documents.upload.removeLabel', { title })}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
@@ -143,5 +137,5 @@ function RemoveButton({ title, ...dialogProps }: RemoveButtonProps) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  actions: { marginTop: -spacing.sm, paddingBottom: spacing.sm },
+  retry: { alignSelf: 'flex-start', marginTop: spacing.xs },
 }));

@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import {
+  cacheListedResult,
   useHormoneResultsQuery,
   type HormoneResult,
   type Marker,
@@ -34,6 +35,11 @@ export function HormoneHistory({ patientId, marker, onMarkerChange, onAdd }: Hor
   const [chosenAmhUnit, setChosenAmhUnit] = useState<Unit>();
   const [selectedId, setSelectedId] = useState<string>();
 
+  function openResult(result: HormoneResult) {
+    cacheListedResult(result);
+    navigation.navigate('HormoneResult', { resultId: result.id });
+  }
+
   function renderHistory(allResults: HormoneResult[]) {
     const markerResults = allResults.filter((result) => result.marker === marker);
     const results = markerResults.filter((result) => !result.removedAt);
@@ -54,7 +60,7 @@ export function HormoneHistory({ patientId, marker, onMarkerChange, onAdd }: Hor
             subtitle={formatResultOrigin(result)}
             trailing={<ResultBadge result={result} />}
             hasChevron
-            onPress={() => navigation.navigate('HormoneResult', { resultId: result.id })}
+            onPress={() => openResult(result)}
           />
         )}
         onRefresh={query.refetch}

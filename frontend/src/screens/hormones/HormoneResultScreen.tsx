@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DeleteRow } from '../../components/DeleteRow';
+import { ListRow } from '../../components/ListRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
+import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { showToast } from '../../components/Toast';
-import { useHormoneResult, type HormoneResult } from '../../shared/hooks/hormones';
+import { useHormoneResult } from '../../shared/hooks/hormones';
 import { useRouteParams } from '../../shared/navigation';
 import { useSession } from '../../shared/stores/session';
 import { HormoneResultSheet } from './HormoneResultSheet';
@@ -20,78 +21,65 @@ export function HormoneResultScreen() {
   const navigation = useNavigation();
   const { role } = useSession();
   const { query, deletion } = useHormoneResult(useRouteParams<'HormoneResult'>().resultId);
-  const [overlay, setOverlay] = useState<'edit' | 'delete' | 'remove' | null>(null);
-  const closeOverlay = () => setOverlay(null);
+  const [openSheet, setOpenSheet] = useState<'edit' | 'remove' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
 
-  function finishDeletion() {
-    showToast(t('hormones.deletion.done'));
-    navigation.goBack();
-  }
+  const currentResult = query.data?.removedAt ? undefined : query.data;
+  const isUnverified = currentResult !== undefined && !currentResult.verifiedBy;
+  const isEditable = isUnverified && role === 'patient';
 
-  function renderActions(result: HormoneResult) {
-    if (result.removedAt) return null;
-    if (role === 'doctor') {
-      return (
-        <>
-          {!result.verifiedBy && <VerifyButton result={result} />}
-          <Button
-            variant="dangerSoft"
-            label={t('hormones.removal.action')}
-            onPress={() => setOverlay('remove')}
-          />
-        </>
-      );
-    }
-    if (role !== 'patient' || result.verifiedBy) return null;
+  function renderFooter() {
+    if (isUnverified && role === 'doctor') return <VerifyButton result={currentResult} />;
+    if (!isEditable) return null;
     return (
-      <>
-        <Button
-          variant="secondary"
-          icon="pencil-outline"
-          label={t('common.actions.edit')}
-          onPress={() => setOverlay('edit')}
-        />
-        <Button
-          variant="dangerSoft"
-          icon="trash-can-outline"
-          label={t('common.actions.delete')}
-          onPress={() => setOverlay('delete')}
-        />
-      </>
+      <Button
+        requiresConnection
+        icon="pencil-outline"
+        label={t('hormones.form.editTitle')}
+        onPress={() => setOpenSheet('edit')}
+      />
     );
   }
 
   return (
     <Screen
       header={<ScreenHeader variant="back" title={t('hormones.detail.title')} />}
+      footer={renderFooter()}
       onRefresh={query.refetch}
     >
       <QueryBoundary query={query}>
         {(result) => (
           <>
             <ResultDetails result={result} />
-            {renderActions(result)}
-            {overlay === 'edit' && (
+            {isEditable && (
+              <RowGroup>
+                <DeleteRow
+                  text={t('hormones.deletion', { returnObjects: true })}
+                  mutation={deletion}
+                  onDeleted={navigation.goBack}
+                />
+              </RowGroup>
+            )}
+            {currentResult && role === 'doctor' && (
+              <RowGroup>
+                <ListRow
+                  icon="cancel"
+                  tone="danger"
+                  title={t('hormones.removal.action')}
+                  hasChevron={false}
+                  onPress={() => setOpenSheet('remove')}
+                />
+              </RowGroup>
+            )}
+            {openSheet === 'edit' && (
               <HormoneResultSheet
                 patientId={result.patientId}
                 marker={result.marker}
                 result={result}
-                onClose={closeOverlay}
+                onClose={closeSheet}
               />
             )}
-            {overlay === 'remove' && <RemoveResultSheet result={result} onClose={closeOverlay} />}
-            <ConfirmDialog
-              destructive
-              requiresConnection
-              visible={overlay === 'delete'}
-              title={t('hormones.deletion.title')}
-              message={t('hormones.deletion.message')}
-              confirmLabel={t('common.actions.delete')}
-              busy={deletion.isPending}
-              error={deletion.error}
-              onConfirm={() => deletion.mutate(result, { onSuccess: finishDeletion })}
-              onCancel={closeOverlay}
-            />
+            {openSheet === 'remove' && <RemoveResultSheet result={result} onClose={closeSheet} />}
           </>
         )}
       </QueryBoundary>

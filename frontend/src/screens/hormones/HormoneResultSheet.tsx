@@ -3,16 +3,14 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
-import { ErrorBanner } from '../../components/ErrorBanner';
 import {
   FormChipGroup,
   FormDateField,
   FormSelectField,
   FormTextField,
 } from '../../components/FormFields';
+import { FormSheet } from '../../components/FormSheet';
 import { showToast } from '../../components/Toast';
 import { formatDate, getDateKey } from '../../shared/format/dateTime';
 import { useDocumentsQuery } from '../../shared/hooks/documents';
@@ -70,24 +68,13 @@ export function HormoneResultSheet(props: HormoneResultSheetProps) {
   }
 
   return (
-    <BottomSheet
-      visible
-      isDirty={formState.isDirty}
-      busy={save.isPending}
+    <FormSheet
       title={t(result ? 'hormones.form.editTitle' : 'records.add.hormones')}
       subtitle={t(isPatient ? 'hormones.form.patientNotice' : 'hormones.form.doctorNotice')}
+      isDirty={formState.isDirty}
+      mutation={save}
+      onSubmit={handleSubmit((body) => save.mutate(body, { onSuccess: finishSave }))}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorBanner error={save.error} />
-          <Button
-            requiresConnection
-            label={t('common.actions.save')}
-            busy={save.isPending}
-            onPress={handleSubmit((body) => save.mutate(body, { onSuccess: finishSave }))}
-          />
-        </>
-      }
     >
       <StaffFormIdentity patientId={patientId} />
       <ChipGroup
@@ -117,12 +104,6 @@ export function HormoneResultSheet(props: HormoneResultSheetProps) {
           options={UNITS[marker].map((value) => ({ value, label: value }))}
         />
       )}
-      <FormDateField
-        control={control}
-        name="takenOn"
-        label={t('hormones.form.date')}
-        maximumDate={getDateKey()}
-      />
       <FormChipGroup
         control={control}
         name="comparator"
@@ -132,6 +113,12 @@ export function HormoneResultSheet(props: HormoneResultSheetProps) {
           label: t(`hormones.form.comparators.${value}`),
         }))}
       />
+      <FormDateField
+        control={control}
+        name="takenOn"
+        label={t('hormones.form.date')}
+        maximumDate={getDateKey()}
+      />
       {reportOptions.length > 0 && (
         <FormSelectField
           control={control}
@@ -140,7 +127,7 @@ export function HormoneResultSheet(props: HormoneResultSheetProps) {
           options={[{ value: '', label: t('hormones.form.noDocument') }, ...reportOptions]}
         />
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }
 

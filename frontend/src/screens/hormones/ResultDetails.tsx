@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
@@ -33,16 +34,18 @@ export function ResultDetails({ result }: { result: HormoneResult }) {
         />
       )}
       <Card>
-        <Row wrap justify="space-between">
-          <Text role="heading" variant="heading">
-            {marker}
-          </Text>
+        <Row wrap align="flex-start" justify="space-between">
+          <Stack gap="xxs" style={styles.name}>
+            <Text role="heading" variant="heading">
+              {marker}
+            </Text>
+            <Text variant="label" color="textMuted">
+              {t(`hormones.markers.${marker}`)}
+            </Text>
+          </Stack>
           <ResultBadge result={result} />
         </Row>
         <Stack gap="xxs">
-          <Text variant="label" color="textMuted">
-            {t(`hormones.markers.${marker}`)}
-          </Text>
           <ResultValue result={result} />
           {marker === 'AMH' && (
             <Text variant="label" color="textMuted">
@@ -81,3 +84,5 @@ export function ResultDetails({ result }: { result: HormoneResult }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ name: { flexGrow: 1, flexBasis: '50%' } });

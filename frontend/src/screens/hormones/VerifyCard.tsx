@@ -25,7 +25,7 @@ export function VerifyCard({ result }: { result: HormoneResult }) {
     <Card>
       <Touchable onPress={openResult}>
         <Row wrap justify="space-between">
-          <Stack gap="xxs">
+          <Stack gap="xxs" style={styles.summary}>
             <Text variant="bodyStrong">{`${result.marker} ${formatResult(result)}`}</Text>
             <Text variant="label" color="textMuted">
               {formatResultOrigin(result)}
@@ -34,7 +34,7 @@ export function VerifyCard({ result }: { result: HormoneResult }) {
           <ResultBadge result={result} />
         </Row>
       </Touchable>
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <Button
           size="small"
           variant="secondary"
@@ -48,4 +48,8 @@ export function VerifyCard({ result }: { result: HormoneResult }) {
   );
 }
 
-const useStyles = createStyles(() => ({ action: { flex: 1 } }));
+const useStyles = createStyles(() => ({
+  summary: { maxWidth: '100%' },
+  // The buttons share a line until their labels no longer fit on it.
+  action: { flexGrow: 1, minWidth: '45%' },
+}));

@@ -34,7 +34,7 @@ const DATE_FORMATS = {
   day: ['D'],
   month: ['MMM'],
   monthYear: ['MMMM YYYY'],
-  monthYearShort: ['MMM YY'],
+  monthYearShort: ['MMM YYYY'],
 } satisfies Record<string, [string, string?]>;
 
 function getDeviceTimeZone(): string {

@@ -2,10 +2,10 @@ import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useAdapters } from '../adapters';
 import { getApiUrl, getAuthorizationHeaders, sendRequest } from '../api/client';
-import { invalidatePatientQueries } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import type { Schemas } from '../api/types';
 import { uploadOutbox, type DocumentDraft } from '../offline/uploadOutbox';
+import { useDeletableRecord } from './records';
 import { usePagedQuery } from './usePagedQuery';
 import { usePatientMutation } from './usePatientMutation';
 
@@ -36,30 +36,30 @@ export function useDocumentsQuery(patientId: string, category?: DocumentCategory
   });
 }
 
-export function useDeleteDocumentMutation() {
-  return useMutation({
-    mutationFn: ({ id }: PatientDocument) =>
-      sendRequest('delete', '/documents/{documentId}', { path: { documentId: id } }),
-    onSettled: (_result, _error, { patientId }) => void invalidatePatientQueries(patientId),
-  });
+function deleteDocument(documentId: string) {
+  return sendRequest('delete', '/documents/{documentId}', { path: { documentId } });
 }
 
-/** Fetching stops with the deletion, because a deleted id is audited as a refused request. */
+export function useDeleteDocumentMutation({ id, patientId }: PatientDocument) {
+  return usePatientMutation(patientId, () => deleteDocument(id));
+}
+
 export function useDocument(documentId: string) {
-  const deletion = useDeleteDocumentMutation();
-  const query = useQuery({
-    queryKey: queryKeys.record('document', documentId),
-    queryFn: ({ signal }) =>
-      sendRequest('get', '/documents/{documentId}/metadata', { path: { documentId }, signal }),
-    enabled: deletion.isIdle || deletion.isError,
-  });
-  return { query, deletion };
+  return useDeletableRecord<PatientDocument>(
+    {
+      queryKey: queryKeys.record('document', documentId),
+      queryFn: ({ signal }) =>
+        sendRequest('get', '/documents/{documentId}/metadata', { path: { documentId }, signal }),
+    },
+    () => deleteDocument(documentId),
+  );
 }
 
-export function useThumbnailQuery({ id, patientId }: PatientDocument) {
+/** A scan has none: an ultrasound can be of a lost pregnancy, so it appears only when opened. */
+export function useThumbnailQuery({ id, patientId, category }: PatientDocument) {
   return useQuery({
     ...IMAGE_QUERY_OPTIONS,
-    queryKey: queryKeys.patient(patientId, 'document-thumbnail', id),
+    queryKey: queryKeys.patient(patientId, 'document-thumbnail', id, category),
     queryFn: ({ signal }) =>
       sendRequest('get', '/documents/{documentId}/thumbnail', {
         path: { documentId: id },
@@ -67,6 +67,7 @@ export function useThumbnailQuery({ id, patientId }: PatientDocument) {
         signal,
       }),
     gcTime: THUMBNAIL_CACHE_TIME_MS,
+    enabled: category !== 'scan',
   });
 }
 

@@ -1,8 +1,8 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { sendRequest } from '../api/client';
-import { invalidatePatientQueries } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import type { Schemas } from '../api/types';
+import { cacheListItem, useDeletableRecord } from './records';
 import { usePatientMutation } from './usePatientMutation';
 
 export type HormoneResult = Schemas['HormoneResultResponse'];
@@ -19,20 +19,23 @@ export function useHormoneResultsQuery(patientId: string) {
   });
 }
 
-/** Fetching stops with the deletion, because a deleted id is audited as a refused request. */
+function getResultQueryKey(resultId: string) {
+  return queryKeys.record('hormone-result', resultId);
+}
+
+export function cacheListedResult(result: HormoneResult): void {
+  cacheListItem(getResultQueryKey(result.id), result);
+}
+
 export function useHormoneResult(resultId: string) {
   const path = { resultId };
-  const deletion = useMutation({
-    mutationFn: (_result: HormoneResult) =>
-      sendRequest('delete', '/hormone-results/{resultId}', { path }),
-    onSettled: (_result, _error, { patientId }) => void invalidatePatientQueries(patientId),
-  });
-  const query = useQuery({
-    queryKey: queryKeys.record('hormone-result', resultId),
-    queryFn: ({ signal }) => sendRequest('get', '/hormone-results/{resultId}', { path, signal }),
-    enabled: deletion.isIdle || deletion.isError,
-  });
-  return { query, deletion };
+  return useDeletableRecord<HormoneResult>(
+    {
+      queryKey: getResultQueryKey(resultId),
+      queryFn: ({ signal }) => sendRequest('get', '/hormone-results/{resultId}', { path, signal }),
+    },
+    () => sendRequest('delete', '/hormone-results/{resultId}', { path }),
+  );
 }
 
 /** Adds a result with the client-made `resultId` when `isNew`, and otherwise replaces it. */
@@ -57,7 +60,10 @@ export function useVerifyHormoneResultMutation({ id, patientId, version }: Hormo
 }
 
 export function useRemoveHormoneResultMutation({ id, patientId }: HormoneResult) {
-  return usePatientMutation(patientId, (body: Schemas['HormoneRemoval']) =>
-    sendRequest('post', '/hormone-results/{resultId}/remove', { path: { resultId: id }, body }),
+  return usePatientMutation(patientId, (reason: string) =>
+    sendRequest('post', '/hormone-results/{resultId}/remove', {
+      path: { resultId: id },
+      body: { reason },
+    }),
   );
 }

@@ -3,7 +3,7 @@ export const documents = {
   categories: { report: 'Report', scan: 'Scan', lab: 'Lab result', other: 'Other' },
   filters: { all: 'All', report: 'Reports', scan: 'Scans', lab: 'Lab results', other: 'Other' },
   filterLabel: 'Show',
-  limits: 'PDF, JPEG, PNG or HEIC, up to 25 MB',
+  limits: 'PDF, JPEG, PNG or HEIC, up to 25\u00a0MB',
   new: 'New',
   offline: 'You’re offline. Anything you add will upload when you’re back online.',
   empty: {
@@ -22,7 +22,6 @@ export const documents = {
     libraryDeniedTitle: 'Anara can’t see your photos',
     libraryDenied: 'To choose a photo of a report, allow photo access in your phone’s settings.',
     openSettings: 'Open settings',
-    settingsUnavailable: 'We couldn’t open your settings. Please open them yourself.',
     unreadable: 'We couldn’t open that. Please try again, or choose another file.',
   },
   camera: {
@@ -53,7 +52,7 @@ export const documents = {
     sending: 'Uploading · {{percent}}%',
     progress: 'Uploading {{title}}',
     retrying: 'Couldn’t upload. We’ll keep trying.',
-    refused: 'Upload failed. {{reason}}',
+    refused: 'Not uploaded. {{reason}}',
     unfinished: 'This upload didn’t finish. Remove it and add the file again.',
     notSaved: 'This upload couldn’t be saved on your phone. Keep Anara open until it finishes.',
     retry: 'Retry',
