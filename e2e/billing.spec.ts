@@ -216,3 +216,16 @@ test('the coordinator resolves a payment that arrived after a void', async ({
   await expect(page.getByText('Paid after it was voided')).toBeHidden();
   await expect(patientPage.getByText('The clinic is checking a payment')).toBeHidden();
 });
+
+test('a listed invoice opens offline', async ({ careTeam, coordinatorApi, openApp }) => {
+  await issueInvoice(coordinatorApi, careTeam.patient.id);
+  const page = await openApp(careTeam.patient.email);
+  await page.getByRole('tab', { name: 'Billing' }).click();
+  const listItem = page.getByRole('button', { name: /INV-/ });
+  await expect(listItem).toBeVisible();
+  await page.context().setOffline(true);
+
+  await listItem.click();
+
+  await expect(page.getByText('Pelvic ultrasound')).toBeVisible();
+});

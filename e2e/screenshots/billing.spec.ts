@@ -83,9 +83,12 @@ test('long invoice, offline', async ({ careTeam, coordinatorApi, openApp }) => {
   ];
   await issueInvoice(coordinatorApi, careTeam.patient.id, { items, currency: 'INR' });
   const page = await openApp(careTeam.patient.email);
-  await openInvoice(page);
-  await expect(page.getByText('Issued on')).toBeVisible();
+  await page.getByRole('tab', { name: 'Billing' }).click();
+  await expect(page.getByText('Left to pay')).toBeVisible();
+  await captureScreen(page, 'billing-long-list');
+
   await page.context().setOffline(true);
+  await page.getByRole('button', { name: /INV-/ }).click();
   await expect(page.getByText('You need a connection for this.').last()).toBeVisible();
   await captureScreen(page, 'billing-long-offline');
 });

@@ -34,7 +34,7 @@ test('Home and the feed, mid-treatment', async ({ openApp }) => {
   await page.context().setOffline(false);
 
   await page.getByRole('button', { name: 'See all' }).click();
-  await captureWithText(page, 'View result', 'updates');
+  await captureWithText(page, 'We will monitor you', 'updates');
 });
 
 test('Home and the feed of a new patient', async ({ openApp }) => {

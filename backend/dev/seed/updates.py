@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from app.db.transaction import Transaction
 from app.features.accounts.models import UserAccount
+from app.features.appointments.announcements import CONFIRMED
 from app.features.appointments.models import AppointmentStatus
 from app.features.appointments.queries import fetch_upcoming_appointments
 from app.features.billing.models import Invoice, InvoiceStatus
@@ -87,8 +88,8 @@ async def seed_updates(transaction: Transaction, clinic: SampleClinic) -> None:
     )
     for author, age_hours, title, link_type, link_id in [
         (coordinator, 72, "You have a new invoice", LinkType.INVOICE, invoice_id),
-        (doctor, 24, "Appointment confirmed", LinkType.APPOINTMENT, appointment_id),
-        (doctor, 2, "Your AMH result is ready", LinkType.HORMONE_RESULT, result_id),
+        (doctor, 24, CONFIRMED.title, LinkType.APPOINTMENT, appointment_id),
+        (doctor, 2, "A new result is in your records", LinkType.HORMONE_RESULT, result_id),
     ]:
         add_entry(
             transaction, patient_id, author, age_hours, title, link_type=link_type, link_id=link_id

@@ -42,9 +42,9 @@ async function renderComposerAfterFailure() {
 test('an empty form names what is missing and sends nothing', async () => {
   const createPost = await renderComposer();
 
-  await submitForm('Add a title');
+  await submitForm('Add a title.');
 
-  expect(screen.getByText('Write the update')).toBeOnTheScreen();
+  expect(screen.getByText('Write the update.')).toBeOnTheScreen();
   expect(createPost).not.toHaveBeenCalled();
 });
 

@@ -67,7 +67,17 @@ test('nothing is marked read while the app is locked', async () => {
   expect(markRead).not.toHaveBeenCalled();
 });
 
-test('a linked entry opens its item', async () => {
+test('an event’s card opens its item', async () => {
+  const link = { type: 'invoice', id: RECORD_ID } as const;
+  stubFeed(createUpdate({ readAt: READ_AT, isPost: false, title: 'You have a new invoice', link }));
+  const { onNavigate } = await renderWithProviders(<UpdatesScreen />);
+
+  fireEvent.press(await screen.findByRole('button', { name: /You have a new invoice/ }));
+
+  expect(onNavigate).toHaveBeenCalledWith('Invoice', { invoiceId: RECORD_ID });
+});
+
+test('a post’s button opens its linked item', async () => {
   stubFeed(createUpdate({ readAt: READ_AT, link: { type: 'hormone_result', id: RECORD_ID } }));
   const { onNavigate } = await renderWithProviders(<UpdatesScreen />);
 

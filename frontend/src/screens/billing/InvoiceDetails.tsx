@@ -8,13 +8,11 @@ import { formatCurrency } from '../../shared/format/currency';
 import { formatDate } from '../../shared/format/dateTime';
 import type { Invoice } from '../../shared/hooks/billing';
 import { useClinicQuery } from '../../shared/hooks/clinic';
-import { useTheme } from '../../shared/theme';
 import { InvoiceLines } from './AmountRow';
 import { InvoiceStatusBadge } from './InvoiceStatusBadge';
 
 export function InvoiceDetails({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
-  const { compactFontScale } = useTheme();
   const { data: clinic } = useClinicQuery();
   const { issuedAt, dueDate, paidAt } = invoice;
 
@@ -22,9 +20,7 @@ export function InvoiceDetails({ invoice }: { invoice: Invoice }) {
     <>
       <Card>
         <Row wrap justify="space-between">
-          <Text variant="display" maxFontSizeMultiplier={compactFontScale}>
-            {formatCurrency(invoice.totalMinor, invoice.currency)}
-          </Text>
+          <Text variant="display">{formatCurrency(invoice.totalMinor, invoice.currency)}</Text>
           <InvoiceStatusBadge invoice={invoice} />
         </Row>
         <InvoiceLines invoice={invoice} />

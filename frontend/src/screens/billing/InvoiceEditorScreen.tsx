@@ -14,7 +14,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { showToast } from '../../components/Toast';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { getDateKey } from '../../shared/format/dateTime';
-import { useInvoiceQuery, useSaveDraftMutation, type Invoice } from '../../shared/hooks/billing';
+import { useInvoice, useSaveDraftMutation, type Invoice } from '../../shared/hooks/billing';
 import { useRouteParams } from '../../shared/navigation';
 import { PatientIdentity } from '../patients/PatientIdentity';
 import { ActionPair } from './ActionPair';
@@ -29,7 +29,7 @@ export function InvoiceEditorScreen() {
 
 function DraftLoader({ invoiceId }: { invoiceId: string }) {
   const { t } = useTranslation();
-  const query = useInvoiceQuery(invoiceId);
+  const { query } = useInvoice(invoiceId);
   if (query.data) return <InvoiceForm patientId={query.data.patientId} draft={query.data} />;
   return (
     <Screen header={<ScreenHeader variant="back" title={t('billing.editor.editTitle')} />}>

@@ -3,14 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
+import { HeroCard } from '../../components/HeroCard';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import type { Schemas } from '../../shared/api/types';
 import { formatCurrency } from '../../shared/format/currency';
 import { formatDate } from '../../shared/format/dateTime';
-import { useInvoicesQuery, useUnpaidTotalsQuery, type Invoice } from '../../shared/hooks/billing';
+import {
+  cacheListedInvoice,
+  useInvoicesQuery,
+  useUnpaidTotalsQuery,
+  type Invoice,
+} from '../../shared/hooks/billing';
 import { InvoiceStatusBadge } from './InvoiceStatusBadge';
+import { countUnpaidInvoices, formatUnpaidAmounts, type UnpaidTotal } from './unpaidTotals';
 
 const SECTIONS = ['drafts', 'open', 'history'] as const;
 const SECTION_BY_STATUS = {
@@ -62,24 +68,14 @@ export function InvoiceList({ patientId, emptyMessage }: InvoiceListProps) {
   );
 }
 
-function BalanceCard({ totals }: { totals: Schemas['UnpaidTotal'][] }) {
+function BalanceCard({ totals }: { totals: UnpaidTotal[] }) {
   const { t } = useTranslation();
   return (
-    <Card variant="hero">
-      <Text variant="labelStrong" color="onHeroMuted">
-        {t('billing.list.balance')}
-      </Text>
-      {totals.map(({ currency, totalMinor, invoiceCount }) => (
-        <Row key={currency} accessible wrap align="baseline" justify="space-between">
-          <Text variant="title" color="onHero">
-            {formatCurrency(totalMinor, currency)}
-          </Text>
-          <Text variant="label" color="onHeroMuted">
-            {t('billing.list.invoiceCount', { count: invoiceCount })}
-          </Text>
-        </Row>
-      ))}
-    </Card>
+    <HeroCard
+      overline={t('billing.list.balance')}
+      title={formatUnpaidAmounts(totals)}
+      message={t('billing.list.invoiceCount', { count: countUnpaidInvoices(totals) })}
+    />
   );
 }
 
@@ -89,8 +85,13 @@ function InvoiceListItem({ invoice }: { invoice: Invoice }) {
   const { items, number, issuedAt } = invoice;
   const description = items[0]?.description ?? '';
 
+  function openInvoice() {
+    cacheListedInvoice(invoice);
+    navigation.navigate('Invoice', { invoiceId: invoice.id });
+  }
+
   return (
-    <Card onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}>
+    <Card onPress={openInvoice}>
       <Stack gap="xs">
         <Row wrap justify="space-between">
           <Text variant="heading" color={invoice.status === 'void' ? 'textMuted' : 'text'}>

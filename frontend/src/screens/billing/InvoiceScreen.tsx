@@ -2,10 +2,12 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { DeleteRow } from '../../components/DeleteRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
+import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { isConfirmingPayment, useInvoiceQuery, type Invoice } from '../../shared/hooks/billing';
+import { isConfirmingPayment, useInvoice, type Invoice } from '../../shared/hooks/billing';
 import { useClinicQuery } from '../../shared/hooks/clinic';
 import { navigateToTab, useRouteParams } from '../../shared/navigation';
 import { useSession } from '../../shared/stores/session';
@@ -41,7 +43,7 @@ export function InvoiceScreen() {
   const navigation = useNavigation();
   const { invoiceId } = useRouteParams<'Invoice'>();
   const { role } = useSession();
-  const query = useInvoiceQuery(invoiceId);
+  const { query, deletion } = useInvoice(invoiceId);
   const { data: clinic } = useClinicQuery();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -88,7 +90,17 @@ export function InvoiceScreen() {
             {!(isSheetOpen && isPayable) && <InvoiceNotices invoice={invoice} />}
             <InvoiceDetails invoice={invoice} />
             {needsClinicContact && <ClinicContactCard clinic={clinic} invoice={invoice} />}
-            {role === 'coordinator' && <CoordinatorActions invoice={invoice} />}
+            {invoice.status === 'draft' ? (
+              <RowGroup>
+                <DeleteRow
+                  text={t('billing.deleteDraft', { returnObjects: true })}
+                  mutation={deletion}
+                  onDeleted={navigation.goBack}
+                />
+              </RowGroup>
+            ) : (
+              role === 'coordinator' && <CoordinatorActions invoice={invoice} />
+            )}
             {isPatient && (
               <Button
                 variant="text"

@@ -14,11 +14,10 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAdapters } from '../../shared/adapters';
-import { useInvoiceQuery, type Invoice } from '../../shared/hooks/billing';
+import { useInvoice, type Invoice } from '../../shared/hooks/billing';
 import { useClinicQuery } from '../../shared/hooks/clinic';
 import { usePatientQuery } from '../../shared/hooks/patient';
 import { useRouteParams } from '../../shared/navigation';
-import { useTheme } from '../../shared/theme';
 import { InvoiceLines } from './AmountRow';
 import { formatChargeAmount, type Charge } from './charges';
 import { listReceiptDetails, renderReceiptHtml, type Receipt } from './receipt';
@@ -36,7 +35,7 @@ function useReceipt({ invoice, charge }: PaidInvoiceProps): Receipt {
 
 export function ReceiptScreen() {
   const { t } = useTranslation();
-  const query = useInvoiceQuery(useRouteParams<'Receipt'>().invoiceId);
+  const { query } = useInvoice(useRouteParams<'Receipt'>().invoiceId);
   const { data } = query;
 
   return (
@@ -64,7 +63,6 @@ export function ReceiptScreen() {
 
 function ReceiptContent(props: PaidInvoiceProps) {
   const { t } = useTranslation();
-  const { compactFontScale } = useTheme();
   const receipt = useReceipt(props);
 
   return (
@@ -75,7 +73,7 @@ function ReceiptContent(props: PaidInvoiceProps) {
           <Text role="heading" variant="bodyStrong" color="success">
             {t('billing.receipt.received')}
           </Text>
-          <Text variant="display" align="center" maxFontSizeMultiplier={compactFontScale}>
+          <Text variant="display" align="center">
             {formatChargeAmount(receipt.charge)}
           </Text>
         </Stack>

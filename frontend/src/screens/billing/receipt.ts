@@ -40,15 +40,21 @@ function renderStyles(): string {
     @page { margin: ${spacing.xxl}px; }
     body { margin: ${spacing.xxl}px; color: ${colors.text};
       font: ${typography.label.fontSize}px/1.4 system-ui, sans-serif; }
+    header { display: flex; justify-content: space-between; gap: ${spacing.xl}px;
+      padding-bottom: ${spacing.lg}px; border-bottom: ${borderWidths.thick}px solid ${colors.primary}; }
+    header div { text-align: right; }
     h1, h2 { margin: 0; font-family: Georgia, serif; }
     h1 { color: ${colors.primary}; font-size: ${typography.display.fontSize}px; }
-    h2 { margin-top: ${spacing.lg}px; font-size: ${typography.heading.fontSize}px; }
+    h2 { font-size: ${typography.heading.fontSize}px; }
     p { margin: ${spacing.xs}px 0; color: ${colors.textMuted}; }
-    table { width: 100%; margin-top: ${spacing.xxl}px; border-collapse: collapse; }
+    table { width: 100%; margin-top: ${spacing.xl}px; border-collapse: collapse; }
+    caption { padding: ${spacing.sm}px 0; font-weight: bold; text-align: left; }
     tr { break-inside: avoid; border-bottom: ${borderWidths.thin}px solid ${colors.border}; }
     th, td { padding: ${spacing.sm}px 0; vertical-align: top; overflow-wrap: anywhere; }
     th { font-weight: normal; text-align: left; }
-    td { width: 45%; text-align: right; }
+    td { width: 50%; text-align: right; }
+    .details th { color: ${colors.textMuted}; }
+    .total tr { border-bottom: none; }
     .total * { font-size: ${typography.body.fontSize}px; font-weight: bold; }`;
 }
 
@@ -66,12 +72,20 @@ export function renderReceiptHtml(receipt: Receipt): string {
 <html lang="en-GB">
   <head><meta charset="utf-8"><title>${title}</title><style>${renderStyles()}</style></head>
   <body>
-    <h1>${title}</h1>
-    <h2>${escapeHtml(clinic?.name)}</h2>
-    <p>${escapeHtml(clinic?.address)}</p>
-    <p>${escapeHtml(clinic && `${clinic.phone} · ${clinic.supportEmail}`)}</p>
-    <table>${detailRows.join('')}</table>
+    <header>
+      <h1>${title}</h1>
+      <div>
+        <h2>${escapeHtml(clinic?.name)}</h2>
+        <p>${escapeHtml(clinic?.address)}</p>
+        <p>${escapeHtml(clinic && `${clinic.phone} · ${clinic.supportEmail}`)}</p>
+      </div>
+    </header>
+    <table class="details">
+      <caption>${escapeHtml(i18n.t('billing.receipt.received'))}</caption>
+      ${detailRows.join('')}
+    </table>
     <table>
+      <caption>${escapeHtml(i18n.t('billing.receipt.items'))}</caption>
       <tbody>${lineRows.join('')}</tbody>
       <tbody class="total">${renderRow(i18n.t('billing.receipt.total'), total)}</tbody>
     </table>

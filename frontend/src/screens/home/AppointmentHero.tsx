@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { HeroCard } from '../../components/HeroCard';
 import type { Schemas } from '../../shared/api/types';
 import { formatClinicTime, formatDateTime, formatDaysUntil } from '../../shared/format/dateTime';
 import { useTimeDependentText } from '../../shared/hooks/useTimeDependentText';
 import { navigateToTab } from '../../shared/navigation';
 import { AppointmentStatusBadge } from '../appointments/AppointmentStatusBadge';
 import { describeAppointment, MODE_ICONS } from '../appointments/presentation';
-import { HeroCard } from './HeroCard';
 
 /** The next appointment, or else whether and how the patient can book one. */
 export function AppointmentHero({ home }: { home: Schemas['HomeResponse'] }) {
@@ -41,7 +41,7 @@ export function AppointmentHero({ home }: { home: Schemas['HomeResponse'] }) {
       overline={t(status === 'registering' ? 'home.welcome' : 'home.booking.overline')}
       title={t('home.booking.title')}
       message={t('home.booking.message')}
-      detail={{ icon: 'calendar-plus', text: t('home.booking.doctor', { doctorName }) }}
+      detail={{ icon: 'arrow-right-circle', text: t('home.booking.doctor', { doctorName }) }}
       onPress={() => navigation.navigate('BookAppointment')}
     />
   );

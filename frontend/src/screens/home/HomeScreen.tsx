@@ -33,12 +33,14 @@ export function HomeScreen() {
               />
             )}
             <AppointmentHero home={home} />
-            <IntakeCard intake={home.intake} />
+            {home.intake.status === 'draft' && <IntakeCard intake={home.intake} />}
             <Row wrap gap="md" align="stretch">
               <MessagesTile unreadCount={home.unreadMessageCount} />
               <BillingTile unpaidTotals={home.unpaidTotals} clinicTimeZone={home.clinicTimeZone} />
             </Row>
             <LatestUpdates updates={home.latestUpdates} />
+            {/* A submitted questionnaire needs nothing, so it moves below what does. */}
+            {home.intake.status === 'submitted' && <IntakeCard intake={home.intake} />}
             <NotificationPrompt />
           </>
         )}

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
+import { CardHeading } from '../../components/CardHeading';
 import { ProgressBar } from '../../components/ProgressBar';
-import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { Schemas } from '../../shared/api/types';
 import { useIntakeQuery } from '../../shared/hooks/intake';
@@ -30,20 +29,16 @@ export function IntakeCard({ intake }: { intake: Intake }) {
 
   return (
     <Card onPress={() => navigation.navigate('Intake')}>
-      <Row gap="md">
-        <IconTile
-          icon={status === 'draft' ? 'clipboard-text-outline' : 'clipboard-check-outline'}
-        />
-        <Stack fill gap="xxs">
-          <Text variant="bodyStrong">{t('home.intake.title')}</Text>
-          <Text variant="label" color="textMuted">
-            {describeProgress(intake)}
+      <CardHeading
+        icon={status === 'draft' ? 'clipboard-text-outline' : 'clipboard-check-outline'}
+        title={t('home.intake.title')}
+        subtitle={describeProgress(intake)}
+        trailing={
+          <Text variant="heading" color="primary">
+            {t('home.intake.percent', { percent })}
           </Text>
-        </Stack>
-        <Text variant="heading" color="primary">
-          {t('home.intake.percent', { percent })}
-        </Text>
-      </Row>
+        }
+      />
       {status === 'draft' && (
         <ProgressBar percent={percent} label={t('home.intake.progressLabel')} />
       )}

@@ -5,11 +5,14 @@ import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import type { Schemas } from '../../shared/api/types';
-import { formatCurrency } from '../../shared/format/currency';
 import { formatDate, getDateKey } from '../../shared/format/dateTime';
 import { i18n } from '../../shared/i18n';
 import { navigateToTab } from '../../shared/navigation';
+import {
+  countUnpaidInvoices,
+  formatUnpaidAmounts,
+  type UnpaidTotal,
+} from '../billing/unpaidTotals';
 
 const MIN_TILE_WIDTH = 130;
 /** The approximate width of a digit in a tile's title. */
@@ -31,30 +34,26 @@ export function MessagesTile({ unreadCount }: { unreadCount: number }) {
 }
 
 interface BillingTileProps {
-  unpaidTotals: Schemas['UnpaidTotal'][];
+  unpaidTotals: UnpaidTotal[];
   clinicTimeZone: string;
 }
 
 function describeUnpaidTotals({ unpaidTotals, clinicTimeZone }: BillingTileProps): string {
   const dueDate = unpaidTotals[0]?.earliestDueDate;
   if (dueDate === undefined) return i18n.t('home.billing.noneCaption');
-  const count = unpaidTotals.reduce((sum, total) => sum + total.invoiceCount, 0);
-  if (count > 1) return i18n.t('home.billing.invoiceCount', { count });
+  const count = countUnpaidInvoices(unpaidTotals);
+  if (count > 1) return i18n.t('billing.list.invoiceCount', { count });
   const isOverdue = dueDate < getDateKey(Date.now(), clinicTimeZone);
   const date = formatDate(dueDate, 'short');
   return i18n.t(isOverdue ? 'home.billing.overdue' : 'home.billing.due', { date });
 }
 
-/** Shows one line per currency, because currencies are never added together. */
 export function BillingTile(props: BillingTileProps) {
   const { t } = useTranslation();
-  const amounts = props.unpaidTotals.map(({ totalMinor, currency }) =>
-    formatCurrency(totalMinor, currency),
-  );
   return (
     <Tile
       icon="receipt-text-outline"
-      title={amounts.join('\n') || t('home.billing.none')}
+      title={formatUnpaidAmounts(props.unpaidTotals) || t('home.billing.none')}
       caption={describeUnpaidTotals(props)}
       onPress={() => navigateToTab('Billing')}
     />

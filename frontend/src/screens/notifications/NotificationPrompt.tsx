@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
-import { Row, Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { CardHeading } from '../../components/CardHeading';
+import { Row } from '../../components/Stack';
 import { useNotificationPermission, usePromptDismissal } from '../../shared/hooks/notifications';
 import { useSession } from '../../shared/stores/session';
 
@@ -20,17 +19,11 @@ export function NotificationPrompt() {
 
   return (
     <Card>
-      <Row gap="md" align="flex-start">
-        <IconTile icon="bell-ring-outline" />
-        <Stack fill gap="xxs">
-          <Text role="heading" variant="bodyStrong">
-            {t(isPatient ? 'notifications.prompt.patientTitle' : 'notifications.prompt.staffTitle')}
-          </Text>
-          <Text variant="label" color="textMuted">
-            {t('notifications.prompt.message')}
-          </Text>
-        </Stack>
-      </Row>
+      <CardHeading
+        icon="bell-ring-outline"
+        title={t(`notifications.prompt.${isPatient ? 'patientTitle' : 'staffTitle'}`)}
+        subtitle={t('notifications.prompt.message')}
+      />
       <Row wrap justify="flex-end">
         <Button
           variant="text"

@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
-import { Row, Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { showToast } from '../../components/Toast';
-import { useAdapters } from '../../shared/adapters';
+import { CardHeading } from '../../components/CardHeading';
 import { useNotificationPermission } from '../../shared/hooks/notifications';
+import { useOpenSystemSettings } from '../../shared/hooks/useOpenSystemSettings';
 
 const MESSAGE_KEYS = {
   granted: 'notifications.prompt.message',
@@ -17,16 +14,10 @@ const MESSAGE_KEYS = {
 
 export function PermissionCard() {
   const { t } = useTranslation();
-  const { system } = useAdapters();
+  const openSystemSettings = useOpenSystemSettings();
   const { permission, requestPermission } = useNotificationPermission();
   if (permission === undefined) return null;
   const isGranted = permission === 'granted';
-
-  function openSystemSettings() {
-    system
-      .openSettings()
-      .catch(() => showToast(t('notifications.permission.settingsUnavailable'), 'error'));
-  }
 
   const action =
     permission === 'blocked'
@@ -35,22 +26,12 @@ export function PermissionCard() {
 
   return (
     <Card>
-      <Row gap="md" align="flex-start">
-        <IconTile
-          icon={isGranted ? 'bell-check-outline' : 'bell-off-outline'}
-          tone={isGranted ? 'success' : 'warning'}
-        />
-        <Stack fill gap="xxs">
-          <Text variant="bodyStrong">
-            {t(
-              isGranted ? 'notifications.permission.onTitle' : 'notifications.permission.offTitle',
-            )}
-          </Text>
-          <Text variant="label" color="textMuted">
-            {t(MESSAGE_KEYS[permission])}
-          </Text>
-        </Stack>
-      </Row>
+      <CardHeading
+        icon={isGranted ? 'bell-check-outline' : 'bell-off-outline'}
+        tone={isGranted ? 'success' : 'warning'}
+        title={t(`notifications.permission.${isGranted ? 'onTitle' : 'offTitle'}`)}
+        subtitle={t(MESSAGE_KEYS[permission])}
+      />
       {!isGranted && <Button {...action} />}
     </Card>
   );

@@ -95,8 +95,8 @@ function StaffUpdateCard({ update, onWithdraw }: { update: Update; onWithdraw: (
       action={
         isOwnPost && (
           <Button
-            variant="dangerSoft"
-            size="small"
+            variant="text"
+            icon="undo"
             label={t('updates.withdraw.action')}
             onPress={onWithdraw}
           />

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
-import { Row, Stack } from '../../components/Stack';
+import { CardHeading } from '../../components/CardHeading';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { Schemas } from '../../shared/api/types';
 import { getUpdateIcon, useUpdateByline } from './presentation';
@@ -16,30 +17,28 @@ interface UpdateCardProps {
   onOpenLink: (link: Schemas['Link']) => void;
 }
 
+/** An event only points to its item, so its whole card opens that. A post is read here. */
 export function UpdateCard({ update, badge, action, onOpenLink }: UpdateCardProps) {
   const { t } = useTranslation();
   const byline = useUpdateByline(update);
-  const { title, body, link } = update;
+  const { title, body, link, isPost } = update;
+  const heading = { icon: getUpdateIcon(update), title, subtitle: byline, badge };
+
+  if (link && !isPost) {
+    return (
+      <Card onPress={() => onOpenLink(link)}>
+        <CardHeading {...heading} trailing={<Icon name="chevron-right" color="textMuted" />} />
+        {body ? <Text variant="label">{body}</Text> : null}
+      </Card>
+    );
+  }
 
   return (
     <Card>
-      <Row gap="md" align="flex-start">
-        <IconTile icon={getUpdateIcon(update)} />
-        <Stack fill gap="xxs">
-          <Text role="heading" variant="bodyStrong">
-            {title}
-          </Text>
-          <Row wrap gap="xs" justify="space-between">
-            <Text variant="label" color="textMuted">
-              {byline}
-            </Text>
-            {badge}
-          </Row>
-        </Stack>
-      </Row>
+      <CardHeading {...heading} />
       {body ? <Text selectable>{body}</Text> : null}
       {(link || action) && (
-        <Row wrap>
+        <Row wrap justify={link ? 'space-between' : 'flex-end'}>
           {link && (
             <Button
               variant="secondary"

@@ -3,6 +3,7 @@ import { sendRequest } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import type { Schemas } from '../api/types';
+import { cacheListItem, useDeletableRecord } from './records';
 import { usePagedQuery } from './usePagedQuery';
 import { usePatientMutation } from './usePatientMutation';
 
@@ -53,14 +54,22 @@ export function useUnpaidTotalsQuery(patientId: string) {
   });
 }
 
-export function useInvoiceQuery(invoiceId: string) {
-  return useQuery({
-    queryKey: getInvoiceQueryKey(invoiceId),
-    queryFn: ({ signal }) =>
-      sendRequest('get', '/invoices/{invoiceId}', { path: { invoiceId }, signal }),
-    refetchInterval: ({ state }) =>
-      isConfirmingPayment(state.data) && CONFIRMATION_POLL_INTERVAL_MS,
-  });
+export function cacheListedInvoice(invoice: Invoice): void {
+  cacheListItem(getInvoiceQueryKey(invoice.id), invoice);
+}
+
+/** The invoice's `query`, and the `deletion` that a draft allows. */
+export function useInvoice(invoiceId: string) {
+  const path = { invoiceId };
+  return useDeletableRecord<Invoice>(
+    {
+      queryKey: getInvoiceQueryKey(invoiceId),
+      queryFn: ({ signal }) => sendRequest('get', '/invoices/{invoiceId}', { path, signal }),
+      refetchInterval: ({ state }) =>
+        isConfirmingPayment(state.data) && CONFIRMATION_POLL_INTERVAL_MS,
+    },
+    () => sendRequest('delete', '/invoices/{invoiceId}', { path }),
+  );
 }
 
 export function useSaveDraftMutation(patientId: string, invoiceId: string) {
@@ -72,12 +81,6 @@ export function useSaveDraftMutation(patientId: string, invoiceId: string) {
   );
 }
 
-export function useDeleteDraftMutation({ id: invoiceId, patientId }: Invoice) {
-  return usePatientMutation(patientId, () =>
-    sendRequest('delete', '/invoices/{invoiceId}', { path: { invoiceId } }),
-  );
-}
-
 export function useIssueInvoiceMutation({ id: invoiceId, patientId }: Invoice) {
   return usePatientMutation(patientId, () =>
     sendRequest('post', '/invoices/{invoiceId}/issue', { path: { invoiceId } }).then(cacheInvoice),
@@ -85,10 +88,11 @@ export function useIssueInvoiceMutation({ id: invoiceId, patientId }: Invoice) {
 }
 
 export function useVoidInvoiceMutation({ id: invoiceId, patientId }: Invoice) {
-  return usePatientMutation(patientId, (body: Schemas['InvoiceVoid']) =>
-    sendRequest('post', '/invoices/{invoiceId}/void', { path: { invoiceId }, body }).then(
-      cacheInvoice,
-    ),
+  return usePatientMutation(patientId, (reason: string) =>
+    sendRequest('post', '/invoices/{invoiceId}/void', {
+      path: { invoiceId },
+      body: { reason },
+    }).then(cacheInvoice),
   );
 }
 

@@ -2,10 +2,10 @@ export const billing = {
   list: {
     staffTitle: 'Invoices',
     newInvoice: 'New invoice',
-    sections: { drafts: 'Drafts', open: 'Outstanding', history: 'History' },
+    sections: { drafts: 'Drafts', open: 'Unpaid', history: 'History' },
     balance: 'Left to pay',
-    invoiceCount_one: '1 invoice',
-    invoiceCount_other: '{{count}} invoices',
+    invoiceCount_one: '1 unpaid invoice',
+    invoiceCount_other: '{{count}} unpaid invoices',
     moreItems: '{{description}} and {{count}} more',
     issued: '{{number}} · Issued {{date}}',
     notIssued: 'Not visible to the patient',
@@ -38,15 +38,15 @@ export const billing = {
   notices: {
     draftTitle: 'This is a draft',
     draftMessage: 'The patient will see it like this once you issue it.',
-    voidTitle: 'Cancelled on {{date}}. There is nothing to pay.',
-    voidReason: 'Reason: {{reason}}',
+    voidTitle: 'Cancelled on {{date}}',
+    voidReason: 'There is nothing to pay. Reason: {{reason}}',
     confirmingTitle: 'Confirming payment',
     confirmingPatient:
       'This usually takes a few seconds. You can leave this screen, and there’s no need to pay again.',
     confirmingStaff: 'The patient has paid by card, and we’re waiting for the confirmation.',
     authenticatingTitle: 'Your bank needs to check this payment',
     authenticatingMessage:
-      'To use another card instead, cancel the check on your bank’s page or come back in 20 minutes.',
+      'Continue with your bank to finish. To use another card, cancel on your bank’s page or come back in 20 minutes.',
     exceptionTitle: 'The clinic is checking a payment',
     exceptionMessage:
       'We received {{amount}} by card, which doesn’t match what was owed. Your coordinator will be in touch. Please don’t pay again.',
@@ -89,6 +89,7 @@ export const billing = {
     paidTo: 'Paid to',
     paidWith: 'Paid with',
     reference: 'Payment reference',
+    items: 'What it was for',
     total: 'Total paid',
     card: 'Card',
     cardEnding: '{{network}} ending {{last4}}',

@@ -17,13 +17,13 @@ export const home = {
   booking: {
     overline: 'No upcoming appointments',
     title: 'Book an appointment',
-    message: 'By video or in person, at a time that suits you',
-    doctor: 'With {{doctorName}}',
+    message: 'By video or in person',
+    doctor: 'Choose a time with {{doctorName}}',
   },
   bookingClosed: {
     overline: 'Appointments',
     title: 'Nothing is booked',
-    message: 'Your past appointments are still here. Message your care team if you need us.',
+    message: 'Your care team is here if you need them.',
   },
   intake: {
     title: 'Your questionnaire',
@@ -45,7 +45,6 @@ export const home = {
   billing: {
     due: 'Due {{date}}',
     overdue: 'Was due on {{date}}',
-    invoiceCount: '{{count}} unpaid invoices',
     none: 'Billing',
     noneCaption: 'Nothing to pay',
   },

@@ -4,7 +4,7 @@ export const notifications = {
   prompt: {
     patientTitle: 'Know when your care team writes',
     staffTitle: 'Know when a patient writes',
-    message: 'Notifications never show a name, a result or a message. They only say there is news.',
+    message: 'Notifications never show a name, a result or what a message says.',
     dismiss: 'Not now',
   },
   permission: {
@@ -15,7 +15,6 @@ export const notifications = {
       'You’ll still find everything in the app. To be notified, allow them in your phone’s settings.',
     request: 'Turn on notifications',
     openSettings: 'Open phone settings',
-    settingsUnavailable: 'We couldn’t open your phone’s settings.',
   },
   categoriesTitle: 'Tell me about',
   categories: {
@@ -27,7 +26,7 @@ export const notifications = {
   patientDescriptions: {
     messages: 'From your care team',
     appointments: 'Changes and reminders, also by email',
-    updates: 'Results and news',
+    updates: 'Results and notes from your care team',
     billing: 'Invoices and payments',
   },
   staffDescriptions: { messages: 'From your patients', appointments: 'Bookings to confirm' },

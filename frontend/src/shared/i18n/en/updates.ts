@@ -5,7 +5,7 @@ export const updates = {
   unread: 'Unread',
   empty: {
     title: 'No updates yet',
-    message: 'Results, confirmations and news from your care team will appear here.',
+    message: 'Results, confirmations and notes from your care team will appear here.',
     action: 'Message your care team',
     staffMessage: 'Your posts appear here, along with confirmations, results and invoices.',
   },
@@ -22,9 +22,9 @@ export const updates = {
   compose: {
     title: 'Post an update',
     titleLabel: 'Title',
-    titleRequired: 'Add a title',
+    titleRequired: 'Add a title.',
     bodyLabel: 'Update',
-    bodyRequired: 'Write the update',
+    bodyRequired: 'Write the update.',
     linkLabel: 'Link (optional)',
     linkUnavailable: 'We couldn’t load this patient’s records. You can still post without a link.',
     noLink: 'No link',

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Icon, type IconName } from '../../components/Icon';
-import { Logo } from '../../components/Logo';
-import { Row, Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { createStyles } from '../../shared/theme';
+import { createStyles } from '../shared/theme';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Logo } from './Logo';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
 
 const WATERMARK_SIZE = 150;
 
@@ -18,6 +18,7 @@ interface HeroCardProps {
   onPress?: () => void;
 }
 
+/** The dark card that leads a screen. */
 export function HeroCard({ overline, title, message, badge, detail, onPress }: HeroCardProps) {
   const styles = useStyles();
   return (
@@ -43,7 +44,7 @@ export function HeroCard({ overline, title, message, badge, detail, onPress }: H
       </Stack>
       {detail && (
         <Row>
-          <Icon name={detail.icon} color="onHero" />
+          <Icon isInline name={detail.icon} color="onHero" />
           <Text variant="labelStrong" color="onHero" style={styles.text}>
             {detail.text}
           </Text>
