@@ -89,7 +89,7 @@ async def seed_updates(transaction: Transaction, clinic: SampleClinic) -> None:
     for author, age_hours, title, link_type, link_id in [
         (coordinator, 72, "You have a new invoice", LinkType.INVOICE, invoice_id),
         (doctor, 24, CONFIRMED.title, LinkType.APPOINTMENT, appointment_id),
-        (doctor, 2, "A new result is in your records", LinkType.HORMONE_RESULT, result_id),
+        (doctor, 2, "You have a new result", LinkType.HORMONE_RESULT, result_id),
     ]:
         add_entry(
             transaction, patient_id, author, age_hours, title, link_type=link_type, link_id=link_id

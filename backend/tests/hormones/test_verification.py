@@ -33,7 +33,7 @@ async def test_doctor_entry_creates_one_neutral_feed_entry(doctor, patient, cont
 
     (update,) = await list_rows(context, Update)
 
-    assert (update.title, update.body) == ("A new result is in your records", "")
+    assert (update.title, update.body) == ("You have a new result", "")
     assert (update.link_type, str(update.link_id)) == ("hormone_result", result["id"])
 
 

@@ -55,7 +55,12 @@ export function HeroCard({ overline, title, message, badge, detail, onPress }: H
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { gap: spacing.lg, padding: spacing.lg + spacing.xs },
+  card: {
+    minHeight: WATERMARK_SIZE,
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.lg + spacing.xs,
+  },
   watermark: { position: 'absolute', right: -spacing.xl, bottom: -spacing.lg },
   text: { flexShrink: 1 },
 }));

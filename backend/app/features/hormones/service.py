@@ -93,7 +93,7 @@ async def insert_result(
         raise ConflictError(ErrorCode.RESULT_CHANGED, "id belongs to a different result")
     await publish_patient_update(transaction, patient_id)
     if is_doctor:
-        await announce_result(transaction, result, "A new result is in your records")
+        await announce_result(transaction, result, "You have a new result")
 
 
 async def create_result(

@@ -14,6 +14,7 @@ import type { CardDetails } from '../../shared/api/paymentService';
 import { formatCurrency } from '../../shared/format/currency';
 import type { Invoice } from '../../shared/hooks/billing';
 import { payInvoice, type PaymentOutcome } from '../../shared/hooks/billingPayment';
+import { useTheme } from '../../shared/theme';
 import {
   cardFormSchema,
   formatCardNumber,
@@ -29,6 +30,7 @@ const IN_FLIGHT_STATES: PaymentOutcome['state'][] = ['authenticating', 'confirmi
 /** Mount it only while it is open, so that closing it discards the card. */
 export function PaymentSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => void }) {
   const { t } = useTranslation();
+  const { pinnedFontScale } = useTheme();
   const [failure, setFailure] = useState<{ outcome?: PaymentOutcome; error?: unknown }>();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(cardFormSchema),
@@ -85,6 +87,7 @@ export function PaymentSheet({ invoice, onClose }: { invoice: Invoice; onClose: 
         keyboardType="number-pad"
         autoComplete="cc-number"
         formatText={formatCardNumber}
+        maxFontSizeMultiplier={pinnedFontScale}
       />
       <Row wrap gap="md" align="flex-start">
         <Stack style={shortFieldStyle}>

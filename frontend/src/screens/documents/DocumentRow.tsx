@@ -21,7 +21,6 @@ export function DocumentRow({ document }: { document: PatientDocument }) {
       leading={<Thumbnail mimeType={document.mimeType} uri={thumbnail?.dataUri} />}
       title={document.title}
       subtitle={details.join(' · ')}
-      hasChevron
       trailing={isNew && <StatusBadge tone="primary" label={t('documents.new')} />}
       onPress={() => navigation.navigate('Document', { documentId: document.id })}
     />

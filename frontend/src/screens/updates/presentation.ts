@@ -21,5 +21,6 @@ export function getUpdateIcon({ link }: Schemas['UpdateResponse']): IconName {
 /** "Dr Helen Marsh · 2 hours ago" */
 export function useUpdateByline({ authorName, createdAt }: Schemas['UpdateResponse']): string {
   const age = useTimeDependentText(() => formatRelativeTime(createdAt));
-  return authorName ? `${authorName} · ${age}` : age;
+  // No-break spaces make the line wrap before the age, not inside it.
+  return authorName ? `${authorName} · ${age.replaceAll(' ', '\u00a0')}` : age;
 }

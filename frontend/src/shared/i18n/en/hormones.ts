@@ -14,7 +14,7 @@ export const hormones = {
     latest: 'Latest · {{date}}',
     unitLabel: 'Unit',
     patientNote: 'Your doctor will explain what these numbers mean for you.',
-    unverifiedNote: 'An open circle is a result that is not verified yet.',
+    unverifiedNote: 'Open circles are not verified yet.',
   },
   empty: {
     title: 'No {{marker}} results yet',
