@@ -28,7 +28,7 @@ export function AccountSummary({ user }: { user: Schemas['CurrentUserResponse'] 
         <Row gap="md">
           <Avatar name={user.fullName} />
           <Stack fill gap="xs">
-            <Text variant="heading">{user.fullName}</Text>
+            <Text variant="bodyStrong">{user.fullName}</Text>
             <Text variant="label" color="textMuted">
               {user.email}
             </Text>
