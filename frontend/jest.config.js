@@ -5,7 +5,7 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver',
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/hermesIntl.ts'],
     setupFilesAfterEnv: ['<rootDir>/tests/setup.ts'],
   })),
 };
