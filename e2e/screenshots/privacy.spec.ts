@@ -8,7 +8,7 @@ import {
   leaveInBackground,
   openSettings,
 } from '../support/privacySteps';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureWebPage } from '../support/screenshots';
 
 const SEEDED_PATIENT = 'patient@anara.example';
 
@@ -113,7 +113,7 @@ test('export', async ({ careTeam, openApp }) => {
   await captureScreen(page, 'privacy-export-ready');
 
   await page.goto(`${API_URL}/exports/download?token=altered`);
-  await captureScreen(page, 'privacy-export-refused-link');
+  await captureWebPage(page, 'privacy-export-refused-link');
 });
 
 for (const [status, title] of [
