@@ -61,7 +61,8 @@ function shrinkToFit(element: HTMLElement): void {
 export function setFontScale(scale: number): void {
   fontScale = scale;
   window.visualViewport?.dispatchEvent(new Event('resize'));
-  scaleAllText();
+  // By the next frame, React has rendered the components that read `fontScale`.
+  requestAnimationFrame(scaleAllText);
   if (scale === 1) observer.disconnect();
   else observer.observe(document.body, { childList: true, subtree: true });
 }

@@ -124,6 +124,12 @@ test('coordinator schedule', async ({ openApp }) => {
 
   await getButton(page, /Free/).first().click();
   await captureScreen(page, 'schedule-slot');
+  await getButton(page, /^Start time,/).click();
+  await captureScreen(page, 'schedule-time-picker');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Remove slot').click();
+  await captureScreen(page, 'schedule-remove-slot');
+  await getButton(page, 'Cancel').click();
   await getButton(page, 'Close').last().click();
   await getButton(page, 'Manage slots').click();
   await captureScreen(page, 'schedule-menu');

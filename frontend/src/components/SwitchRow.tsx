@@ -37,7 +37,7 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
         {...rowProps}
         accessory={
           <View style={[styles.track, value && styles.checkedTrack, disabled && styles.disabled]}>
-            <Animated.View style={[styles.thumb, thumbStyle]} />
+            <Animated.View style={[styles.thumb, value && styles.checkedThumb, thumbStyle]} />
           </View>
         }
       />
@@ -45,19 +45,22 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
   );
 }
 
-const useStyles = createStyles(({ colors, opacity, radii, sizes, spacing }) => ({
+const useStyles = createStyles(({ borderWidths, colors, opacity, radii, sizes, spacing }) => ({
   track: {
     width: sizes.switchThumb * 2 + spacing.xs * 2,
-    padding: spacing.xs,
+    padding: spacing.xs - borderWidths.thick,
+    borderWidth: borderWidths.thick,
+    borderColor: colors.inputBorder,
     borderRadius: radii.full,
-    backgroundColor: colors.inputBorder,
+    backgroundColor: colors.surfaceMuted,
   },
-  checkedTrack: { backgroundColor: colors.primary },
+  checkedTrack: { borderColor: colors.primary, backgroundColor: colors.primary },
   disabled: { opacity: opacity.disabled },
   thumb: {
     width: sizes.switchThumb,
     height: sizes.switchThumb,
     borderRadius: radii.full,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.inputBorder,
   },
+  checkedThumb: { backgroundColor: colors.onPrimary },
 }));
