@@ -1,18 +1,19 @@
 """Command-line parameter types, validated by the API's rules."""
 
 from collections.abc import Callable
+from datetime import date
 from typing import Annotated, Any
 
 import typer
 from pydantic import TypeAdapter, ValidationError
 
-from app.core.schemas import Email, FullName
+from app.core.schemas import CalendarDate, Email, FullName
 
 
-def create_parser(value_type: Any) -> Callable[[str], str]:
-    def parse_value(value: str) -> str:
+def create_parser(value_type: Any) -> Callable[[str], Any]:
+    def parse_value(value: str) -> Any:
         try:
-            return TypeAdapter[str](value_type).validate_python(value)
+            return TypeAdapter[Any](value_type).validate_python(value)
         except ValidationError as error:
             raise typer.BadParameter(error.errors()[0]["msg"]) from error
 
@@ -24,3 +25,6 @@ parse_email = create_parser(Email)
 EmailArgument = Annotated[str, typer.Argument(parser=parse_email)]
 StaffEmailOption = Annotated[str, typer.Option(parser=parse_email, metavar="EMAIL")]
 NameOption = Annotated[str, typer.Option(parser=create_parser(FullName), metavar="TEXT")]
+DateArgument = Annotated[
+    date, typer.Argument(parser=create_parser(CalendarDate), help="YYYY-MM-DD")
+]

@@ -10,15 +10,16 @@ from typing import Annotated, BinaryIO
 import typer
 
 from app.cli import invitations, reassignment
-from app.cli.parameters import EmailArgument
+from app.cli.parameters import DateArgument, EmailArgument
 from app.cli.runner import exit_with_error, load_settings, run_in_transaction, run_with_context
 from app.core.actor import Role
 from app.db.transaction import Transaction
 from app.features.accounts.administration import get_account
 from app.features.privacy.archive import write_patient_archive
 from app.features.privacy.purge import replay_purge_log
+from app.features.registration.service import set_date_of_birth
 
-cli = typer.Typer(help="Invite, reassign and export patients.", no_args_is_help=True)
+cli = typer.Typer(help="Invite, reassign, correct and export patients.", no_args_is_help=True)
 cli.add_typer(invitations.cli)
 cli.add_typer(reassignment.cli)
 
@@ -55,6 +56,18 @@ def export_patient(
 
         run_in_transaction(export)
     typer.echo(f"Exported {email} to {zip_file}.", err=True)
+
+
+@cli.command("set-date-of-birth")
+def correct_date_of_birth(email: EmailArgument, date_of_birth: DateArgument) -> None:
+    """Correct a patient's date of birth, which they cannot change in the app."""
+
+    async def correct(transaction: Transaction) -> None:
+        patient = await get_account(transaction, email, {Role.PATIENT})
+        await set_date_of_birth(transaction, patient.id, date_of_birth)
+
+    run_in_transaction(correct)
+    typer.echo(f"The date of birth of {email} is now {date_of_birth}.")
 
 
 @cli.command("replay-purges")

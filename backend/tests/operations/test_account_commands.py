@@ -80,6 +80,25 @@ async def test_account_command_ends_the_export_link(
     assert (await anonymous_client.get(export["downloadUrl"])).status_code == 410
 
 
+async def test_set_date_of_birth_changes_the_profile(run_cli, patient):
+    await run_cli("patients", "set-date-of-birth", patient.email, "1989-12-04")
+
+    assert get_json(await patient.client.get("/me"))["patient"]["dateOfBirth"] == "1989-12-04"
+
+
+async def test_set_date_of_birth_is_audited(run_cli, context, patient):
+    await run_cli("patients", "set-date-of-birth", patient.email, "1989-12-04")
+
+    assert len(await list_audit_entries(context, patient.id, resource="profile")) == 1
+
+
+@pytest.mark.parametrize(("value", "expected_exit_code"), [("2199-01-01", 1), ("04/12/1989", 2)])
+async def test_set_date_of_birth_refuses_invalid_date(run_cli, patient, value, expected_exit_code):
+    result = await run_cli("patients", "set-date-of-birth", patient.email, value)
+
+    assert result.exit_code == expected_exit_code
+
+
 async def test_check_passes_with_working_settings(run_cli, patient):
     assert (await run_cli("check")).exit_code == 0
 

@@ -11,6 +11,7 @@ from app.core.error_codes import ErrorCode
 from app.core.errors import InvalidInputError
 from app.core.time import get_local_date
 from app.db.transaction import Transaction, begin_system_transaction
+from app.features.accounts.access import PROFILE_UPDATE, lock_patient
 from app.features.accounts.events import publish_patient_update
 from app.features.accounts.models import PatientProfile, UserAccount
 from app.features.accounts.schemas import TokenResponse
@@ -32,6 +33,13 @@ def calculate_age(date_of_birth: date, today: date) -> int:
     """Return the age in years. In a common year, a 29 February birthday counts from 1 March."""
     is_before_birthday = (today.month, today.day) < (date_of_birth.month, date_of_birth.day)
     return today.year - date_of_birth.year - is_before_birthday
+
+
+def validate_date_of_birth(date_of_birth: date, today: date) -> None:
+    if date_of_birth > today:
+        raise InvalidInputError(ErrorCode.DATE_IN_FUTURE, "dateOfBirth is in the future")
+    if calculate_age(date_of_birth, today) < MINIMUM_AGE:
+        raise InvalidInputError(ErrorCode.UNDER_AGE, f"age is below MINIMUM_AGE={MINIMUM_AGE}")
 
 
 async def find_least_assigned_staff_id(transaction: Transaction, role: Role) -> UUID | None:
@@ -100,16 +108,21 @@ async def register_patient(context: AppContext, request: RegistrationRequest) ->
         raise InvalidInputError(
             ErrorCode.REGISTRATION_EXPIRED, "registrationToken is invalid or expired"
         )
-    today = get_local_date(now, request.time_zone)
-    if request.date_of_birth > today:
-        raise InvalidInputError(ErrorCode.DATE_IN_FUTURE, "dateOfBirth is in the future")
-    if calculate_age(request.date_of_birth, today) < MINIMUM_AGE:
-        raise InvalidInputError(ErrorCode.UNDER_AGE, f"age is below MINIMUM_AGE={MINIMUM_AGE}")
+    validate_date_of_birth(request.date_of_birth, get_local_date(now, request.time_zone))
 
     async with begin_system_transaction(context) as transaction:
         doctor_id, coordinator_id = await choose_care_team(transaction, email)
         account = await create_patient(transaction, email, request, doctor_id, coordinator_id)
         return await create_session(transaction, account, request)
+
+
+async def set_date_of_birth(transaction: Transaction, patient_id: UUID, value: date) -> None:
+    """Correct what the patient entered at registration, in a system transaction."""
+    profile = await lock_patient(transaction, patient_id)
+    validate_date_of_birth(value, get_local_date(transaction.now, profile.time_zone))
+    profile.date_of_birth = value
+    await write_audit_entries(transaction, [patient_id], PROFILE_UPDATE)
+    await publish_patient_update(transaction, patient_id)
 
 
 async def activate_staff_member(

@@ -3,7 +3,6 @@
 from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import Select, Subquery, bindparam, func, select, tuple_
 
@@ -14,6 +13,7 @@ from app.db.transaction import ActorTransaction
 from app.features.accounts.access import authorize_role
 from app.features.audit.models import AuditAction, AuditResource
 from app.features.audit.service import Access, write_audit_entries
+from app.features.billing.service import get_clinic_date
 from app.features.tasks.queries import TASK_TYPES, build_task_union
 from app.features.tasks.schemas import TaskCount, TaskPage, TaskResponse
 
@@ -38,11 +38,10 @@ SELECT_COUNT_BY_ROLE = {
 
 
 def get_task_parameters(transaction: ActorTransaction) -> dict[str, object]:
-    clinic_time_zone = ZoneInfo(transaction.context.settings.clinic.time_zone)
     return {
         "staff_id": transaction.actor.user_id,
         "now": transaction.now,
-        "clinic_date": transaction.now.astimezone(clinic_time_zone).date(),
+        "clinic_date": get_clinic_date(transaction),
     }
 
 
