@@ -1,8 +1,11 @@
 """The operator's `anara` command."""
 
+import sys
+
 import typer
 
 from app.cli import accounts, forms, keys, patients, server, staff
+from app.core.logging import configure_logging
 
 cli = typer.Typer(
     help="Operate an Anara server. Settings come from environment variables.",
@@ -17,3 +20,9 @@ cli.add_typer(staff.cli, name="staff")
 cli.add_typer(patients.cli, name="patients")
 cli.add_typer(accounts.cli, name="accounts")
 cli.add_typer(forms.cli, name="forms")
+
+
+@cli.callback()
+def configure_command_logging() -> None:
+    # Standard output can be an export, and the default format prints exceptions' local variables.
+    configure_logging(sys.stderr)

@@ -3,6 +3,7 @@
 import logging
 import sys
 import traceback
+from typing import TextIO
 
 import structlog
 from structlog.typing import EventDict, Processor, WrappedLogger
@@ -23,16 +24,19 @@ def redact_exception(_logger: WrappedLogger, _method: str, event: EventDict) -> 
     return event
 
 
-def configure_logging() -> None:
+def configure_logging(stream: TextIO | None = None) -> None:
+    """Write the log to `stream`, or to standard output."""
     processors: list[Processor] = [
         structlog.processors.add_log_level,
         structlog.processors.TimeStamper(fmt="iso"),
         redact_exception,
     ]
     renderer = structlog.processors.JSONRenderer()
-    structlog.configure(processors=[*processors, renderer])
+    structlog.configure(
+        processors=[*processors, renderer], logger_factory=structlog.PrintLoggerFactory(stream)
+    )
 
-    handler = logging.StreamHandler(sys.stdout)
+    handler = logging.StreamHandler(stream or sys.stdout)
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(foreign_pre_chain=processors, processor=renderer)
     )

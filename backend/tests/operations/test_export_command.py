@@ -1,8 +1,9 @@
+import json
 from zipfile import ZipFile
 
 import pytest
 
-from tests.documents.factories import SMALL_PDF, upload_document
+from tests.documents.factories import SMALL_PDF, list_stored_files, upload_document
 from tests.support.database import list_audit_entries
 
 
@@ -43,3 +44,13 @@ async def test_export_of_unknown_patient_leaves_no_file(run_cli, zip_file):
     result = await run_cli("patients", "export", "unknown@example.com", zip_file)
 
     assert (result.exit_code, zip_file.exists()) == (1, False)
+
+
+async def test_export_to_standard_output_logs_to_standard_error(run_cli, context, patient):
+    await upload_document(patient)
+    list_stored_files(context)[0].unlink()
+
+    result = await run_cli("patients", "export", patient.email, "-")
+
+    assert b"export_document_unreadable" not in result.stdout_bytes
+    assert json.loads(result.stderr.splitlines()[0])["exception"] == "FileNotFoundError"

@@ -5,6 +5,7 @@ from anyio import to_thread
 from typer.testing import CliRunner
 
 from app.cli.main import cli
+from app.core.logging import configure_logging
 from dev.settings import build_environment
 
 
@@ -13,10 +14,13 @@ def run_cli(context):
     async def run(*arguments, **variables):
         environment = build_environment(context.settings) | variables
         # Commands start their own event loop, so they need another thread.
-        return await to_thread.run_sync(
+        result = await to_thread.run_sync(
             lambda: CliRunner().invoke(
                 cli, list(map(str, arguments)), env=environment, catch_exceptions=False
             )
         )
+        # The command directed the process's log to its own standard error, which is closed now.
+        configure_logging()
+        return result
 
     return run
