@@ -12,6 +12,8 @@ interface FormSheetProps {
   destructive?: boolean;
   isDirty: boolean;
   mutation: { isPending: boolean; error: unknown };
+  /** Replaces the usual banner for `mutation.error`. */
+  errorBanner?: ReactNode;
   onSubmit: () => void;
   onClose: () => void;
   children: ReactNode;
@@ -22,13 +24,14 @@ export function FormSheet({
   submitLabel,
   destructive,
   mutation,
+  errorBanner = <ErrorBanner error={mutation.error} />,
   onSubmit,
   ...sheetProps
 }: FormSheetProps) {
   const { t } = useTranslation();
   const footer = (
     <>
-      <ErrorBanner error={mutation.error} />
+      {errorBanner}
       <Button
         requiresConnection
         variant={destructive ? 'danger' : 'primary'}

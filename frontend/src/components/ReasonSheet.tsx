@@ -3,10 +3,8 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { BottomSheet } from './BottomSheet';
-import { Button } from './Button';
-import { ErrorBanner } from './ErrorBanner';
 import { FormTextField } from './FormFields';
+import { FormSheet } from './FormSheet';
 import { showToast } from './Toast';
 
 interface ReasonSheetProps {
@@ -60,28 +58,18 @@ export function ReasonSheet({
   );
 
   return (
-    <BottomSheet
-      visible
+    <FormSheet
       title={title}
       subtitle={subtitle}
+      submitLabel={submitLabel}
+      destructive={destructive}
       isDirty={formState.isDirty}
-      busy={mutation.isPending}
+      mutation={mutation}
+      onSubmit={sendReason}
       onClose={closeSheet}
-      footer={
-        <>
-          <ErrorBanner error={mutation.error} />
-          <Button
-            variant={destructive ? 'danger' : 'primary'}
-            label={submitLabel}
-            busy={mutation.isPending}
-            requiresConnection
-            onPress={sendReason}
-          />
-        </>
-      }
     >
       {children}
       <FormTextField control={control} name="reason" multiline {...fieldProps} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -2,10 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
-import { ErrorBanner } from '../../components/ErrorBanner';
 import { FormTextField } from '../../components/FormFields';
+import { FormSheet } from '../../components/FormSheet';
 import { showToast } from '../../components/Toast';
 import { formatDateTime } from '../../shared/format/dateTime';
 import { useVideoUrlMutation, type Appointment } from '../../shared/hooks/appointments';
@@ -44,24 +43,13 @@ export function VideoLinkSheet({ appointment, onClose }: VideoLinkSheetProps) {
   }
 
   return (
-    <BottomSheet
-      visible
+    <FormSheet
       title={t('appointments.videoLink.title')}
       subtitle={formatDateTime(appointment.start)}
       isDirty={formState.isDirty}
-      busy={mutation.isPending}
+      mutation={mutation}
+      onSubmit={handleSubmit(({ videoUrl }) => saveLink(videoUrl))}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorBanner error={mutation.error} />
-          <Button
-            label={t('common.actions.save')}
-            busy={mutation.isPending}
-            requiresConnection
-            onPress={handleSubmit(({ videoUrl }) => saveLink(videoUrl))}
-          />
-        </>
-      }
     >
       <PatientIdentity patientId={appointment.patientId} />
       <FormTextField
@@ -85,6 +73,6 @@ export function VideoLinkSheet({ appointment, onClose }: VideoLinkSheetProps) {
           onPress={() => saveLink(null)}
         />
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -31,7 +31,7 @@ export function ClearSlotsSheet(props: SlotFormProps) {
   return (
     <SlotFormSheet
       {...props}
-      isDestructive
+      destructive
       title={t('schedule.clear.title')}
       submitLabel={t('schedule.clear.save')}
       isDirty={formState.isDirty}

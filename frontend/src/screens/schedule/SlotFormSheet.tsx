@@ -1,9 +1,8 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
+import { FormSheet } from '../../components/FormSheet';
 import type { Option } from '../../components/option';
 import { ApiError, getErrorMessage } from '../../shared/api/errors';
 import { formatDate, formatTimeZonePlace } from '../../shared/format/dateTime';
@@ -55,52 +54,17 @@ function SlotErrorBanner({ error }: { error: unknown }) {
   return <ErrorBanner error={error} />;
 }
 
-interface SlotFormSheetProps extends SlotFormProps {
-  title: string;
-  submitLabel: string;
-  isDestructive?: boolean;
-  isDirty: boolean;
-  mutation: { isPending: boolean; error: unknown };
-  onSubmit: () => void;
-  children: ReactNode;
-}
+type SlotFormSheetProps = Pick<SlotFormProps, 'doctor' | 'clinicTimeZone'> &
+  ComponentProps<typeof FormSheet>;
 
-export function SlotFormSheet({
-  doctor,
-  clinicTimeZone,
-  title,
-  submitLabel,
-  isDestructive,
-  isDirty,
-  mutation,
-  onSubmit,
-  onClose,
-  children,
-}: SlotFormSheetProps) {
+export function SlotFormSheet({ doctor, clinicTimeZone, ...sheetProps }: SlotFormSheetProps) {
   const { t } = useTranslation();
   const place = formatTimeZonePlace(clinicTimeZone);
   return (
-    <BottomSheet
-      visible
-      title={title}
+    <FormSheet
+      {...sheetProps}
       subtitle={t('schedule.fields.clinicTime', { name: doctor.fullName, place })}
-      isDirty={isDirty}
-      busy={mutation.isPending}
-      onClose={onClose}
-      footer={
-        <>
-          <SlotErrorBanner error={mutation.error} />
-          <Button
-            variant={isDestructive ? 'danger' : 'primary'}
-            label={submitLabel}
-            busy={mutation.isPending}
-            requiresConnection
-            onPress={onSubmit}
-          />
-        </>
-      }
-    >
-      {children}
-    </BottomSheet>
+      errorBanner={<SlotErrorBanner error={sheetProps.mutation.error} />}
+    />
   );
 }
