@@ -23,12 +23,18 @@
   tr { break-inside: avoid; }
   tr + tr { border-top: 1px solid var(--border); }
   .card { padding-block: 8px; }
+  .unbroken { white-space: nowrap; }
+  @media screen and (max-width: 480px) {
+    th, td { display: block; width: auto; }
+    th { padding: 8px 0 0; }
+    th + td { padding-top: 2px; }
+  }
   @media print { body { background: none; } .card { padding: 0; } h2, h3 { break-after: avoid; } }
 </style>
 
 <p class="muted">
-  Exported on {{ format_instant(created_at) }}. Times are in the patient’s time zone, {{ patient.time_zone | replace("_", " ") }}.
-  This is the copy held in the Anara patient portal. The clinic keeps the full medical record: {{ clinic.phone }}, {{ clinic.address }}.
+  Exported on {{ format_instant(created_at) }}. All times are {{ patient.time_zone.split("/") | last | replace("_", " ") }} time.
+  This is the copy held in the Anara patient portal. For the full medical record, call the clinic on <span class="unbroken">{{ clinic.phone }}</span> or write to {{ clinic.address }}.
 </p>
 
 <h2>{{ patient.full_name }}</h2>
@@ -46,7 +52,7 @@
   {% for result in results %}
     {% call render_row(format_date(result.takenOn)) %}
       <strong>{{ result.text }}{% if result.unit != "count" %} {{ result.unit }}{% endif %}</strong>
-      {% for value in result.displayValues if value.unit != result.unit %}({{ value.text }} {{ value.unit }}){% endfor %}
+      {% for value in result.displayValues if marker == "AMH" and value.unit != result.unit %}<span class="unbroken">({{ value.text }} {{ value.unit }})</span>{% endfor %}
       <p class="muted">
         {% if result.source == "clinic" %}Entered by the clinic
         {% elif result.verifiedByName %}Patient-entered, verified by {{ result.verifiedByName }}

@@ -22,7 +22,9 @@ from app.features.privacy.export_data import JsonObject
 def load_country_names() -> dict[str, str]:
     """Return the names by ISO 3166-1 code, from the table in the time zone database."""
     lines = files("tzdata.zoneinfo").joinpath("iso3166.tab").read_text("utf-8").splitlines()
-    return dict(line.split("\t") for line in lines if not line.startswith("#"))
+    names = dict(line.split("\t") for line in lines if not line.startswith("#"))
+    # The table calls it "Britain (UK)".
+    return names | {"GB": "United Kingdom"}
 
 
 def format_country(code: str) -> str:
