@@ -65,6 +65,10 @@ test('lock', async ({ careTeam, openApp }) => {
   await expect(page.getByRole('button', { name: 'Unlock' })).toBeVisible();
   await captureScreen(page, 'lock');
 
+  await page.getByRole('button', { name: 'SOS' }).click();
+  await captureScreen(page, 'lock-emergency');
+  await page.getByRole('button', { name: 'Close' }).click();
+
   await configureDevice(page, { biometricResult: 'failed' });
   await page.getByRole('button', { name: 'Unlock' }).click();
   await captureScreen(page, 'lock-failed');

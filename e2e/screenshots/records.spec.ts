@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { openLink } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { openMessagesTab } from '../support/messageSteps';
+import { openInboxThread, openMessagesTab } from '../support/messageSteps';
 import {
   attachFile,
   chooseFile,
@@ -85,6 +86,11 @@ test('attachments', async ({ openApp, careTeam }) => {
   await getButton(page, 'Attach a file').click();
   await chooseFile(page, createPdfFile('Scan.pdf', Buffer.alloc(26 * 1024 * 1024)));
   await captureScreen(page, 'attachment-too-large');
+
+  const doctorPage = await openApp(careTeam.doctor.email);
+  await openInboxThread(doctorPage, careTeam.patient.fullName);
+  await expect(doctorPage.getByText(/^PDF · /)).toBeVisible();
+  await captureScreen(doctorPage, 'attachment-received');
 });
 
 test('hormones and cycles', async ({ openApp }) => {
@@ -127,6 +133,15 @@ test('records for the doctor', async ({ openApp, careTeam, patientApi, doctorApi
   await getButton(page, 'Remove result').click();
   await page.getByRole('textbox', { name: 'Reason' }).fill('This is the LH value.');
   await captureScreen(page, 'staff-result-removal');
+});
+
+test('a record of another doctor’s patient', async ({ openApp, careTeam, patientApi }) => {
+  const result = await postResult(patientApi, careTeam.patient.id);
+  const page = await openApp('other-doctor@anara.example');
+  await expect(page.getByRole('tab', { name: 'Tasks' })).toBeVisible();
+  await openLink(page, `anara://hormone_result/${result.id}`);
+  await expect(page.getByText('No access')).toBeVisible();
+  await captureScreen(page, 'staff-result-no-access');
 });
 
 test('charts of 0, 1 and 100 values', async ({ openApp, careTeam, doctorApi }) => {

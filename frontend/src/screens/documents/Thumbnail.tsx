@@ -1,14 +1,11 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
-import { useIsLargeText } from '../../components/useIsLargeText';
 import { createStyles } from '../../shared/theme';
 
 /** A file's preview. The icon of its type shows wherever there is no image. */
 export function Thumbnail({ mimeType, uri }: { mimeType: string; uri?: string | null }) {
   const styles = useStyles();
-  // Large text needs this width, or a title's words would break.
-  if (useIsLargeText()) return null;
   const icon = mimeType.startsWith('image/') ? 'image-outline' : 'file-document-outline';
   return (
     <View aria-hidden style={styles.frame}>

@@ -107,8 +107,8 @@ function ActivityRow({ activity }: { activity: Activity }) {
         <Text variant="caption" color="textMuted">
           {formatActivityTime(activity)}
         </Text>
+        {activity.isRefused && <StatusBadge tone="warning" label={t('privacy.history.refused')} />}
       </Stack>
-      {activity.isRefused && <StatusBadge tone="warning" label={t('privacy.history.refused')} />}
     </Row>
   );
 }

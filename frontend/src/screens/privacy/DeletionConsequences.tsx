@@ -30,7 +30,7 @@ export function DeletionConsequences({ deletion }: { deletion: Schemas['Deletion
           {upcomingAppointments.map((appointment) => (
             <ListRow
               key={appointment.id}
-              icon="calendar-outline"
+              icon="calendar-blank-outline"
               title={formatDateTime(appointment.start)}
               subtitle={describeAppointment(appointment)}
               onPress={() => navigation.navigate('Appointment', { appointmentId: appointment.id })}

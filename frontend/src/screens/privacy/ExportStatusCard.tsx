@@ -9,7 +9,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Spinner } from '../../components/Spinner';
 import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { useAdapters } from '../../shared/adapters';
 import type { Schemas } from '../../shared/api/types';
 import { formatDate, formatDateTime, getDateKey } from '../../shared/format/dateTime';
@@ -49,11 +48,12 @@ export function ExportStatusCard({ latestExport }: { latestExport: Export | null
           illustration="documents"
           title={t('privacy.export.pendingTitle')}
           message={t('privacy.export.pendingMessage')}
-        />
-        <Spinner size="small" />
-        <Text variant="label" color="textMuted" align="center">
-          {t('privacy.export.requestedAt', { time: formatDateTime(latestExport.requestedAt) })}
-        </Text>
+          footnote={t('privacy.export.requestedAt', {
+            time: formatDateTime(latestExport.requestedAt),
+          })}
+        >
+          <Spinner size="small" />
+        </EmptyState>
       </Card>
     );
   }

@@ -26,7 +26,7 @@ export function describeActivity({ action, resource, isRefused }: Activity): str
   return i18n.t(`privacy.history.actions.${action}`, values);
 }
 
-/** "9:10 am", or "9:10 am to 4:30 pm · 3 entries" */
+/** "9:10 am", or "9:10 am to 4:30 pm · 3 times" */
 export function formatActivityTime({ firstAt, lastAt, entryCount }: Activity): string {
   const [start, end] = [formatTime(firstAt), formatTime(lastAt)];
   const time = start === end ? start : i18n.t('privacy.history.timeRange', { start, end });

@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { Row, Stack } from '../../components/Stack';
+import { RowGroup } from '../../components/RowGroup';
 import { StatusBadge } from '../../components/StatusBadge';
-import { Text } from '../../components/Text';
 import type { Schemas } from '../../shared/api/types';
 import { SettingsSection } from './SettingsSection';
 
@@ -24,19 +21,16 @@ export function AccountSummary({ user }: { user: Schemas['CurrentUserResponse'] 
 
   return (
     <>
-      <Card {...editProps}>
-        <Row gap="md">
-          <Avatar name={user.fullName} />
-          <Stack fill gap="xs">
-            <Text variant="bodyStrong">{user.fullName}</Text>
-            <Text variant="label" color="textMuted">
-              {user.email}
-            </Text>
-            {!patient && <StatusBadge tone="primary" label={t(`common.roles.${user.role}`)} />}
-          </Stack>
-          {patient && <Icon name="chevron-right" color="textMuted" />}
-        </Row>
-      </Card>
+      <RowGroup>
+        <ListRow
+          leading={<Avatar name={user.fullName} />}
+          title={user.fullName}
+          subtitle={user.email}
+          {...editProps}
+        >
+          {!patient && <StatusBadge tone="primary" label={t(`common.roles.${user.role}`)} />}
+        </ListRow>
+      </RowGroup>
       {patient && (
         <SettingsSection title={t('settings.sections.careTeam')}>
           {CARE_TEAM_ROLES.map((role) => {

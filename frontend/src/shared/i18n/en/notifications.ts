@@ -27,7 +27,7 @@ export const notifications = {
     messages: 'From your care team',
     appointments: 'Changes and reminders, also by email',
     updates: 'Results and notes from your care team',
-    billing: 'Invoices and payments',
+    billing: 'New and cancelled invoices',
   },
   staffDescriptions: { messages: 'From your patients', appointments: 'Bookings to confirm' },
   footnote: 'These choices apply to all your devices.',

@@ -31,7 +31,7 @@ export const settings = {
   },
   devices: {
     title: 'Signed-in devices',
-    subtitle: 'See them, and sign any out',
+    subtitle: 'See where you’re signed in',
     intro: 'If you don’t recognise a device, or no longer have it, sign it out.',
     unnamed: 'Unnamed device',
     current: 'This device',
