@@ -39,7 +39,8 @@ export const common = {
   loadError: { title: 'We couldn’t load this' },
   noAccess: {
     title: 'No access',
-    message: 'Only the patient and their assigned care team can see this.',
+    message:
+      'It may have been removed. Otherwise, only the patient and their care team can see it.',
   },
   crash: {
     title: 'Something went wrong',
