@@ -5,6 +5,7 @@ JSON with the page's dimensions or an error, then the JPEG.
 """
 
 import json
+import os
 import resource
 import sys
 from contextlib import suppress
@@ -12,6 +13,7 @@ from contextlib import suppress
 from app.features.documents.rendering import RenderError, RenderOptions, render_page
 
 MAX_MEMORY_BYTES = 1536 * 1024 * 1024
+NICENESS = 10
 
 
 def main() -> None:
@@ -20,6 +22,8 @@ def main() -> None:
         resource.setrlimit(resource.RLIMIT_DATA, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))
     # A core dump would write the plaintext to disk.
     resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
+    # The server and the database get the CPU first.
+    os.nice(NICENESS)
 
     options = RenderOptions(**json.loads(sys.stdin.buffer.readline()))
     header: dict[str, int | str]

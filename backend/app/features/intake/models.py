@@ -42,7 +42,10 @@ class IntakeForm(Base):
 
 class IntakeResponse(PatientRecord):
     __tablename__ = "intake_response"
-    __table_args__ = (UniqueConstraint("patient_id"),)
+    __table_args__ = (
+        UniqueConstraint("patient_id"),
+        Index(None, "patient_id", "status", postgresql_where=text("reviewed_at IS NULL")),
+    )
 
     form_version: Mapped[int] = mapped_column(ForeignKey("intake_form.version"))
     answers: Mapped[dict[str, StoredAnswer]] = mapped_column(Encrypted(dict[str, StoredAnswer]))

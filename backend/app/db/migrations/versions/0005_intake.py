@@ -60,6 +60,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_prior_treatment")),
     )
     op.create_index(
+        op.f("ix_intake_response_patient_id_status"),
+        "intake_response",
+        ["patient_id", "status"],
+        postgresql_where=sa.text("reviewed_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_prior_treatment_patient_id"), "prior_treatment", ["patient_id"], unique=False
     )
     op.create_table(
