@@ -37,13 +37,15 @@ export function DocumentViewer({ document, onEdit }: DocumentViewerProps) {
   const pageCount = query.data?.pageCount ?? position.pageCount;
   const errorCode = getErrorCode(query.error);
   const isCheckingPassword = attempt !== undefined && pageCount === 0 && query.isFetching;
+  const needsPassword = errorCode === 'password_required' || isCheckingPassword;
+  const isUnrenderable = UNRENDERABLE_CODES.includes(errorCode);
 
   function goToPage(target: number) {
     if (target >= 1 && target <= pageCount) setPosition({ pageNumber: target, pageCount });
   }
 
   function renderBody() {
-    if (errorCode === 'password_required' || isCheckingPassword) {
+    if (needsPassword) {
       return (
         <PasswordForm
           busy={isCheckingPassword}
@@ -52,7 +54,7 @@ export function DocumentViewer({ document, onEdit }: DocumentViewerProps) {
         />
       );
     }
-    if (UNRENDERABLE_CODES.includes(errorCode)) {
+    if (isUnrenderable) {
       return (
         <EmptyState
           illustration="error"
@@ -81,7 +83,8 @@ export function DocumentViewer({ document, onEdit }: DocumentViewerProps) {
 
   return (
     <Screen
-      scrollable={query.data === undefined}
+      // A change remounts the toolbar, so it must not follow the loading of each page.
+      scrollable={needsPassword || isUnrenderable}
       header={<ScreenHeader variant="back" title={document.title} subtitle={subtitle} />}
       footer={
         <ViewerToolbar
