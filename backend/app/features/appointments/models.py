@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.core.actor import Role
@@ -54,7 +54,7 @@ class Appointment(PatientRecord):
     __tablename__ = "appointment"
     __table_args__ = (
         Index(None, "patient_id", "start"),
-        Index(None, "patient_id", "status"),
+        Index(None, "patient_id", postgresql_where=text("status IN ('requested', 'confirmed')")),
         Index(None, "status", "start"),
     )
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, literal, select, tuple_
+from sqlalchemy import and_, bindparam, literal_column, select, tuple_
 
 from app.db.pagination import decode_cursor, encode_cursor
 from app.db.rows import fetch_rows
@@ -11,7 +11,8 @@ from app.features.accounts.models import UserAccount
 from app.features.appointments.models import ACTIVE_STATUSES, Appointment
 from app.features.appointments.schemas import AppointmentPage, AppointmentResponse
 
-IS_ACTIVE = Appointment.status.in_([literal(status.value) for status in ACTIVE_STATUSES])
+# A generic plan uses the partial index only if the statuses are literals, not parameters.
+IS_ACTIVE = Appointment.status.in_([literal_column(f"'{status}'") for status in ACTIVE_STATUSES])
 IS_UPCOMING = and_(IS_ACTIVE, Appointment.end > bindparam("now"))
 
 SELECT_APPOINTMENTS = select(

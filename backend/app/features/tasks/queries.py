@@ -143,9 +143,8 @@ def build_task_select(type_index: ColumnElement[int], rule: TaskRule) -> Select[
 
 def build_appointment_select(role: Role) -> Select[*tuple[Any, ...]]:
     """An active appointment has at most one task, so one scan finds all four types."""
-    is_with_former_doctor = Appointment.doctor_id.is_distinct_from(
-        PatientProfile.assigned_doctor_id
-    )
+    # Without the join, a doctor's scan skips row-level security for appointments with no task.
+    assigned_doctor_id = STAFF_ID if role is Role.DOCTOR else PatientProfile.assigned_doctor_id
     needs_video_link = and_(
         Appointment.status == AppointmentStatus.CONFIRMED,
         Appointment.mode == AppointmentMode.VIDEO,
@@ -153,7 +152,7 @@ def build_appointment_select(role: Role) -> Select[*tuple[Any, ...]]:
     )
     conditions = {
         TaskType.RECORD_OUTCOME: Appointment.end <= NOW,
-        TaskType.MOVE_APPOINTMENT: is_with_former_doctor,
+        TaskType.MOVE_APPOINTMENT: Appointment.doctor_id.is_distinct_from(assigned_doctor_id),
         TaskType.ADD_VIDEO_LINK: needs_video_link,
     }
     if role is Role.DOCTOR:

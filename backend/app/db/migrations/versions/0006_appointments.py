@@ -73,7 +73,10 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_appointment_patient_id_status"), "appointment", ["patient_id", "status"]
+        op.f("ix_appointment_patient_id"),
+        "appointment",
+        ["patient_id"],
+        postgresql_where=sa.text("status IN ('requested', 'confirmed')"),
     )
     op.create_index(op.f("ix_appointment_status_start"), "appointment", ["status", "start"])
     enable_patient_policy("appointment")
