@@ -4,13 +4,13 @@ import {
   addTreatment,
   chooseAnswer,
   clickButton,
-  getVisibleText,
   openIntake,
   openPatientView,
   REQUIRED_ANSWERS,
   saveAnswers,
   submitIntake,
 } from './support/intakeSteps';
+import { getVisibleText } from './support/locators';
 
 test('acceptance 2: answers given offline are saved on reconnect and reach the staff view', async ({
   careTeam,

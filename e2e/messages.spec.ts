@@ -2,13 +2,8 @@ import { createCareTeam } from './support/api';
 import { createUnknownEmail, fillRegistration } from './support/authSteps';
 import { restartApp, setAppState } from './support/device';
 import { expect, test } from './support/fixtures';
-import {
-  getMessage,
-  openInboxThread,
-  openMessagesTab,
-  postMessage,
-  sendMessage,
-} from './support/messageSteps';
+import { getVisibleText } from './support/locators';
+import { openInboxThread, openMessagesTab, postMessage, sendMessage } from './support/messageSteps';
 import { signInThroughUi } from './support/signIn';
 
 test('a new patient registers and writes, and the doctor answers', async ({ openApp }) => {
@@ -24,10 +19,10 @@ test('a new patient registers and writes, and the doctor answers', async ({ open
   // The only sample doctor who accepts new patients.
   const doctorPage = await openApp('doctor@anara.example');
   await openInboxThread(doctorPage, fullName);
-  await expect(getMessage(doctorPage, 'What should I bring to my first visit?')).toBeVisible();
+  await expect(getVisibleText(doctorPage, 'What should I bring to my first visit?')).toBeVisible();
   await sendMessage(doctorPage, 'Any earlier results that you have.');
 
-  await expect(getMessage(patientPage, 'Any earlier results that you have.')).toBeVisible();
+  await expect(getVisibleText(patientPage, 'Any earlier results that you have.')).toBeVisible();
   await expect(patientPage.getByRole('button', { name: /^Sent at .*, read\./ })).toBeVisible();
   await expect(patientPage.getByText(/· Not monitored for emergencies/)).toBeVisible();
 });
@@ -84,7 +79,7 @@ test('replies sent while the socket is closed appear on return', async ({
   await postMessage(doctorApi, careTeam.patient.id, 'Reply 0');
   const page = await openApp(careTeam.patient.email);
   await openMessagesTab(page);
-  await expect(getMessage(page, 'Reply 0')).toBeVisible();
+  await expect(getVisibleText(page, 'Reply 0')).toBeVisible();
   await setAppState(page, 'background');
   await Promise.all([
     postMessage(doctorApi, careTeam.patient.id, 'Reply 1'),
@@ -93,7 +88,7 @@ test('replies sent while the socket is closed appear on return', async ({
 
   await setAppState(page, 'active');
 
-  await expect(getMessage(page, /^Reply \d$/)).toHaveCount(3);
+  await expect(getVisibleText(page, /^Reply \d$/)).toHaveCount(3);
 });
 
 test('"No reply needed" takes a thread out of "Needs reply"', async ({
@@ -124,16 +119,16 @@ test('a long thread opens at its end and loads earlier messages on scroll', asyn
   }
   const page = await openApp(careTeam.patient.email);
   await openMessagesTab(page);
-  await expect(getMessage(page, 'Message 69')).toBeInViewport();
+  await expect(getVisibleText(page, 'Message 69')).toBeInViewport();
 
-  await getMessage(page, 'Message 69').hover();
+  await getVisibleText(page, 'Message 69').hover();
   await expect(async () => {
     await page.mouse.wheel(0, -2_000);
-    await expect(getMessage(page, 'Message 0')).toBeInViewport({ timeout: 500 });
+    await expect(getVisibleText(page, 'Message 0')).toBeInViewport({ timeout: 500 });
   }).toPass();
 
   await sendMessage(page, 'Latest');
-  await expect(getMessage(page, 'Latest')).toBeInViewport();
+  await expect(getVisibleText(page, 'Latest')).toBeInViewport();
 });
 
 test('scrolling back shows a second reader on an old message', async ({
@@ -152,14 +147,14 @@ test('scrolling back shows a second reader on an old message', async ({
   await expect(await doctorApi.post(`${messagesPath}/read`, { data })).toBeOK();
   const page = await openApp(patient.email);
   await openMessagesTab(page);
-  await getMessage(page, 'Note 24').hover();
+  await getVisibleText(page, 'Note 24').hover();
   await expect(await coordinatorApi.post(`${messagesPath}/read`, { data })).toBeOK();
 
   await expect(async () => {
     await page.mouse.wheel(0, -5_000);
-    await expect(getMessage(page, 'Note 0')).toBeInViewport({ timeout: 1_000 });
+    await expect(getVisibleText(page, 'Note 0')).toBeInViewport({ timeout: 1_000 });
   }).toPass();
-  const oldestRow = getMessage(page, 'Note 0').locator('../..');
+  const oldestRow = getVisibleText(page, 'Note 0').locator('../..');
   await oldestRow.getByRole('button', { name: /Show details/ }).click();
 
   await expect(page.getByRole('dialog').getByText(/^Read /)).toHaveCount(2);

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { requestDevRoute, type CareTeam } from './support/api';
 import { expect, test } from './support/fixtures';
-import { clickButton, getVisibleText, openPatientView } from './support/intakeSteps';
+import { clickButton, openPatientView } from './support/intakeSteps';
+import { getVisibleText } from './support/locators';
 
 async function openCareTeam(page: Page, { patient }: CareTeam) {
   await openPatientView(page, patient.fullName);

@@ -3,7 +3,8 @@ import { readFile } from 'node:fs/promises';
 import type { components } from '../frontend/src/shared/api/schema';
 import { getDeviceLog, restartApp } from './support/device';
 import { expect, test } from './support/fixtures';
-import { getMessage, openInboxThread, openMessagesTab, sendMessage } from './support/messageSteps';
+import { getVisibleText } from './support/locators';
+import { openInboxThread, openMessagesTab, sendMessage } from './support/messageSteps';
 import {
   attachFile,
   chooseDate,
@@ -39,7 +40,7 @@ test('acceptance 6: a message with a PDF reaches the doctor within 5 seconds and
 
   const attachment = getButton(doctorPage, 'Open attachment Day 3 blood test');
   await expect(attachment).toBeVisible({ timeout: DELIVERY_TIMEOUT_MS });
-  await expect(getMessage(doctorPage, 'Here is my report.')).toBeVisible();
+  await expect(getVisibleText(doctorPage, 'Here is my report.')).toBeVisible();
   await attachment.click();
   await expect(doctorPage.getByRole('img', { name: 'page 1 of 1' })).toBeVisible();
   const history = await (await patientApi.get('/me/access-history')).json();

@@ -3,13 +3,13 @@ import {
   addTreatment,
   chooseAnswer,
   clickButton,
-  getVisibleText,
   openIntake,
   openPatientView,
   REQUIRED_ANSWERS,
   saveAnswers,
   submitIntake,
 } from '../support/intakeSteps';
+import { getVisibleText } from '../support/locators';
 import { captureScreen } from '../support/screenshots';
 
 test('draft', async ({ careTeam, patientApi, openApp }) => {

@@ -1,7 +1,7 @@
 import { createPatient } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { getVisibleText } from '../support/locators';
 import {
-  getMessage,
   openInboxThread,
   openMessagesTab,
   postMessage,
@@ -25,7 +25,7 @@ test('patient thread', async ({ careTeam, coordinatorApi, doctorApi, openApp }) 
   await expect(page.getByRole('button', { name: /, read\./ })).toBeVisible();
   await postMessage(doctorApi, patient.id, 'Thank you, Maya. We’ll go through them on Thursday.');
   await postMessage(coordinatorApi, patient.id, 'Your video link is on the appointment.');
-  await expect(getMessage(page, /^Your video link/)).toBeVisible();
+  await expect(getVisibleText(page, /^Your video link/)).toBeVisible();
   await captureScreen(page, 'messages-thread');
 
   await page.getByRole('button', { name: /, read\./ }).click();

@@ -1,6 +1,7 @@
 import { createPatient } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { clickButton, getVisibleText, openPatientView } from '../support/intakeSteps';
+import { clickButton, openPatientView } from '../support/intakeSteps';
+import { getVisibleText } from '../support/locators';
 import { captureScreen } from '../support/screenshots';
 
 const LONG_NAME = 'Anastasia Venkataraghavan-Featherstonehaugh';

@@ -34,11 +34,6 @@ export async function submitIntake(api: APIRequestContext, patientId: string) {
   await expect(await api.post(`/patients/${patientId}/intake/submit`)).toBeOK();
 }
 
-/** Matches the top screen only: the stack keeps the screens below it mounted. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
 export function clickButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).click();
 }

@@ -19,8 +19,3 @@ export async function postMessage(api: APIRequestContext, patientId: string, bod
   const data = { clientId: randomUUID(), body };
   await expect(await api.post(`/patients/${patientId}/messages`, { data })).toBeOK();
 }
-
-/** Matches a bubble, and not the preview of the same text in the hidden Inbox. */
-export function getMessage(page: Page, body: string | RegExp) {
-  return page.getByText(body, { exact: true }).filter({ visible: true });
-}

@@ -7,24 +7,16 @@ import { TONES, type Tone } from './tones';
 interface AvatarProps {
   name: string;
   tone?: Tone;
-  size?: 'regular' | 'large';
 }
 
 /** Decorative initials: the text or control beside them carries the name. */
-export function Avatar({ name, tone = 'primary', size = 'regular' }: AvatarProps) {
+export function Avatar({ name, tone = 'primary' }: AvatarProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   const { foreground, background } = TONES[tone];
   return (
-    <View
-      aria-hidden
-      style={[styles.circle, styles[size], { backgroundColor: colors[background] }]}
-    >
-      <Text
-        variant={size === 'large' ? 'title' : 'bodyStrong'}
-        color={foreground}
-        allowFontScaling={false}
-      >
+    <View aria-hidden style={[styles.circle, { backgroundColor: colors[background] }]}>
+      <Text variant="bodyStrong" color={foreground} allowFontScaling={false}>
         {getInitials(name)}
       </Text>
     </View>
@@ -32,7 +24,11 @@ export function Avatar({ name, tone = 'primary', size = 'regular' }: AvatarProps
 }
 
 const useStyles = createStyles(({ radii, sizes }) => ({
-  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
-  regular: { width: sizes.avatar, height: sizes.avatar },
-  large: { width: sizes.avatarLarge, height: sizes.avatarLarge },
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    width: sizes.avatar,
+    height: sizes.avatar,
+  },
 }));

@@ -21,7 +21,7 @@ export function AgendaRow({ slot, onEdit }: { slot: ScheduleSlot; onEdit?: () =>
   const navigation = useNavigation();
   const { sizes } = useTheme();
   const isLargeText = useIsLargeText();
-  const timeColumnWidth = sizes.avatarLarge * useWindowDimensions().fontScale;
+  const timeColumnWidth = sizes.timeColumn * useWindowDimensions().fontScale;
   const clinicTime = useClinicTime().getShortClinicTimeLabel(slot.start);
   const { appointment, mode, state } = slot;
   const hasEnded = useServerTime(CLOCK_INTERVAL_MS) >= Date.parse(slot.end);

@@ -95,7 +95,7 @@ const sharedTokens = {
     touchTarget: 44,
     control: 52,
     avatar: 48,
-    avatarLarge: 72,
+    timeColumn: 72,
     badge: 20,
     switchThumb: 20,
     dot: 8,
