@@ -5,8 +5,10 @@ from tempfile import TemporaryFile
 
 import anyio
 import typer
+from asyncpg import InvalidParameterValueError, UndefinedTableError
 from redis.asyncio import Redis
 from sqlalchemy import select, text
+from sqlalchemy.exc import DBAPIError
 from tink import TinkError
 
 from app.core.context import AppContext
@@ -20,6 +22,8 @@ from app.features.notifications.push import check_push_configuration
 
 CHECK_TIMEOUT_SECONDS = 30
 NOT_CONFIGURED = "not configured"
+# Before the first migration, the restricted role or the revision table does not exist.
+MISSING_SCHEMA_SQLSTATES = {InvalidParameterValueError.sqlstate, UndefinedTableError.sqlstate}
 
 Check = Callable[[AppContext], Awaitable[str | None]]
 
@@ -28,9 +32,19 @@ class CheckError(Exception):
     pass
 
 
+async def get_schema_revision(context: AppContext) -> str | None:
+    try:
+        async with begin_system_transaction(context) as transaction:
+            result = await transaction.db.scalars(text("SELECT version_num FROM alembic_version"))
+            return result.first()
+    except DBAPIError as error:
+        if getattr(error.orig, "sqlstate", None) in MISSING_SCHEMA_SQLSTATES:
+            return None
+        raise
+
+
 async def check_database(context: AppContext) -> None:
-    async with begin_system_transaction(context) as transaction:
-        revision = await transaction.db.scalar(text("SELECT version_num FROM alembic_version"))
+    revision = await get_schema_revision(context)
     if revision != get_head_revision():
         raise CheckError(
             f"schema is at {revision=}, not {get_head_revision()}; run `anara migrate`"

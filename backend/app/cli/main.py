@@ -13,6 +13,8 @@ cli = typer.Typer(
     no_args_is_help=True,
     add_completion=False,
     pretty_exceptions_enable=False,
+    # Rich's table truncates long option names in an 80-column terminal.
+    rich_markup_mode=None,
 )
 cli.add_typer(server.cli)
 cli.add_typer(keys.cli, name="keys")

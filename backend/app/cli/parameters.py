@@ -15,7 +15,8 @@ def create_parser(value_type: Any) -> Callable[[str], Any]:
         try:
             return TypeAdapter[Any](value_type).validate_python(value)
         except ValidationError as error:
-            raise typer.BadParameter(error.errors()[0]["msg"]) from error
+            message = error.errors()[0]["msg"].removeprefix("Value error, ")
+            raise typer.BadParameter(message) from error
 
     return parse_value
 

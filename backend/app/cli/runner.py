@@ -4,7 +4,7 @@ import asyncio
 import sys
 from collections.abc import Awaitable, Callable, Iterator
 from contextlib import contextmanager
-from typing import NoReturn, TypeVar
+from typing import Any, NoReturn, TypeVar
 
 import typer
 from asyncpg import PostgresError
@@ -18,6 +18,9 @@ from app.core.settings import Settings
 from app.db.transaction import Transaction, begin_system_transaction
 
 Result = TypeVar("Result")
+
+# These merge with the environment, so that an error names CLINIC_NAME rather than its group.
+EMPTY_SETTING_GROUPS: dict[str, Any] = {"clinic": {}, "smtp": {}}
 
 
 def exit_with_error(*messages: str) -> NoReturn:
@@ -47,7 +50,7 @@ def create_progress_bar(label: str, length: int) -> Iterator[Callable[[int], Non
 
 def load_settings() -> Settings:
     try:
-        return Settings()
+        return Settings(**EMPTY_SETTING_GROUPS)
     except ValidationError as error:
         names = ["_".join(map(str, item["loc"])).upper() for item in error.errors()]
         messages = [item["msg"].removeprefix("Value error, ") for item in error.errors()]

@@ -6,9 +6,14 @@ from tests.operations.cluster import TemporaryCluster
 
 
 @pytest.fixture
-async def cluster():
+def empty_cluster():
     cluster = TemporaryCluster()
     cluster.create()
-    await to_thread.run_sync(upgrade_database, cluster.database_url)
     yield cluster
     cluster.destroy()
+
+
+@pytest.fixture
+async def cluster(empty_cluster):
+    await to_thread.run_sync(upgrade_database, empty_cluster.database_url)
+    return empty_cluster

@@ -118,5 +118,24 @@ async def test_missing_setting_is_named(run_cli):
     assert (result.exit_code, result.stderr) == (1, "error: TOKEN_KEY: Field required\n")
 
 
+async def test_missing_setting_group_is_named_by_its_variables(run_cli):
+    result = await run_cli("serve", SMTP_HOST="", SMTP_PORT="", SMTP_SENDER="", SMTP_SECURITY="")
+
+    assert result.stderr.splitlines() == [
+        "error: SMTP_HOST: Field required",
+        "error: SMTP_SENDER: Field required",
+    ]
+
+
+async def test_serve_on_an_empty_database_asks_for_a_migration(run_cli, empty_cluster):
+    result = await run_cli("serve", DATABASE_URL=empty_cluster.database_url)
+
+    assert (result.exit_code, "run `anara migrate`" in result.stdout) == (1, True)
+
+
+async def test_help_shows_whole_option_names(run_cli):
+    assert "--no-accepts-new-patients" in (await run_cli("staff", "add", "--help")).stdout
+
+
 async def test_several_workers_require_redis(run_cli):
     assert "requires REDIS_URL" in (await run_cli("serve", "--workers", 2)).stderr

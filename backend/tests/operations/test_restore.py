@@ -38,6 +38,7 @@ def destroy_and_restore(context, cluster, tmp_path):
         url = cluster.database_url
         cluster.run_client("psql", url, "-c", "CREATE ROLE anara_app NOLOGIN")
         cluster.run_client("psql", url, "-c", "GRANT anara_app TO CURRENT_USER")
+        cluster.run_client("psql", url, "-c", "REVOKE CONNECT ON DATABASE anara FROM PUBLIC")
         cluster.run_client(
             "pg_restore", "--exit-on-error", "--no-owner", "--dbname", url, tmp_path / "anara.dump"
         )
