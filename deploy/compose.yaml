@@ -5,6 +5,9 @@ name: anara
 x-service: &service
   network_mode: host
   restart: unless-stopped
+  # Unlike the default driver, this one rotates its files.
+  logging:
+    driver: local
 
 services:
   database:
