@@ -84,3 +84,14 @@ test('an edited retry gets a new clientId', async () => {
 
   expect(countClientIds()).toBe(2);
 });
+
+test('two presses before the next render share one clientId', async () => {
+  const createPost = await renderComposer();
+  fillForm();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Post update' }));
+  await submitForm('Update posted');
+
+  const clientIds = createPost.mock.calls.map(([request]) => request.body.clientId);
+  expect(new Set(clientIds).size).toBe(1);
+});

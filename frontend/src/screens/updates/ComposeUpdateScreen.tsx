@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
@@ -39,14 +40,16 @@ export function ComposeUpdateScreen() {
     defaultValues: { title: '', body: '', link: NO_LINK },
   });
   const { discardDialog, disableGuard } = useDiscardGuard(formState.isDirty);
+  // Equal content keeps its id, so neither a double tap nor a lost response can post it twice.
+  const [clientIdsByContent] = useState(() => new Map<string, string>());
 
   function submitPost({ title, body, link }: PostFormValues) {
     const content = { title, body, link: parseLinkOption(link) };
-    const { clientId: previousClientId, ...previousContent } = mutation.variables ?? {};
-    // An unchanged retry keeps its id, so a lost response cannot post it twice.
-    const isRetry = JSON.stringify(content) === JSON.stringify(previousContent);
+    const contentKey = JSON.stringify(content);
+    const clientId = clientIdsByContent.get(contentKey) ?? randomUUID();
+    clientIdsByContent.set(contentKey, clientId);
     mutation.mutate(
-      { ...content, clientId: (isRetry && previousClientId) || randomUUID() },
+      { ...content, clientId },
       {
         onSuccess: () => {
           disableGuard();
