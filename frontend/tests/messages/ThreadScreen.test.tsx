@@ -74,3 +74,20 @@ test('a handover shows "No access" and removes the thread from the disk', async 
     expect(device.encryptedValues.get('query-cache')).not.toMatch(/Message 0|Priya/),
   );
 });
+
+test.each(['patient:update', 'connect'] as const)(
+  'after a handover, %s sends no request that the server would refuse',
+  async (event) => {
+    await renderThread();
+    const refusal = createApiError(403, 'no_access');
+    const getPatient = stubRoute('get', '/patients/{patientId}', refusal);
+    const listMessages = stubRoute('get', '/patients/{patientId}/messages', refusal);
+    stubRoute('post', '/me/patient-access', { patientIds: [] });
+
+    await emitSocketEvent(event, 'patient-1');
+
+    expect(await screen.findByText('No access')).toBeOnTheScreen();
+    expect(getPatient).not.toHaveBeenCalled();
+    expect(listMessages).not.toHaveBeenCalled();
+  },
+);

@@ -1,5 +1,5 @@
 import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
-import { isForbiddenError } from './errors';
+import { ApiError, isForbiddenError } from './errors';
 import { getQueryPatientId, hasScope, mayHoldPatientData } from './queryKeys';
 
 declare module '@tanstack/react-query' {
@@ -12,6 +12,11 @@ declare module '@tanstack/react-query' {
 /** How long unused data stays available offline. */
 export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1_000;
 
+/** The server audits every 403, so only the user's own action repeats a refused query. */
+export function canRefetchAutomatically(query: Query): boolean {
+  return !isForbiddenError(query.state.error);
+}
+
 export const queryClient: QueryClient = new QueryClient({
   queryCache: new QueryCache({
     onError: (error, query) => {
@@ -23,7 +28,13 @@ export const queryClient: QueryClient = new QueryClient({
   }),
   defaultOptions: {
     // axios-retry repeats GETs and the outbox repeats its writes.
-    queries: { retry: false, staleTime: 30_000, gcTime: CACHE_MAX_AGE_MS },
+    queries: {
+      retry: false,
+      staleTime: 30_000,
+      gcTime: CACHE_MAX_AGE_MS,
+      refetchOnReconnect: canRefetchAutomatically,
+      refetchOnWindowFocus: canRefetchAutomatically,
+    },
     // An offline mutation fails at once instead of running later without the user.
     mutations: { retry: false, networkMode: 'always', gcTime: 0 },
   },
@@ -32,7 +43,7 @@ export const queryClient: QueryClient = new QueryClient({
 /** Refetches the patient's queries and the cross-patient lists. */
 export function invalidatePatientQueries(patientId: string): Promise<void> {
   return queryClient.invalidateQueries({
-    predicate: (query) => mayHoldPatientData(query, patientId),
+    predicate: (query) => mayHoldPatientData(query, patientId) && canRefetchAutomatically(query),
   });
 }
 
@@ -56,7 +67,7 @@ queryClient.getQueryCache().subscribe(({ type, query }) => {
  * gets a 403 drops its own data and shows "No access", so the eviction terminates. Data that no
  * refetch has confirmed is removed with its last observer.
  */
-export function evictPatientQueries(patientId: string): void {
+function evictPatientQueries(patientId: string): void {
   const queryCache = queryClient.getQueryCache();
   const predicate = (query: Query) =>
     query.state.data !== undefined && mayHoldPatientData(query, patientId);
@@ -65,6 +76,19 @@ export function evictPatientQueries(patientId: string): void {
     else pendingEvictions.set(query, query.state.dataUpdateCount);
   }
   void queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
+}
+
+/** Gives the patient's queries the result of a 403 without a request, then evicts the lists. */
+export function denyPatientQueries(patientId: string): void {
+  const error = new ApiError(403, { code: 'no_access' });
+  const queryCache = queryClient.getQueryCache();
+  const predicate = (query: Query) => getQueryPatientId(query) === patientId;
+  for (const query of queryCache.findAll({ predicate })) {
+    void query.cancel({ silent: true });
+    if (query.getObserversCount() === 0) queryCache.remove(query);
+    else query.setState({ data: undefined, error, status: 'error', fetchStatus: 'idle' });
+  }
+  evictPatientQueries(patientId);
 }
 
 export function removeUserQueries(): void {

@@ -1,5 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { sendRequest } from '../api/client';
+import { refreshPatientQueries } from '../api/patientAccess';
 import { queryKeys } from '../api/queryKeys';
 import type { Schemas } from '../api/types';
 import { usePatientMutation } from './usePatientMutation';
@@ -24,9 +25,11 @@ export function useStaffQuery() {
 }
 
 export function useHandoverMutation(patientId: string) {
-  return usePatientMutation(patientId, (body: Schemas['HandoverRequest']) =>
-    sendRequest('post', '/patients/{patientId}/handover', { path: { patientId }, body }),
-  );
+  return useMutation({
+    mutationFn: (body: Schemas['HandoverRequest']) =>
+      sendRequest('post', '/patients/{patientId}/handover', { path: { patientId }, body }),
+    onSettled: () => void refreshPatientQueries(patientId),
+  });
 }
 
 export function usePatientStatusMutation(patientId: string) {

@@ -1,12 +1,16 @@
 import { useEffect } from 'react';
-import { sendRequest } from '../api/client';
 import {
-  evictPatientQueries,
+  denyUnassignedPatients,
+  getCachedPatientIds,
+  refreshPatientQueries,
+} from '../api/patientAccess';
+import {
+  canRefetchAutomatically,
   invalidateListQueries,
   invalidatePatientQueries,
   queryClient,
 } from '../api/queryClient';
-import { getQueryPatientId, hasScope, queryKeys } from '../api/queryKeys';
+import { hasScope, queryKeys } from '../api/queryKeys';
 import { closeSocket, openSocket } from '../api/socket';
 import { scheduleThreadRefetch } from '../offline/threadCache';
 import { useIsAppActive } from '../stores/activity';
@@ -15,31 +19,12 @@ import { useSessionStore } from '../stores/session';
 
 const REFUSED_SOCKET_RETRY_MS = 15_000;
 
-function getCachedPatientIds(): string[] {
-  const queries = queryClient.getQueryCache().getAll();
-  return [...new Set(queries.flatMap((query) => getQueryPatientId(query) ?? []))];
-}
-
-/** Drops the cached data of the patients who have been handed over to someone else. */
-async function evictUnassignedPatients(patientIds: string[]): Promise<void> {
-  if (patientIds.length === 0 || useSessionStore.getState().session?.role === 'patient') return;
-  try {
-    const access = await sendRequest('post', '/me/patient-access', { body: { patientIds } });
-    patientIds.filter((id) => !access.patientIds.includes(id)).forEach(evictPatientQueries);
-  } catch {
-    // The check runs again when the socket next connects.
-  }
-}
-
 /** Any event may have been missed while the socket was closed. */
-function handleConnect(): void {
-  void queryClient.invalidateQueries({ predicate: (query) => !hasScope(query, 'public') });
-  void evictUnassignedPatients(getCachedPatientIds());
-}
-
-function handlePatientUpdate({ patientId }: { patientId: string }): void {
-  void invalidatePatientQueries(patientId);
-  void evictUnassignedPatients(getCachedPatientIds().filter((id) => id === patientId));
+async function handleConnect(): Promise<void> {
+  await denyUnassignedPatients(getCachedPatientIds());
+  await queryClient.invalidateQueries({
+    predicate: (query) => !hasScope(query, 'public') && canRefetchAutomatically(query),
+  });
 }
 
 function handleMessageEvent({ patientId }: { patientId: string }): void {
@@ -78,7 +63,7 @@ export function useLiveUpdates(): void {
     socket.on('message:read', handleMessageEvent);
     socket.on('thread:update', handleThreadUpdate);
     socket.on('update:new', ({ patientId }) => invalidatePatientQueries(patientId));
-    socket.on('patient:update', handlePatientUpdate);
+    socket.on('patient:update', ({ patientId }) => refreshPatientQueries(patientId));
 
     return () => {
       clearTimeout(retryTimer);

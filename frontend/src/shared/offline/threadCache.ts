@@ -1,5 +1,5 @@
 import { sendRequest } from '../api/client';
-import { queryClient } from '../api/queryClient';
+import { canRefetchAutomatically, queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import type { Schemas } from '../api/types';
 
@@ -143,6 +143,6 @@ export function scheduleThreadRefetch(patientId: string): void {
     const queryKey = getThreadKey(patientId);
     // An invalidation does not restart a first fetch, whose response may predate the change.
     await queryClient.cancelQueries({ queryKey });
-    await queryClient.invalidateQueries({ queryKey });
+    await queryClient.invalidateQueries({ queryKey, predicate: canRefetchAutomatically });
   }, REFETCH_DELAY_MS);
 }
