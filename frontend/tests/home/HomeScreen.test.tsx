@@ -3,6 +3,8 @@ import type { AxiosAdapter } from 'axios';
 import { HomeScreen } from '../../src/screens/home/HomeScreen';
 import type { Schemas } from '../../src/shared/api/types';
 import { httpClient } from '../../src/shared/api/client';
+import { queryClient } from '../../src/shared/api/queryClient';
+import { queryKeys } from '../../src/shared/api/queryKeys';
 import { adapters, device } from '../support/adapters';
 import { createApiError, createNetworkError, stubRoute } from '../support/api';
 import { terminateApp } from '../support/app';
@@ -63,6 +65,12 @@ test('the next appointment opens its detail', async () => {
   fireEvent.press(screen.getByText('Video with Dr Helen Marsh'));
 
   expect(onNavigate).toHaveBeenCalledWith('Appointment', { appointmentId: RECORD_ID });
+});
+
+test('the next appointment is cached, so that its detail opens offline', async () => {
+  await renderHome({ nextAppointment: appointment });
+
+  expect(queryClient.getQueryData(queryKeys.record('appointment', RECORD_ID))).toEqual(appointment);
 });
 
 test('a patient without a doctor is told that a team is being arranged', async () => {

@@ -31,7 +31,7 @@ export function useAppointmentsQuery(patientId: string, period: Schemas['Appoint
   });
 }
 
-function cacheAppointment(appointment: Appointment): Appointment {
+export function cacheAppointment(appointment: Appointment): Appointment {
   queryClient.setQueryData(queryKeys.record('appointment', appointment.id), appointment);
   return appointment;
 }
