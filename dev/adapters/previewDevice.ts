@@ -72,6 +72,9 @@ export const previewDevice: PreviewDevice = {
   openLink: linkEvents.emit,
 };
 
+// A user who closes a phone app sends it to the background first.
+window.addEventListener('pagehide', () => previewDevice.setAppState('background'));
+
 export function createPermissionAdapter(
   setting: 'cameraPermission' | 'notificationPermission',
 ): PermissionAdapter {

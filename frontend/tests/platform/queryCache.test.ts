@@ -90,6 +90,19 @@ test('data whose refetch failed is still restored after a restart', async () => 
   expect(queryClient.getQueryState(PROFILE_KEY)).toMatchObject({ data: 'profile', error: null });
 });
 
+test.each(['inactive', 'background'] as const)(
+  'the latest data is restored when the app is terminated as soon as it is %s',
+  async (appState) => {
+    queryClient.setQueryData(LIST_KEY, 'saved last');
+
+    device.setAppState(appState);
+    terminateApp();
+    await launchServices();
+
+    expect(queryClient.getQueryData(LIST_KEY)).toBe('saved last');
+  },
+);
+
 test('a query with persist: false is not saved', async () => {
   const queryKey = queryKeys.list('search');
   await queryClient.fetchQuery({ queryKey, queryFn: () => 'term', meta: { persist: false } });

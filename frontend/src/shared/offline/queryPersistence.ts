@@ -1,6 +1,10 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { Query } from '@tanstack/react-query';
-import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClient,
+  persistQueryClientSave,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
 import { getAdapters } from '../adapterRegistry';
 import { CACHE_MAX_AGE_MS, queryClient, removeUserQueries } from '../api/queryClient';
 import { hasScope } from '../api/queryKeys';
@@ -8,6 +12,7 @@ import { useSessionStore } from '../stores/session';
 
 /** Increase this when a cached response or a query key changes shape: older caches are dropped. */
 const CACHE_FORMAT_VERSION = '1';
+const STORAGE_KEY = 'query-cache';
 
 /** An Error does not survive JSON, so data whose refetch failed is stored as a stale success. */
 function serializeCache(client: PersistedClient): string {
@@ -18,8 +23,9 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+/** Writes at most once a second. */
 const persister = createAsyncStoragePersister({
-  key: 'query-cache',
+  key: STORAGE_KEY,
   serialize: serializeCache,
   storage: {
     getItem: (key) => getAdapters().encryptedStorage.getItem(key),
@@ -33,21 +39,37 @@ function shouldPersistQuery(query: Query): boolean {
   return hasScope(query, 'public') || useSessionStore.getState().session !== null;
 }
 
+const persistOptions = {
+  queryClient,
+  persister,
+  buster: CACHE_FORMAT_VERSION,
+  maxAge: CACHE_MAX_AGE_MS,
+  dehydrateOptions: {
+    shouldDehydrateQuery: shouldPersistQuery,
+    shouldDehydrateMutation: () => false,
+  },
+};
+
+/** Saves without the throttle, whose timer does not run once the system suspends the app. */
+function flushQueryCache(): Promise<void> {
+  const persistClient = (client: PersistedClient) =>
+    getAdapters().encryptedStorage.setItem(STORAGE_KEY, serializeCache(client));
+  return persistQueryClientSave({ ...persistOptions, persister: { ...persister, persistClient } });
+}
+
 /** Restores the cache, then saves its changes until the returned function is called. */
 export async function startQueryPersistence(): Promise<() => void> {
-  const [stopPersistence, restoration] = persistQueryClient({
-    queryClient,
-    persister,
-    buster: CACHE_FORMAT_VERSION,
-    maxAge: CACHE_MAX_AGE_MS,
-    dehydrateOptions: {
-      shouldDehydrateQuery: shouldPersistQuery,
-      shouldDehydrateMutation: () => false,
-    },
-  });
+  const [stopPersistence, restoration] = persistQueryClient(persistOptions);
   // The library has already deleted an unreadable cache, and the server has the same data.
   await restoration.catch(() => {});
-  return stopPersistence;
+  const unsubscribeFromAppState = getAdapters().appState.subscribe((state) => {
+    // iOS's app switcher can terminate an `inactive` app. A failed write keeps the previous cache.
+    if (state !== 'active') flushQueryCache().catch(() => {});
+  });
+  return () => {
+    stopPersistence();
+    unsubscribeFromAppState();
+  };
 }
 
 /** Removes the user's queries from memory and disk, and cancels a throttled save. */
