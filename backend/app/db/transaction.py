@@ -2,8 +2,10 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
+from typing import Any
+from uuid import UUID
 
 from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
@@ -31,6 +33,8 @@ class ActorTransaction(Transaction):
     """A transaction that row-level security limits to the patients of `actor`."""
 
     actor: Actor
+    authorized_accesses: dict[UUID, Any] = field(default_factory=dict)
+    """The audit `Access` that was last authorized, by patient id."""
 
 
 @asynccontextmanager

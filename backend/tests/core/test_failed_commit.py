@@ -2,17 +2,10 @@ from unittest.mock import AsyncMock
 
 import asyncpg
 import pytest
-from sqlalchemy import text
 
-from app.db.transaction import begin_system_transaction
 from tests.messages.factories import list_bodies, post_message
+from tests.support.database import execute_statements
 from tests.support.responses import get_error
-
-
-async def execute_statements(context, *statements):
-    async with begin_system_transaction(context) as transaction:
-        for statement in statements:
-            await transaction.db.execute(text(statement))
 
 
 @pytest.fixture

@@ -1,10 +1,16 @@
 """Reads and writes rows directly, without row-level security."""
 
-from sqlalchemy import select, update
+from sqlalchemy import select, text, update
 
 from app.db.transaction import begin_system_transaction
 from app.features.accounts.models import PatientProfile
 from app.features.audit.models import AuditEntry
+
+
+async def execute_statements(context, *statements):
+    async with begin_system_transaction(context) as transaction:
+        for statement in statements:
+            await transaction.db.execute(text(statement))
 
 
 async def list_rows(context, model, **filters):

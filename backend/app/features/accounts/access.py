@@ -77,6 +77,7 @@ async def authorize_patient_access(
     )
     if result.rowcount == 0:
         raise AccessDeniedError(access, patient_id)
+    transaction.authorized_accesses[patient_id] = access
 
 
 async def authorize_record_access(

@@ -15,7 +15,7 @@ from app.core.error_codes import ErrorCode
 from app.core.errors import UnauthenticatedError
 from app.db.transaction import ActorTransaction, Transaction, begin_restricted_transaction
 from app.features.accounts.access import AccessDeniedError, audit_refusal
-from app.features.accounts.models import UserAccount, UserSession
+from app.features.accounts.models import PatientProfile, UserAccount, UserSession
 
 LOAD_ACTOR = (
     select(
@@ -59,6 +59,27 @@ async def load_actor(transaction: Transaction, session_id: UUID) -> Actor:
     return Actor(row.id, row.role, row.staff_name, session_id, row.device_id)
 
 
+async def recheck_access(failed: ActorTransaction) -> None:
+    """Raise the refusal that is due if a handover, purge or revocation committed during `failed`.
+
+    Authorization takes no lock, so such a commit hides or deletes rows between two statements.
+    """
+    async with begin_restricted_transaction(failed.context) as transaction:
+        await load_actor(transaction, failed.actor.session_id)
+        visible_ids = set(
+            await transaction.db.scalars(
+                select(PatientProfile.patient_id).where(
+                    PatientProfile.patient_id.in_(failed.authorized_accesses)
+                )
+            )
+        )
+    for patient_id, access in failed.authorized_accesses.items():
+        if patient_id not in visible_ids:
+            error = AccessDeniedError(access, patient_id)
+            await audit_refusal(failed.context, failed.actor, error)
+            raise error
+
+
 @asynccontextmanager
 async def begin_actor_transaction(
     context: AppContext, token: str
@@ -67,12 +88,18 @@ async def begin_actor_transaction(
     session_id = context.token_signer.read_subject(token, "session", context.clock())
     if session_id is None:
         raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "token is invalid or expired")
+    actor_transaction = None
     try:
         async with begin_restricted_transaction(context) as transaction:
             actor = await load_actor(transaction, UUID(session_id))
-            yield ActorTransaction(**vars(transaction), actor=actor)
+            actor_transaction = ActorTransaction(**vars(transaction), actor=actor)
+            yield actor_transaction
     except AccessDeniedError as error:
         await audit_refusal(context, actor, error)
+        raise
+    except Exception:
+        if actor_transaction:
+            await recheck_access(actor_transaction)
         raise
 
 
