@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { normalizeDigits } from '../shared/format/digits';
 import { createStyles, useTheme } from '../shared/theme';
 import { Field, type FieldProps } from './Field';
 import { Text } from './Text';
@@ -10,6 +11,10 @@ export const CODE_LENGTH = 6;
 interface CodeFieldProps extends FieldProps {
   value: string;
   onChangeText: (digits: string) => void;
+}
+
+function extractCode(text: string): string {
+  return normalizeDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
 
 /** One input drawn as a box per digit, so that paste and one-time-code autofill work. */
@@ -44,7 +49,7 @@ export function CodeField({ value, onChangeText, ...fieldProps }: CodeFieldProps
         <TextInput
           aria-label={fieldProps.label}
           value={value}
-          onChangeText={(text) => onChangeText(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+          onChangeText={(text) => onChangeText(extractCode(text))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           autoFocus

@@ -1,11 +1,19 @@
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { normalizeDigits } from '../shared/format/digits';
 import { useTheme } from '../shared/theme';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useInputStyles } from './useInputStyles';
+
+const NUMERIC_KEYBOARDS: TextInputProps['keyboardType'][] = [
+  'decimal-pad',
+  'number-pad',
+  'numbers-and-punctuation',
+  'phone-pad',
+];
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -29,6 +37,7 @@ export function TextField({
   icon,
   multiline,
   hasCounter = multiline,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -37,7 +46,8 @@ export function TextField({
   const { colors, maxFontScale } = useTheme();
   const styles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const { value = '', maxLength, editable = true } = inputProps;
+  const { value = '', maxLength, editable = true, keyboardType, inputMode } = inputProps;
+  const isNumeric = inputMode === 'numeric' || NUMERIC_KEYBOARDS.includes(keyboardType);
   const counter =
     hasCounter && maxLength
       ? t('common.fields.counter', { length: value.length, maxLength })
@@ -61,6 +71,7 @@ export function TextField({
           maxFontSizeMultiplier={maxFontScale}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
+          onChangeText={(text) => onChangeText?.(isNumeric ? normalizeDigits(text) : text)}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

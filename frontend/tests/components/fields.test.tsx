@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { CodeField } from '../../src/components/CodeField';
 import { DateField } from '../../src/components/DateField';
 import { SelectField } from '../../src/components/SelectField';
 import { SwitchRow } from '../../src/components/SwitchRow';
+import { TextField } from '../../src/components/TextField';
 import { COUNTRY_OPTIONS } from '../../src/shared/format/countries';
 import { renderWithProviders } from '../support/render';
 
@@ -50,4 +52,27 @@ test('a press anywhere on a SwitchRow toggles it', async () => {
   fireEvent.press(screen.getByText('Messages'));
 
   expect(onChange).toHaveBeenCalledWith(false);
+});
+
+test('CodeField accepts Arabic-Indic digits', async () => {
+  const onChangeText = jest.fn();
+  await renderWithProviders(<CodeField label="Code" value="" onChangeText={onChangeText} />);
+
+  fireEvent.changeText(screen.getByLabelText('Code'), '٠١٢٣٤٩');
+
+  expect(onChangeText).toHaveBeenCalledWith('012349');
+});
+
+test.each([
+  [{ keyboardType: 'decimal-pad' }, '١٫٢', '1.2'],
+  [{ keyboardType: 'number-pad' }, '२०१९', '2019'],
+  [{ inputMode: 'numeric' }, '۰۴۰۳', '0403'],
+  [{ keyboardType: 'default' }, '२०१९', '२०१९'],
+] as const)('TextField with %j reports "%s" as "%s"', async (props, text, expectedText) => {
+  const onChangeText = jest.fn();
+  await renderWithProviders(<TextField label="Value" onChangeText={onChangeText} {...props} />);
+
+  fireEvent.changeText(screen.getByLabelText('Value'), text);
+
+  expect(onChangeText).toHaveBeenCalledWith(expectedText);
 });
