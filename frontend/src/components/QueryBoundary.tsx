@@ -1,11 +1,18 @@
 import { NavigationContext } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { use, type ComponentProps, type ReactNode } from 'react';
+import { use, useEffect, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { getErrorMessage, isForbiddenError, isOfflineError } from '../shared/api/errors';
+import {
+  getErrorMessage,
+  isForbiddenError,
+  isOfflineError,
+  isTransientError,
+} from '../shared/api/errors';
 import { EmptyState } from './EmptyState';
 import { Spinner } from './Spinner';
+import { showToast } from './Toast';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 interface QueryBoundaryProps<Data> {
   query: Pick<UseQueryResult, 'error' | 'fetchStatus'> & {
@@ -15,11 +22,23 @@ interface QueryBoundaryProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
+/** Reports a refetch that the server failed. The offline banner covers one with no response. */
+function useStaleDataToast(refetchError: unknown): void {
+  const { t } = useTranslation();
+  const isFocused = useIsScreenFocused();
+  useEffect(() => {
+    if (isFocused && isTransientError(refetchError) && !isOfflineError(refetchError)) {
+      showToast(t('common.refreshFailed'), 'error');
+    }
+  }, [isFocused, refetchError, t]);
+}
+
 /** Renders cached data when there is any, and otherwise the loading, offline or error state. */
 export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data>) {
   const { t } = useTranslation();
   const { data, error, fetchStatus, refetch } = query;
   const retryAction = { label: t('common.actions.tryAgain'), onPress: refetch };
+  useStaleDataToast(data === undefined ? null : error);
 
   // A refusal takes precedence over the cache, because access may have been withdrawn.
   if (isForbiddenError(error)) return <NoAccessState />;

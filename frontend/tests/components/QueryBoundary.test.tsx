@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import { QueryBoundary } from '../../src/components/QueryBoundary';
 import { Text } from '../../src/components/Text';
-import { createApiError } from '../support/api';
+import { createApiError, createNetworkError } from '../support/api';
 import { renderWithProviders } from '../support/render';
 
 function renderBoundary(state: Partial<ComponentProps<typeof QueryBoundary<string>>['query']>) {
@@ -22,6 +22,18 @@ test('keeps cached data after a failed refetch', async () => {
   await renderBoundary({ data: 'Cached result', error: createApiError(500, 'internal_error') });
 
   expect(screen.getByText('Cached result')).toBeVisible();
+});
+
+test('says that cached data is out of date after a server error', async () => {
+  await renderBoundary({ data: 'Cached result', error: createApiError(503, 'unknown') });
+
+  expect(screen.getByText(/may be out of date/)).toBeOnTheScreen();
+});
+
+test('leaves a network error with cached data to the offline banner', async () => {
+  await renderBoundary({ data: 'Cached result', error: createNetworkError() });
+
+  expect(screen.queryByText(/may be out of date/)).toBeNull();
 });
 
 test('replaces cached data with "No access" after a refusal', async () => {

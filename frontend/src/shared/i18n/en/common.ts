@@ -37,6 +37,7 @@ export const common = {
     message: 'This will load as soon as you’re back online.',
   },
   loadError: { title: 'We couldn’t load this' },
+  refreshFailed: 'We couldn’t refresh this, so it may be out of date.',
   noAccess: {
     title: 'No access',
     message:
