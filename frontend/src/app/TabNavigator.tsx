@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { useTranslation } from 'react-i18next';
 import { createTabIcon, TabBar } from '../components/TabBar';
 import { useSession } from '../shared/stores/session';
+import { renderScreen } from './renderScreen';
 import { getScreens, type TabParamList } from './routes';
 import { useTabBadges } from './useTabBadges';
 
@@ -42,6 +43,7 @@ export function TabNavigator() {
               key={name}
               name={name}
               component={component}
+              layout={renderScreen}
               options={{
                 title: t(`common.tabs.${name}`),
                 tabBarIcon: icon,
