@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatDate, getDateKey } from '../../shared/format/dateTime';
+import { formatDate } from '../../shared/format/dateTime';
+import { useToday } from '../../shared/hooks/useToday';
 import { createStyles, useTheme } from '../../shared/theme';
 
 interface DayButtonProps {
@@ -24,6 +25,7 @@ export function DayButton({
 }: DayButtonProps) {
   const { compactFontScale } = useTheme();
   const styles = useStyles();
+  const today = useToday();
   const unselectedColor = isHighlighted ? 'primary' : 'textMuted';
   return (
     <Touchable
@@ -37,7 +39,7 @@ export function DayButton({
       <View
         style={[
           styles.circle,
-          date === getDateKey() && styles.today,
+          date === today && styles.today,
           isHighlighted && styles.highlighted,
           isSelected && styles.selected,
         ]}

@@ -6,6 +6,7 @@ import { Row, Stack } from '../../components/Stack';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import type { Cycle } from '../../shared/hooks/cycles';
+import { useTimeDependentText } from '../../shared/hooks/useTimeDependentText';
 import { createStyles } from '../../shared/theme';
 import { expandCycleType, formatCyclePeriod, formatCycleType } from './format';
 
@@ -21,6 +22,7 @@ export function CycleEntry({ cycle, isLast, onEdit }: CycleEntryProps) {
   const styles = useStyles();
   const isCurrent = cycle.status === 'in_progress';
   const expansion = expandCycleType(cycle.type);
+  const period = useTimeDependentText(() => formatCyclePeriod(cycle));
 
   return (
     <Row align="stretch">
@@ -47,7 +49,7 @@ export function CycleEntry({ cycle, isLast, onEdit }: CycleEntryProps) {
             </Text>
           )}
           <Text variant="label" color="textMuted">
-            {formatCyclePeriod(cycle)}
+            {period}
           </Text>
         </Stack>
         {cycle.notes !== '' && <Text variant="label">{cycle.notes}</Text>}

@@ -6,6 +6,7 @@ import { IconTile } from '../../components/IconTile';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatDate, getDateKey } from '../../shared/format/dateTime';
+import { useTimeDependentText } from '../../shared/hooks/useTimeDependentText';
 import { i18n } from '../../shared/i18n';
 import { navigateToTab } from '../../shared/navigation';
 import {
@@ -50,11 +51,12 @@ function describeUnpaidTotals({ unpaidTotals, clinicTimeZone }: BillingTileProps
 
 export function BillingTile(props: BillingTileProps) {
   const { t } = useTranslation();
+  const caption = useTimeDependentText(() => describeUnpaidTotals(props));
   return (
     <Tile
       icon="receipt-text-outline"
       title={formatUnpaidAmounts(props.unpaidTotals) || t('home.billing.none')}
-      caption={describeUnpaidTotals(props)}
+      caption={caption}
       onPress={() => navigateToTab('Billing')}
     />
   );

@@ -4,6 +4,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatDayLabel, formatTime } from '../../shared/format/dateTime';
+import { useTimeDependentText } from '../../shared/hooks/useTimeDependentText';
 import { isReadByRecipient, type Message } from '../../shared/offline/threadCache';
 import { createStyles, useTheme } from '../../shared/theme';
 import { AttachmentTile } from './AttachmentTile';
@@ -23,13 +24,7 @@ export function MessageRow({ row, patientId, patientName, onShowReceipts }: Mess
   const styles = useStyles();
   return (
     <View style={[styles.row, row.type === 'received' ? styles.received : styles.own]}>
-      {row.dateKey && (
-        <View style={styles.daySeparator}>
-          <Text role="heading" variant="captionStrong" color="textMuted">
-            {formatDayLabel(row.dateKey)}
-          </Text>
-        </View>
-      )}
+      {row.dateKey && <DaySeparator dateKey={row.dateKey} />}
       {row.type === 'unsent' && <UnsentMessageView key={row.key} item={row.item} />}
       {row.type === 'received' && (
         <ReceivedMessage message={row.message} senderName={row.message.senderName ?? patientName} />
@@ -41,6 +36,18 @@ export function MessageRow({ row, patientId, patientName, onShowReceipts }: Mess
           onShowReceipts={() => onShowReceipts(row.message.id)}
         />
       )}
+    </View>
+  );
+}
+
+function DaySeparator({ dateKey }: { dateKey: string }) {
+  const styles = useStyles();
+  const label = useTimeDependentText(() => formatDayLabel(dateKey));
+  return (
+    <View style={styles.daySeparator}>
+      <Text role="heading" variant="captionStrong" color="textMuted">
+        {label}
+      </Text>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { StatusBadge } from '../../components/StatusBadge';
 import type { PatientSummary } from '../../shared/hooks/patients';
+import { useTimeDependentText } from '../../shared/hooks/useTimeDependentText';
 import { useSession } from '../../shared/stores/session';
 import {
   describeAppointments,
@@ -23,6 +24,7 @@ export function SummaryRows({ summary }: { summary: PatientSummary }) {
   const { userId } = useSession();
   const patientId = summary.patient.id;
   const intakeBadge = getIntakeBadge(summary);
+  const cyclesDescription = useTimeDependentText(() => describeCycles(summary));
 
   return (
     <RowGroup>
@@ -49,7 +51,7 @@ export function SummaryRows({ summary }: { summary: PatientSummary }) {
       <ListRow
         icon="sync"
         title={t('patients.rows.cycles')}
-        subtitle={describeCycles(summary)}
+        subtitle={cyclesDescription}
         onPress={() => navigate('PatientRecords', { patientId, segment: 'cycles' })}
       />
       <ListRow

@@ -15,6 +15,7 @@ import {
   useScheduleQuery,
   type ScheduleSlot,
 } from '../../shared/hooks/schedule';
+import { useToday } from '../../shared/hooks/useToday';
 import { useSession } from '../../shared/stores/session';
 import { createStyles } from '../../shared/theme';
 import { groupSlotsByDate } from '../appointments/rules';
@@ -24,7 +25,9 @@ import { WeekStrip } from './WeekStrip';
 
 export function ScheduleScreen() {
   const { userId, role } = useSession();
-  const [date, setDate] = useState(() => getDateKey());
+  const today = useToday();
+  const [chosenDate, setDate] = useState<string>();
+  const date = chosenDate ?? today;
   if (role === 'doctor') return <Agenda doctorId={userId} date={date} onSelectDate={setDate} />;
   return <CoordinatorSchedule date={date} onSelectDate={setDate} />;
 }
@@ -98,11 +101,12 @@ interface AgendaProps extends DateSelection {
 function Agenda({ doctorId, date, onSelectDate, doctorField, onSlotAction }: AgendaProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const today = useToday();
   const weekStart = getDateKey(toZonedMoment(date).startOf('isoWeek').valueOf());
   const query = useScheduleQuery(doctorId, weekStart);
   const slotsByDate = groupSlotsByDate(query.data?.slots ?? []);
   const slots = slotsByDate.get(date) ?? [];
-  const canAddSlot = onSlotAction && date >= getDateKey();
+  const canAddSlot = onSlotAction && date >= today;
 
   function getSummary(daySlots: ScheduleSlot[]): string {
     const bookedCount = daySlots.filter((slot) => slot.state === 'booked').length;
@@ -110,7 +114,7 @@ function Agenda({ doctorId, date, onSelectDate, doctorField, onSlotAction }: Age
   }
 
   function getEmptyMessage(): string {
-    if (date < getDateKey()) return t('schedule.agenda.emptyMessage.past');
+    if (date < today) return t('schedule.agenda.emptyMessage.past');
     return t(`schedule.agenda.emptyMessage.${onSlotAction ? 'coordinator' : 'doctor'}`);
   }
 

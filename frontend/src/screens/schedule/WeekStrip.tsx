@@ -8,8 +8,9 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { addDays, formatDate, getDateKey } from '../../shared/format/dateTime';
+import { addDays, formatDate } from '../../shared/format/dateTime';
 import type { ScheduleSlot } from '../../shared/hooks/schedule';
+import { useToday } from '../../shared/hooks/useToday';
 import { createStyles, useTheme } from '../../shared/theme';
 import { DayButton } from '../appointments/DayButton';
 import { ISO_WEEKDAYS } from '../appointments/presentation';
@@ -28,7 +29,7 @@ export function WeekStrip({ weekStart, selectedDate, slotsByDate, onSelect }: We
   const { compactFontScale } = useTheme();
   const styles = useStyles();
   const [isPicking, setIsPicking] = useState(false);
-  const today = getDateKey();
+  const today = useToday();
   const month = `${formatDate(selectedDate, 'month')} ${selectedDate.slice(0, 4)}`;
 
   function renderDay(date: string) {
