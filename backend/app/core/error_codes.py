@@ -9,6 +9,7 @@ class ErrorCode(StrEnum):
     NO_ACCESS = "no_access"
     NOT_FOUND = "not_found"
     RATE_LIMITED = "rate_limited"
+    RECORD_DELETED = "record_deleted"
     REQUEST_TOO_LARGE = "request_too_large"
     SERVICE_UNAVAILABLE = "service_unavailable"
     UNAUTHENTICATED = "unauthenticated"

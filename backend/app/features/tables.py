@@ -1,6 +1,7 @@
 """Imports every table, so that `metadata` is complete."""
 
 import app.db.rate_limits
+import app.db.tombstones
 import app.features.accounts.models
 import app.features.appointments.models
 import app.features.audit.models

@@ -1,11 +1,11 @@
-"""The app repeats a request whose response it lost. The audit log must still show one creation."""
+"""The app repeats a request whose response it lost. It must still create one record, once."""
 
 import asyncio
 
 import pytest
 
 from tests.support.database import list_audit_entries
-from tests.support.responses import get_json
+from tests.support.responses import get_error, get_json
 
 RECORD_CREATION_IDS = [
     "book_appointment",
@@ -15,6 +15,13 @@ RECORD_CREATION_IDS = [
     "send_message",
     "upload_document",
 ]
+DELETION_PATH_BY_OPERATION_ID = {
+    "create_post": "/updates/{id}",
+    "save_cycle": "/cycles/{id}",
+    "save_invoice_draft": "/invoices/{id}",
+    "save_prior_treatment": "/patients/{patient_id}/prior-treatments/{id}",
+    "upload_document": "/documents/{id}",
+}
 
 
 @pytest.fixture
@@ -54,3 +61,13 @@ async def test_repeated_deletion_request_audits_one_creation(case, send_request,
         get_json(await send_request(case.actor.client))
 
     assert len(await list_creations()) == 1
+
+
+@pytest.mark.parametrize("operation_id", DELETION_PATH_BY_OPERATION_ID)
+async def test_repeat_after_deletion_is_refused(operation_id, case, send_request, patient):
+    response = await send_request(case.actor.client)
+    record_id = case.path.get("treatmentId") or get_json(response)["id"]
+    path = DELETION_PATH_BY_OPERATION_ID[operation_id].format(id=record_id, patient_id=patient.id)
+    (await case.actor.client.delete(path)).raise_for_status()
+
+    assert get_error(await send_request(case.actor.client)) == (409, "record_deleted")

@@ -3,6 +3,7 @@ from io import BytesIO
 from uuid import uuid4
 from zipfile import ZipFile
 
+from app.db.tombstones import Tombstone
 from app.features.appointments.models import Slot, SlotState
 from app.features.billing.models import PaymentState
 from app.features.documents.models import FileDeletion
@@ -80,6 +81,7 @@ async def create_full_record(context, patient, doctor):
         PushToken(token=PUSH_TOKEN, platform=PushPlatform.IOS, session_id=device["sessionId"]),
         NotificationOptOut(user_id=patient.id, category="billing"),
         FileDeletion(storage_key=f"{patient.id}/{uuid4()}", due_at=now),
+        Tombstone(patient_id=patient.id, table_name="cycle", client_id=str(uuid4())),
         Slot(
             doctor_id=doctor.id,
             start=now,

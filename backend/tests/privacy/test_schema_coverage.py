@@ -23,6 +23,7 @@ REASON_BY_UNEXPORTED_TABLE = {
     "notification": "a delivery queue that holds ids only",
     "push_token": "a credential",
     "slot": "the doctor's availability, which the appointment repeats",
+    "tombstone": "the idempotency keys of deleted records, without their content",
 }
 
 

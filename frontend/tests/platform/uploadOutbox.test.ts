@@ -7,6 +7,7 @@ import { uploadOutbox, type DocumentDraft } from '../../src/shared/offline/uploa
 import { signIn, signOut } from '../../src/shared/session/lifecycle';
 import { useSessionStore } from '../../src/shared/stores/session';
 import { adapters, device } from '../support/adapters';
+import { createNetworkError, stubRoute } from '../support/api';
 import { createSession, launchServices, terminateApp } from '../support/app';
 
 const DRAFT: DocumentDraft = {
@@ -84,4 +85,40 @@ test('a message whose upload was never stored is shown as refused after a restar
   const { result } = renderHook(() => useMessageDelivery(messageOutbox.getItems()[0]!));
 
   expect(result.current).toMatchObject({ status: 'refused', errorCode: 'file_missing' });
+});
+
+describe('a repeated upload whose document was deleted', () => {
+  beforeEach(() => {
+    getUploadMock().mockResolvedValue({ status: 409, body: '{"code":"record_deleted"}' });
+  });
+
+  test('leaves the queue, and its file is deleted', async () => {
+    await enqueueUpload('patient-1', DRAFT);
+
+    await uploadOutbox.flush();
+
+    expect(uploadOutbox.getItems()).toEqual([]);
+    expect(adapters.files.deleteQueuedFile).toHaveBeenCalledWith(DRAFT.file);
+  });
+
+  test('lets the text of its message be sent without the attachment', async () => {
+    const send = stubRoute('post', '/patients/{patientId}/messages', createNetworkError());
+    await enqueueMessage({ patientId: 'patient-1', body: 'My results' }, DRAFT);
+
+    await uploadOutbox.flush();
+    await messageOutbox.flush();
+
+    expect(send.mock.calls[0]?.[0].body).toEqual({
+      clientId: expect.any(String),
+      body: 'My results',
+    });
+  });
+
+  test('removes its message if that has no text', async () => {
+    await enqueueMessage({ patientId: 'patient-1', body: '' }, DRAFT);
+
+    await uploadOutbox.flush();
+
+    expect(messageOutbox.getItems()).toEqual([]);
+  });
 });

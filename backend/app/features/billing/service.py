@@ -13,6 +13,7 @@ from app.core.error_codes import ErrorCode
 from app.core.errors import ConflictError, NotFoundError
 from app.core.time import format_date, get_local_date
 from app.db.pagination import fetch_page
+from app.db.tombstones import delete_record, require_not_deleted
 from app.db.transaction import ActorTransaction, Transaction
 from app.features.accounts.access import (
     AccessDeniedError,
@@ -134,6 +135,7 @@ async def save_draft(
         .on_conflict_do_nothing()
     )
     invoice = await transaction.db.get(Invoice, invoice_id, with_for_update=True)
+    await require_not_deleted(transaction, Invoice, patient_id, invoice_id)
     if invoice is None or invoice.patient_id != patient_id:
         raise AccessDeniedError(Access(action, AuditResource.INVOICE, invoice_id), None, Invoice)
     require_draft(invoice)
@@ -148,7 +150,7 @@ async def delete_draft(transaction: ActorTransaction, invoice_id: UUID) -> None:
         transaction, invoice_id, AuditAction.DELETE, EDITOR_ROLES
     )
     require_draft(invoice)
-    await transaction.db.delete(invoice)
+    await delete_record(transaction, invoice, invoice_id)
     await publish_patient_update(transaction, invoice.patient_id)
 
 

@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from app.core.actor import Role
 from app.core.error_codes import ErrorCode
 from app.core.errors import ConflictError
+from app.db.tombstones import delete_record, require_not_deleted
 from app.db.transaction import ActorTransaction, Transaction
 from app.features.accounts.access import authorize_patient_access, authorize_record_access
 from app.features.accounts.events import publish_patient_update
@@ -53,6 +54,7 @@ async def save_cycle(
         .on_conflict_do_nothing()
     )
     cycle = await transaction.db.get(Cycle, cycle_id, with_for_update=True)
+    await require_not_deleted(transaction, Cycle, patient_id, cycle_id)
     if cycle is None or cycle.patient_id != patient_id:
         raise ConflictError(ErrorCode.INVALID_REQUEST, "cycleId belongs to another patient")
     cycle.content = content
@@ -65,5 +67,5 @@ async def delete_cycle(transaction: ActorTransaction, cycle_id: UUID) -> None:
     cycle = await authorize_record_access(
         transaction, Cycle, cycle_id, AuditAction.DELETE, AuditResource.CYCLE, roles={Role.DOCTOR}
     )
-    await transaction.db.delete(cycle)
+    await delete_record(transaction, cycle, cycle_id)
     await publish_patient_update(transaction, cycle.patient_id)

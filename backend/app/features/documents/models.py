@@ -43,6 +43,10 @@ class Document(PatientRecord):
     # When a member of the care team first opened it. Null means that it is new to them.
     reviewed_at: Mapped[datetime | None]
 
+    @property
+    def idempotency_key(self) -> str:
+        return f"{self.uploader_id}/{self.client_id}"
+
 
 class FileDeletion(Base):
     """A file that no document refers to. The row commits before the file can become an orphan."""

@@ -10,6 +10,7 @@ from app.core.context import AppContext
 from app.core.error_codes import ErrorCode
 from app.core.errors import ConflictError
 from app.db.pagination import fetch_page
+from app.db.tombstones import delete_record
 from app.db.transaction import ActorTransaction, Transaction
 from app.features.accounts.access import authorize_patient_access, authorize_record_access
 from app.features.accounts.authentication import begin_actor_transaction
@@ -110,7 +111,7 @@ async def edit_document(
 async def delete_document(context: AppContext, token: str, document_id: UUID) -> None:
     async with begin_actor_transaction(context, token) as transaction:
         document = await authorize_uploader(transaction, document_id, AuditAction.DELETE)
-        await transaction.db.delete(document)
+        await delete_record(transaction, document, document.idempotency_key)
         # If the process exits after the commit, a job deletes the files.
         transaction.db.add(FileDeletion(storage_key=document.storage_key, due_at=transaction.now))
         await publish_patient_update(transaction, document.patient_id)

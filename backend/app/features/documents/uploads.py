@@ -18,6 +18,7 @@ from app.core.errors import (
     UnsupportedMediaTypeError,
 )
 from app.db.rate_limits import RateLimit, enforce_rate_limit
+from app.db.tombstones import require_not_deleted
 from app.db.transaction import ActorTransaction
 from app.features.accounts.access import authorize_creation, lock_patient
 from app.features.accounts.authentication import begin_actor_transaction
@@ -80,7 +81,7 @@ async def reserve_document(
         patient_id,
         AuditResource.DOCUMENT,
         document_id,
-        select(Document.id).filter_by(**key),
+        select(Document.id).filter_by(**key).with_for_update(read=True, key_share=True),
     )
     identity = {**key, "patient_id": patient_id, "mime_type": mime_type}
     await transaction.db.execute(
@@ -102,6 +103,7 @@ async def reserve_document(
     document = await transaction.db.scalar(select(Document).filter_by(**identity))
     if document is None or document.size_bytes != upload.file.size:
         raise ConflictError(ErrorCode.INVALID_REQUEST, "clientId was used for another upload")
+    await require_not_deleted(transaction, Document, patient_id, document.idempotency_key)
     return document
 
 
@@ -113,7 +115,7 @@ async def complete_upload(
     await lock_patient(transaction, reserved.patient_id, access)
     document = await transaction.db.get(Document, reserved.id, with_for_update=True)
     if document is None:
-        raise ConflictError(ErrorCode.DOCUMENT_NOT_STORED, "the document was deleted meanwhile")
+        raise ConflictError(ErrorCode.RECORD_DELETED, "the document was deleted meanwhile")
     # The first of several parallel attempts wins. The others' files stay scheduled for deletion.
     if document.status is not DocumentStatus.STORED:
         document.status = DocumentStatus.STORED

@@ -9,6 +9,7 @@ from app.core.actor import Role
 from app.core.error_codes import ErrorCode
 from app.core.errors import InvalidInputError
 from app.core.time import get_local_date
+from app.db.tombstones import delete_record, require_not_deleted
 from app.db.transaction import ActorTransaction, Transaction
 from app.features.accounts.access import AccessDeniedError, authorize_patient_access
 from app.features.accounts.events import publish_patient_update
@@ -78,6 +79,7 @@ async def save_prior_treatment(
         for name, value in fields.items():
             setattr(treatment, name, value)
     else:
+        await require_not_deleted(transaction, PriorTreatment, patient_id, treatment_id)
         await insert_prior_treatment(transaction, patient_id, treatment_id, content)
     await publish_patient_update(transaction, patient_id)
 
@@ -88,5 +90,5 @@ async def delete_prior_treatment(
     _, state = await begin_intake_change(transaction, patient_id, Role.PATIENT)
     if treatment := await transaction.db.get(PriorTreatment, treatment_id):
         state.require_draft()
-        await transaction.db.delete(treatment)
+        await delete_record(transaction, treatment, treatment_id)
         await publish_patient_update(transaction, patient_id)

@@ -10,6 +10,7 @@ from app.core.actor import STAFF_ROLES, Role
 from app.core.error_codes import ErrorCode
 from app.core.errors import ConflictError
 from app.db.pagination import decode_cursor, encode_cursor
+from app.db.tombstones import delete_record, require_not_deleted
 from app.db.transaction import ActorTransaction, Transaction
 from app.features.accounts.access import (
     authorize_creation,
@@ -115,10 +116,11 @@ async def create_post(
         patient_id,
         AuditResource.UPDATE,
         update_id,
-        select(Update.id).filter_by(**key),
+        select(Update.id).filter_by(**key).with_for_update(read=True, key_share=True),
         roles=STAFF_ROLES,
     )
     if stored_id is None:
+        await require_not_deleted(transaction, Update, patient_id, request.client_id)
         if request.link:
             await validate_link(transaction, patient_id, request.link)
         await create_update(
@@ -140,5 +142,5 @@ async def withdraw_post(transaction: ActorTransaction, update_id: UUID) -> None:
     )
     if post.client_id is None or post.author_id != transaction.actor.user_id:
         raise ConflictError(ErrorCode.NOT_AUTHOR, "only a post's author can withdraw it")
-    await transaction.db.delete(post)
+    await delete_record(transaction, post, post.client_id)
     await publish_patient_update(transaction, post.patient_id)

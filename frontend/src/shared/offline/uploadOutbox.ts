@@ -41,6 +41,13 @@ async function linkAttachment(clientId: string, document: Schemas['DocumentRespo
   await messageOutbox.enqueue(clientId, { ...message, attachment });
 }
 
+/** Deleting a document removes it from its message, which leaves the text if there is any. */
+async function removeAttachment(clientId: string) {
+  const message = messageOutbox.getItems().find((item) => item.id === clientId)?.payload;
+  if (message?.body) await messageOutbox.enqueue(clientId, { ...message, attachment: undefined });
+  else await messageOutbox.discard(clientId);
+}
+
 export const uploadOutbox = createOutbox<UnsentUpload>({
   name: 'uploads',
   version: 1,
@@ -53,9 +60,14 @@ export const uploadOutbox = createOutbox<UnsentUpload>({
       .files.uploadFile({ file, url, headers, fields, signal, onProgress })
       .catch((error: unknown) => Promise.reject(convertUploadError(error)));
     if (status === 401) reportRejectedToken(token);
-    if (status !== 201) throw ApiError.fromText(status, body);
-
-    await linkAttachment(fields.clientId, JSON.parse(body));
+    if (status === 201) {
+      await linkAttachment(fields.clientId, JSON.parse(body));
+    } else {
+      const error = ApiError.fromText(status, body);
+      // With this code, an earlier attempt arrived and the user has deleted its document since.
+      if (error.code !== 'record_deleted') throw error;
+      await removeAttachment(fields.clientId);
+    }
     // The item stays listed until the stored document can replace it.
     await queryClient.invalidateQueries({
       queryKey: queryKeys.patient(fields.patientId, 'documents'),
