@@ -1,5 +1,8 @@
+process.env.TZ = 'UTC';
+
 module.exports = {
-  testTimeout: 60_000,
+  // Only a deadlock reaches this. A file's first test includes compiling what it renders.
+  testTimeout: 300_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

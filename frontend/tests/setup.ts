@@ -1,27 +1,19 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import '../src/shared/i18n';
 import { resetApiStubs } from './support/api';
 import { resetAdapters } from './support/adapters';
 import { terminateApp } from './support/app';
 
+const installFakeClock = () => jest.useFakeTimers({ now: Date.parse('2027-01-11T09:00:00Z') });
+
 setUpTests();
-// A cold screen renders slowly on a loaded machine.
+// Measured on the fake clock, which `findBy` and `waitFor` advance.
 configure({ asyncUtilTimeout: 10_000 });
-// A fetch that settles after its test starts a cache timer, which would keep Jest from exiting.
-timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
-  clearInterval: (timer) => clearInterval(timer),
-});
-// Query results and FlashList's first frame arrive on timers. Inside `act` they render at once,
-// and otherwise possibly after the `findBy` that awaited them.
-notifyManager.setNotifyFunction((notify) => act(() => void notify()));
-const requestFrame = globalThis.requestAnimationFrame;
-globalThis.requestAnimationFrame = (callback) =>
-  requestFrame((time) => act(() => void callback(time)));
+// React's scheduler keeps this object, and would otherwise split its work by real time.
+performance.now = () => Date.now();
+// For dates that a test file computes while it loads.
+installFakeClock();
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -49,8 +41,14 @@ jest.mock('expo-font', () => ({
 jest.mock('socket.io-client', () => ({ io: jest.requireActual('./support/socket').createSocket }));
 
 beforeEach(() => {
+  // Each test gets a new clock, so no timer fires in a later test or keeps the process alive.
+  installFakeClock();
   resetAdapters();
   resetApiStubs();
 });
 
-afterEach(terminateApp);
+afterEach(async () => {
+  terminateApp();
+  // A debounced function stays scheduled in its module until its timer has fired.
+  await jest.runOnlyPendingTimersAsync();
+});

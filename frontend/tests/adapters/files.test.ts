@@ -133,9 +133,6 @@ describe('uploading', () => {
 describe('sharing', () => {
   const download = { url: REQUEST.url, fileName: 'scan.pdf', mimeType: 'application/pdf' };
 
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
   test('the download outlives the share sheet on Android only', async () => {
     await files.downloadAndShareFile(download);
 

@@ -36,7 +36,7 @@ export function createAppointment(
 /** Sets the clock to `NOW`, and stubs the patient and a clinic in London, for each test. */
 export function setUpClinic() {
   beforeEach(() => {
-    jest.useFakeTimers({ now: NOW });
+    jest.setSystemTime(NOW);
     stubRoute('get', '/patients/{patientId}', patient);
     stubRoute('get', '/clinic', {
       name: 'Anara Fertility',
@@ -49,5 +49,4 @@ export function setUpClinic() {
       acceptsCardPayments: true,
     });
   });
-  afterEach(() => jest.useRealTimers());
 }

@@ -11,8 +11,6 @@ import {
   pressButton,
 } from './steps';
 
-afterEach(() => jest.useRealTimers());
-
 test('an invalid email address is explained and not sent', async () => {
   const requestCode = stubRoute('post', '/auth/code', undefined);
   await openWelcome();
@@ -103,7 +101,6 @@ test.each([
 });
 
 test('resending is offered after 30 seconds', async () => {
-  jest.useFakeTimers();
   await openCodeEntry();
   expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
 

@@ -21,8 +21,6 @@ async function openSourceSheet() {
   await pressButton('Add a document');
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 test('uploads the file with its title and category, then deletes the queued copy', async () => {
   const upload = stubUpload(201, createDocument());
   await openSourceSheet();
@@ -131,7 +129,7 @@ test('fails an upload after 24 hours and retries it with the same clientId', asy
   await openSourceSheet();
   await submitFile('Upload');
   await screen.findByText(/We’ll keep trying/);
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + DAY_MS);
+  jest.setSystemTime(Date.now() + DAY_MS);
   await act(() => uploadOutbox.flush());
   expect(screen.getByText(/Not uploaded/)).toBeOnTheScreen();
   stubUpload(201, createDocument());

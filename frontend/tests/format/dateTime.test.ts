@@ -18,8 +18,7 @@ jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Asia/C
 
 const LONDON = 'Europe/London';
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-10T15:00:00+05:30') }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date('2027-01-10T15:00:00+05:30')));
 
 test.each([
   ['2027-03-22T09:00:00Z', '2:30 pm'],

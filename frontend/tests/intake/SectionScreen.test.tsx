@@ -28,11 +28,8 @@ async function renderOffline(intake: Intake) {
   act(() => device.setConnected(false));
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('text is saved one second after the last edit', async () => {
   await renderOffline(createIntake([name]));
-  jest.useFakeTimers();
 
   fireEvent.changeText(screen.getByLabelText('Name'), 'P');
   act(() => jest.advanceTimersByTime(900));

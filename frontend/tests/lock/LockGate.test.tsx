@@ -24,18 +24,12 @@ const LOCK_TITLE = 'Anara is locked';
 const LOCK_OWNER_KEY = 'biometricLockOwner';
 const MINUTE_MS = 60_000;
 
-const getRealTime = Date.now;
-let clockOffsetsMs = { wall: 0, monotonic: 0 };
-jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + clockOffsetsMs.wall);
-jest.spyOn(performance, 'now').mockImplementation(() => getRealTime() + clockOffsetsMs.monotonic);
-
 function setPromptResult(error?: LocalAuthentication.LocalAuthenticationError) {
   native.authenticateAsync.mockResolvedValue(error ? { success: false, error } : { success: true });
 }
 
 beforeEach(() => {
   jest.clearAllMocks();
-  clockOffsetsMs = { wall: 0, monotonic: 0 };
   native.hasHardwareAsync.mockResolvedValue(true);
   native.isEnrolledAsync.mockResolvedValue(true);
   native.supportedAuthenticationTypesAsync.mockResolvedValue([
@@ -74,7 +68,8 @@ async function launchUnlockedApp(content?: ReactElement) {
 
 async function leaveApp(state: AppState, wallMinutes: number, monotonicMinutes = wallMinutes) {
   await act(async () => device.setAppState(state));
-  clockOffsetsMs = { wall: wallMinutes * MINUTE_MS, monotonic: monotonicMinutes * MINUTE_MS };
+  jest.setSystemTime(Date.now() + wallMinutes * MINUTE_MS);
+  jest.spyOn(performance, 'now').mockReturnValue(performance.now() + monotonicMinutes * MINUTE_MS);
   await act(async () => device.setAppState('active'));
 }
 

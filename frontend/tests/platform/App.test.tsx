@@ -11,10 +11,6 @@ import { patient } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
 import { emitSocketEvent, getOpenSockets } from '../support/socket';
 
-// The tab navigator sets state from a timer, which must fire inside `act`.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test.each([
   ['patient', 'Messages', 'Inbox'],
   ['doctor', 'Inbox', 'Messages'],

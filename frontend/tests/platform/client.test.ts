@@ -9,12 +9,7 @@ import { launchServices } from '../support/app';
 const isOnline = () => selectIsOnline(useConnectivityStore.getState());
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   await launchServices('patient');
-});
-
-afterEach(() => {
-  jest.useRealTimers();
 });
 
 test('a GET is retried after a 503', async () => {

@@ -18,12 +18,9 @@ function loseConnection(event: string, { isRefusal }: { isRefusal: boolean }) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   await launchServices('patient');
   renderHook(useLiveUpdates);
 });
-
-afterEach(() => jest.useRealTimers());
 
 test.each(['connect_error', 'disconnect'])('a %s by the server is retried', (event) => {
   const socket = loseConnection(event, { isRefusal: true });

@@ -35,7 +35,6 @@ beforeEach(() => launchServices('patient'));
 
 afterEach(() => {
   outboxes.forEach((outbox) => outbox.unload());
-  jest.useRealTimers();
 });
 
 test('items queued offline survive a restart and are sent once, in order', async () => {
@@ -81,7 +80,6 @@ test.each([
   ['a 429', createApiError(429, 'rate_limited')],
   ['a 503', createApiError(503, 'unavailable')],
 ])('%s pauses the queue and is retried with backoff', async (_name, error) => {
-  jest.useFakeTimers();
   const { outbox, send, getSentTexts } = createTestOutbox();
   send.mockRejectedValueOnce(error).mockRejectedValueOnce(error);
   await enqueueOffline(outbox, ['a', 'b']);

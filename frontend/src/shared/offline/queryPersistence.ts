@@ -4,6 +4,7 @@ import {
   persistQueryClient,
   persistQueryClientSave,
   type PersistedClient,
+  type Persister,
 } from '@tanstack/react-query-persist-client';
 import { getAdapters } from '../adapterRegistry';
 import { CACHE_MAX_AGE_MS, queryClient, removeUserQueries } from '../api/queryClient';
@@ -23,16 +24,13 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-/** Writes at most once a second. */
-const persister = createAsyncStoragePersister({
-  key: STORAGE_KEY,
-  serialize: serializeCache,
-  storage: {
-    getItem: (key) => getAdapters().encryptedStorage.getItem(key),
-    setItem: (key, value) => getAdapters().encryptedStorage.setItem(key, value),
-    removeItem: (key) => getAdapters().encryptedStorage.removeItem(key),
-  },
-});
+/** The persister writes at most once a second. */
+function createPersister(): Persister {
+  const storage = getAdapters().encryptedStorage;
+  return createAsyncStoragePersister({ key: STORAGE_KEY, serialize: serializeCache, storage });
+}
+
+let persister: Persister;
 
 function shouldPersistQuery(query: Query): boolean {
   if (query.state.data === undefined || query.meta?.persist === false) return false;
@@ -41,7 +39,6 @@ function shouldPersistQuery(query: Query): boolean {
 
 const persistOptions = {
   queryClient,
-  persister,
   buster: CACHE_FORMAT_VERSION,
   maxAge: CACHE_MAX_AGE_MS,
   dehydrateOptions: {
@@ -59,7 +56,8 @@ function flushQueryCache(): Promise<void> {
 
 /** Restores the cache, then saves its changes until the returned function is called. */
 export async function startQueryPersistence(): Promise<() => void> {
-  const [stopPersistence, restoration] = persistQueryClient(persistOptions);
+  persister = createPersister();
+  const [stopPersistence, restoration] = persistQueryClient({ ...persistOptions, persister });
   // The library has already deleted an unreadable cache, and the server has the same data.
   await restoration.catch(() => {});
   const unsubscribeFromAppState = getAdapters().appState.subscribe((state) => {
