@@ -1,8 +1,7 @@
-import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { parseStoredJson } from '../offline/json';
 import type { DocumentDraft } from '../offline/uploadOutbox';
-import { userStorage } from '../offline/userStorage';
+import { useStoredDraft } from './useStoredDraft';
 
 const draftSchema = z.object({
   title: z.string(),
@@ -10,25 +9,13 @@ const draftSchema = z.object({
   file: z.object({ id: z.string(), name: z.string(), mimeType: z.string(), sizeBytes: z.number() }),
 });
 
-/** The composer's attachment, which survives leaving the screen and restarting the app. */
+/** The composer's attachment. */
 export function useAttachmentDraft(patientId: string) {
-  const key = `draft-attachment.${patientId}`;
-  const [draft, setDraft] = useState<DocumentDraft | null>(null);
+  const [text, setText] = useStoredDraft(`draft-attachment.${patientId}`);
 
-  useEffect(() => {
-    void userStorage.getItem(key).then((text) => {
-      setDraft((current) => current ?? parseStoredJson(text, draftSchema) ?? null);
-    });
-  }, [key]);
-
-  function updateDraft(nextDraft: DocumentDraft | null): void {
-    setDraft(nextDraft);
-    const write = nextDraft
-      ? userStorage.setItem(key, JSON.stringify(nextDraft))
-      : userStorage.removeItem(key);
-    // After a failed write the attachment is still in the composer and can be sent.
-    write.catch(() => {});
+  function updateDraft(draft: DocumentDraft | null): void {
+    setText(draft ? JSON.stringify(draft) : '');
   }
 
-  return [draft, updateDraft] as const;
+  return [parseStoredJson(text || null, draftSchema), updateDraft] as const;
 }
