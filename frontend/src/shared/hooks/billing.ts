@@ -16,6 +16,10 @@ function getInvoiceQueryKey(invoiceId: string) {
   return queryKeys.record('invoice', invoiceId);
 }
 
+function getListQueryKey(patientId: string) {
+  return queryKeys.patient(patientId, 'invoices');
+}
+
 export function isConfirmingPayment(invoice: Invoice | undefined): boolean {
   return invoice?.status === 'issued' && invoice.paymentState === 'confirming';
 }
@@ -35,7 +39,7 @@ export function cachePaymentState(invoiceId: string, paymentState: Invoice['paym
 
 export function useInvoicesQuery(patientId: string) {
   return usePagedQuery({
-    queryKey: queryKeys.patient(patientId, 'invoices'),
+    queryKey: getListQueryKey(patientId),
     fetchPage: ({ cursor, signal }) =>
       sendRequest('get', '/patients/{patientId}/invoices', {
         path: { patientId },
@@ -55,7 +59,7 @@ export function useUnpaidTotalsQuery(patientId: string) {
 }
 
 export function cacheListedInvoice(invoice: Invoice): void {
-  cacheListItem(getInvoiceQueryKey(invoice.id), invoice);
+  cacheListItem(getInvoiceQueryKey(invoice.id), getListQueryKey(invoice.patientId), invoice);
 }
 
 /** The invoice's `query`, and the `deletion` that a draft allows. */

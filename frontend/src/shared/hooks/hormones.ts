@@ -9,10 +9,14 @@ export type HormoneResult = Schemas['HormoneResultResponse'];
 export type Marker = HormoneResult['marker'];
 export type Unit = HormoneResult['unit'];
 
+function getListQueryKey(patientId: string) {
+  return queryKeys.patient(patientId, 'hormone-results');
+}
+
 /** Every result of the patient, removed ones included, latest first. */
 export function useHormoneResultsQuery(patientId: string) {
   return useQuery({
-    queryKey: queryKeys.patient(patientId, 'hormone-results'),
+    queryKey: getListQueryKey(patientId),
     queryFn: ({ signal }) =>
       sendRequest('get', '/patients/{patientId}/hormone-results', { path: { patientId }, signal }),
     select: (list) => list.items,
@@ -24,7 +28,7 @@ function getResultQueryKey(resultId: string) {
 }
 
 export function cacheListedResult(result: HormoneResult): void {
-  cacheListItem(getResultQueryKey(result.id), result);
+  cacheListItem(getResultQueryKey(result.id), getListQueryKey(result.patientId), result);
 }
 
 export function useHormoneResult(resultId: string) {

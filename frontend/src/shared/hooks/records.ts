@@ -1,4 +1,4 @@
-import { useMutation, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useMutation, useQuery, type QueryKey, type UseQueryOptions } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { invalidatePatientQueries, queryClient } from '../api/queryClient';
 
@@ -33,7 +33,14 @@ export function useDeletableRecord<Data extends PatientRecord>(
   return { query, deletion };
 }
 
-/** Lets a record's screen open at once, and offline, from its list item. It is still refetched. */
-export function cacheListItem(queryKey: readonly unknown[], item: PatientRecord): void {
-  queryClient.setQueryData<PatientRecord>(queryKey, (cached) => cached ?? item, { updatedAt: 0 });
+/**
+ * Lets a record's screen open at once, and offline, from its item in the query `listKey`, unless
+ * the cached record is more recent than that list. It is still refetched.
+ */
+export function cacheListItem(recordKey: QueryKey, listKey: QueryKey, item: PatientRecord): void {
+  const getUpdateTime = (key: QueryKey) => queryClient.getQueryState(key)?.dataUpdatedAt ?? 0;
+  const updatedAt = getUpdateTime(listKey);
+  if (updatedAt >= getUpdateTime(recordKey))
+    queryClient.setQueryData(recordKey, item, { updatedAt });
+  void queryClient.invalidateQueries({ queryKey: recordKey, refetchType: 'none' });
 }
