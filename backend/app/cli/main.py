@@ -4,7 +4,7 @@ import sys
 
 import typer
 
-from app.cli import accounts, forms, keys, patients, server, staff
+from app.cli import accounts, forms, invoices, keys, patients, server, staff
 from app.core.logging import configure_logging
 
 cli = typer.Typer(
@@ -21,6 +21,7 @@ cli.add_typer(keys.cli, name="keys")
 cli.add_typer(staff.cli, name="staff")
 cli.add_typer(patients.cli, name="patients")
 cli.add_typer(accounts.cli, name="accounts")
+cli.add_typer(invoices.cli, name="invoices")
 cli.add_typer(forms.cli, name="forms")
 
 

@@ -15,8 +15,8 @@ from app.features.billing.models import (
     PaymentIntent,
     PaymentState,
 )
+from app.features.billing.numbering import allocate_invoice_number
 from app.features.billing.payment_client import generate_payment_id
-from app.features.billing.service import allocate_invoice_number
 from dev.seed.people import SampleClinic
 
 PAYMENT_TERM = timedelta(days=14)

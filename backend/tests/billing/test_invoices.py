@@ -136,6 +136,30 @@ async def test_repeated_issue_keeps_the_number(draft, issue_invoice):
     assert get_json(await issue_invoice(draft))["number"] == "INV-2027-0001"
 
 
+@pytest.mark.parametrize(
+    ("given_numbers", "expected_number"),
+    [
+        (["INV-2026-0042"], "INV-2027-0043"),
+        (["INV-2026-0042", "INV-2027-0007"], "INV-2027-0043"),
+        (["INV-2026-0042", "INV-2027-12345"], "INV-2027-12346"),
+    ],
+)
+async def test_numbering_continues_after_the_highest_given_number(
+    draft, issue_invoice, run_cli, given_numbers, expected_number
+):
+    for number in given_numbers:
+        await run_cli("invoices", "continue-after", number)
+
+    assert get_json(await issue_invoice(draft))["number"] == expected_number
+
+
+@pytest.mark.parametrize("number", ["2027", "INV-2027", "INV-2027-9999999999"])
+async def test_continue_after_refuses_a_malformed_number(run_cli, number):
+    result = await run_cli("invoices", "continue-after", number)
+
+    assert (result.exit_code, "the form INV-2027-0042" in result.stderr) == (2, True)
+
+
 async def test_issue_creates_one_feed_entry(draft, issue_invoice, context):
     await issue_invoice(draft)
     await issue_invoice(draft)

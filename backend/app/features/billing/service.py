@@ -24,7 +24,8 @@ from app.features.accounts.authentication import begin_actor_transaction
 from app.features.accounts.events import publish_patient_update
 from app.features.audit.models import AuditAction, AuditResource
 from app.features.audit.service import Access
-from app.features.billing.models import Invoice, InvoiceCounter, InvoiceLine, InvoiceStatus
+from app.features.billing.models import Invoice, InvoiceLine, InvoiceStatus
+from app.features.billing.numbering import allocate_invoice_number
 from app.features.billing.reconciliation import reconcile_intents
 from app.features.billing.responses import build_invoice_response
 from app.features.billing.schemas import InvoiceDraft, InvoicePage, InvoiceResponse, UnpaidTotal
@@ -44,14 +45,6 @@ SELECT_UNPAID_TOTALS = (
     .where(Invoice.patient_id == bindparam("patient_id"), Invoice.status == InvoiceStatus.ISSUED)
     .group_by(Invoice.currency)
     .order_by(Invoice.currency)
-)
-INCREMENT_COUNTER = (
-    insert(InvoiceCounter)
-    .values(id=1, last_number=1)
-    .on_conflict_do_update(
-        index_elements=[InvoiceCounter.id], set_={"last_number": InvoiceCounter.last_number + 1}
-    )
-    .returning(InvoiceCounter.last_number)
 )
 
 
@@ -152,11 +145,6 @@ async def delete_draft(transaction: ActorTransaction, invoice_id: UUID) -> None:
     require_draft(invoice)
     await delete_record(transaction, invoice, invoice_id)
     await publish_patient_update(transaction, invoice.patient_id)
-
-
-async def allocate_invoice_number(transaction: Transaction, issue_date: date) -> str:
-    result = await transaction.connection.execute(INCREMENT_COUNTER)
-    return f"INV-{issue_date.year}-{result.scalar_one():04d}"
 
 
 async def announce_invoice(
