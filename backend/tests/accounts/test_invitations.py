@@ -1,6 +1,6 @@
 import pytest
 
-from app.features.registration.jobs import mail_invitations
+from app.features.registration.jobs import delete_expired_invitations, mail_invitations
 from app.features.registration.models import Invitation
 from tests.accounts.conftest import EMAIL
 from tests.support.database import list_rows
@@ -99,3 +99,26 @@ async def test_invitation_mail_is_retried(invite, context, clock, smtp_server):
     await mail_invitations(context)
 
     assert [mail.to for mail in smtp_server.mails] == [EMAIL]
+
+
+@pytest.mark.parametrize(("day_count", "expected_row_count"), [(89, 1), (90, 0)])
+async def test_unused_invitation_is_deleted_after_90_days(
+    invite, context, clock, day_count, expected_row_count
+):
+    await invite()
+    clock.advance(days=day_count)
+
+    await delete_expired_invitations(context)
+
+    assert len(await list_rows(context, Invitation)) == expected_row_count
+
+
+async def test_inviting_again_restarts_the_90_days(invite, context, clock):
+    await invite()
+    clock.advance(days=10)
+    await invite()
+    clock.advance(days=89)
+
+    await delete_expired_invitations(context)
+
+    assert len(await list_rows(context, Invitation)) == 1
