@@ -45,6 +45,18 @@ async def test_reschedule_swaps_slots_and_returns_to_requested(patient, appointm
     assert await list_available_ids(patient) == [str(appointment.slot_id)]
 
 
+async def test_coordinators_reschedule_returns_to_requested(coordinator, appointment, slot):
+    assert get_json(await move_appointment(coordinator, appointment, slot))["status"] == "requested"
+
+
+async def test_doctors_reschedule_is_confirmed_like_their_booking(
+    doctor, requested_appointment, slot
+):
+    body = get_json(await move_appointment(doctor, requested_appointment, slot))
+
+    assert body["status"] == "confirmed"
+
+
 async def test_failed_reschedule_keeps_the_appointment(patient, other_patient, appointment, slot):
     await book_slot(other_patient, slot)
     expected = await get_appointment(patient, appointment)
