@@ -13,9 +13,10 @@ from app.cli import invitations, reassignment
 from app.cli.parameters import DateArgument, EmailArgument
 from app.cli.runner import exit_with_error, load_settings, run_in_transaction, run_with_context
 from app.core.actor import Role
-from app.db.transaction import Transaction
+from app.core.context import AppContext
+from app.db.transaction import Transaction, begin_system_transaction
 from app.features.accounts.administration import get_account
-from app.features.privacy.archive import write_patient_archive
+from app.features.privacy.archive import load_archive_content, write_zip
 from app.features.privacy.purge import replay_purge_log
 from app.features.registration.service import set_date_of_birth
 
@@ -50,11 +51,13 @@ def export_patient(
     """Write a patient's whole record as an unencrypted ZIP."""
     with open_output(zip_file) as stream:
 
-        async def export(transaction: Transaction) -> None:
-            patient = await get_account(transaction, email, {Role.PATIENT})
-            await write_patient_archive(transaction, patient.id, stream)
+        async def export(context: AppContext) -> None:
+            async with begin_system_transaction(context) as transaction:
+                patient = await get_account(transaction, email, {Role.PATIENT})
+                content = await load_archive_content(transaction, patient.id)
+            write_zip(stream, context.file_store, content)
 
-        run_in_transaction(export)
+        run_with_context(export)
     typer.echo(f"Exported {email} to {zip_file}.", err=True)
 
 

@@ -2,10 +2,12 @@ import asyncio
 from unittest.mock import Mock
 
 import pytest
+from anyio import from_thread
 from httpx import AsyncClient
 from structlog.testing import capture_logs
 
-from app.features.privacy import archive
+from app.features.documents.jobs import delete_orphaned_files
+from app.features.privacy import archive, export_files
 from app.features.privacy.export_files import build_pending_exports, delete_expired_exports
 from tests.documents.factories import list_stored_files
 from tests.privacy.factories import create_ready_export, get_export, purge_patient, request_export
@@ -16,6 +18,26 @@ from tests.support.responses import get_error
 @pytest.fixture
 async def link(context, patient):
     return (await create_ready_export(context, patient))["downloadUrl"]
+
+
+@pytest.fixture
+def build_with_interruption(context, patient, monkeypatch):
+    """Return a function that builds an export, and runs `interruption` before the file is begun."""
+    write_export_file = export_files.write_export_file
+
+    async def build(interruption):
+        def interrupt_once(*arguments):
+            monkeypatch.undo()
+            from_thread.run(interruption)
+            return write_export_file(*arguments)
+
+        await request_export(patient)
+        monkeypatch.setattr(export_files, "write_export_file", interrupt_once)
+        with capture_logs() as events:
+            await build_pending_exports(context)
+        assert [event for event in events if event["event"] == "export_failed"] == []
+
+    return build
 
 
 def is_refusal_page(response):
@@ -44,6 +66,44 @@ async def test_parallel_jobs_build_an_export_once(context, patient):
     await asyncio.gather(build_pending_exports(context), build_pending_exports(context))
 
     assert len(await list_audit_entries(context, patient.id, action="export")) == 1
+
+
+async def test_build_holds_no_database_connection(context, build_with_interruption):
+    connection_counts = []
+
+    async def count_connections():
+        connection_counts.append(context.engine.pool.checkedout())
+
+    await build_with_interruption(count_connections)
+
+    assert connection_counts == [0]
+
+
+async def test_purge_during_build_leaves_no_file(context, clock, patient, build_with_interruption):
+    await build_with_interruption(lambda: purge_patient(context, clock, patient))
+
+    assert list_stored_files(context) == []
+
+
+async def test_slow_build_keeps_the_file_of_the_attempt_that_finished_first(
+    context, clock, patient, build_with_interruption
+):
+    async def build_again():
+        clock.advance(minutes=5)
+        await build_pending_exports(context)
+
+    await build_with_interruption(build_again)
+
+    response = await patient.client.get((await get_export(patient))["downloadUrl"])
+    assert (response.status_code, len(list_stored_files(context))) == (200, 1)
+
+
+async def test_ready_export_is_not_deleted_as_an_orphan(context, clock, link, anonymous_client):
+    clock.advance(days=2)
+
+    await delete_orphaned_files(context)
+
+    assert (await anonymous_client.get(link)).status_code == 200
 
 
 async def test_ready_export_is_announced_on_the_socket(context, patient, connect_socket):

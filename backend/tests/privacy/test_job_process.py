@@ -11,6 +11,7 @@ import pytest
 from httpx import AsyncClient
 
 from app.features.accounts.models import PatientProfile
+from app.features.documents.jobs import delete_orphaned_files
 from app.features.documents.uploads import MAX_UPLOAD_BYTES
 from app.features.privacy.export_files import build_pending_exports
 from app.features.privacy.purge import purge_due_patients
@@ -38,16 +39,27 @@ async def kill_jobs_at(context, function_name):
     assert process.returncode == -signal.SIGKILL, process.stderr.decode()
 
 
-async def test_export_killed_halfway_finishes_on_the_next_run(context, patient):
-    await upload_document(patient)
+@pytest.fixture
+async def killed_export(context, patient):
     await request_export(patient)
     await kill_jobs_at(context, "archive.render_summary")
+
+
+async def test_export_killed_halfway_is_built_again(context, clock, patient, killed_export):
+    clock.advance(minutes=5)
 
     await build_pending_exports(context)
 
     assert (await get_export(patient))["status"] == "ready"
-    # The document and the export, without the partial file.
-    assert len(list_stored_files(context)) == 2
+
+
+async def test_partial_file_of_killed_export_is_deleted(context, clock, killed_export):
+    assert len(list_stored_files(context)) == 1
+    clock.advance(hours=24)
+
+    await delete_orphaned_files(context)
+
+    assert list_stored_files(context) == []
 
 
 @pytest.mark.parametrize(

@@ -49,7 +49,7 @@ class Document(PatientRecord):
 
 
 class FileDeletion(Base):
-    """A file that no document refers to. The row commits before the file can become an orphan."""
+    """A file that no document or export refers to. The row commits before it can be an orphan."""
 
     __tablename__ = "file_deletion"
 

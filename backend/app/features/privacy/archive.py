@@ -2,13 +2,12 @@
 
 import re
 import shutil
-from collections.abc import Mapping
+from dataclasses import dataclass
 from typing import Any, BinaryIO
 from uuid import UUID
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import structlog
-from anyio import to_thread
 from pydantic_core import to_json
 from sqlalchemy import select
 from tink import TinkError
@@ -34,6 +33,15 @@ TEXT_COMPRESS_LEVEL = 6
 logger = structlog.get_logger()
 
 
+@dataclass(frozen=True)
+class ArchiveContent:
+    """Everything that the ZIP needs from the database."""
+
+    data: dict[str, list[JsonObject]]
+    summary_values: dict[str, Any]
+    storage_keys: dict[UUID, str]
+
+
 def build_document_path(number: int, title: str, mime_type: str) -> str:
     """The number keeps names unique, and apart from `..` and Windows device names."""
     name = RESERVED_CHARACTERS.sub("_", "".join(filter(str.isprintable, title)))
@@ -53,18 +61,16 @@ def is_file_intact(file_store: EncryptedFileStore, storage_key: str) -> bool:
     return True
 
 
-def write_zip(
-    stream: BinaryIO,
-    file_store: EncryptedFileStore,
-    storage_keys: Mapping[UUID, str],
-    data: Mapping[str, list[JsonObject]],
-    summary_values: Mapping[str, Any],
-) -> None:
-    """Write the archive, and set each document's `path` in `data`: null if it is not included."""
+def write_zip(stream: BinaryIO, file_store: EncryptedFileStore, content: ArchiveContent) -> None:
+    """Write the ZIP to `stream`, seekable or not. It blocks.
+
+    It sets each document's `path` in `content.data`, to null if the file is not included.
+    """
+    data = content.data
     with ZipFile(stream, "w", ZIP_DEFLATED, compresslevel=DOCUMENT_COMPRESS_LEVEL) as archive:
         for number, document in enumerate(data["documents"], start=1):
             document["path"] = None
-            storage_key = storage_keys.get(document["id"])
+            storage_key = content.storage_keys.get(document["id"])
             # A deleted or damaged file must not withhold the rest of the record.
             if storage_key and is_file_intact(file_store, storage_key):
                 path = build_document_path(number, document["title"], document["mimeType"])
@@ -77,16 +83,14 @@ def write_zip(
                 archive.getinfo(path).date_time = document["createdAt"].timetuple()[:6]
                 document["path"] = path
         for name, rows in data.items():
-            content = to_json(rows, indent=2)
-            archive.writestr(f"data/{name}.json", content, compresslevel=TEXT_COMPRESS_LEVEL)
-        summary = render_summary(summary_values, data)
+            rows_json = to_json(rows, indent=2)
+            archive.writestr(f"data/{name}.json", rows_json, compresslevel=TEXT_COMPRESS_LEVEL)
+        summary = render_summary(content.summary_values, data)
         archive.writestr("summary.html", summary, compresslevel=TEXT_COMPRESS_LEVEL)
 
 
-async def write_patient_archive(
-    transaction: Transaction, patient_id: UUID, stream: BinaryIO
-) -> None:
-    """Write the ZIP to `stream`, seekable or not, and audit it. The caller authorizes."""
+async def load_archive_content(transaction: Transaction, patient_id: UUID) -> ArchiveContent:
+    """Read the patient's record and audit its export. The caller authorizes."""
     access = Access(AuditAction.EXPORT, AuditResource.ACCOUNT, patient_id)
     await write_audit_entries(transaction, [patient_id], access)
     data = await load_export_data(transaction, patient_id)
@@ -94,6 +98,4 @@ async def write_patient_archive(
     rows = await transaction.db.execute(
         select(Document.id, Document.storage_key).filter_by(patient_id=patient_id)
     )
-    storage_keys = {row.id: row.storage_key for row in rows}
-    file_store = transaction.context.file_store
-    await to_thread.run_sync(write_zip, stream, file_store, storage_keys, data, summary_values)
+    return ArchiveContent(data, summary_values, {row.id: row.storage_key for row in rows})

@@ -91,8 +91,8 @@ async def request_export(transaction: ActorTransaction) -> ExportResponse:
     return create_export_response(transaction, export)
 
 
-async def authorize_download(context: AppContext, token: str) -> ExportRequest:
-    """Return and audit the ready export that the signed `token` names."""
+async def authorize_download(context: AppContext, token: str) -> tuple[str, str]:
+    """Audit the ready export that the signed `token` names, and return its file's key and name."""
     refusal = ExpiredError(ErrorCode.EXPORT_EXPIRED, "token is invalid, expired or replaced")
     export_id = context.token_signer.read_subject(token, "export", context.clock())
     if export_id is None:
@@ -104,6 +104,6 @@ async def authorize_download(context: AppContext, token: str) -> ExportRequest:
         is_refused = get_current_status(transaction, export) is not ExportStatus.READY
         access = Access(AuditAction.EXPORT, AuditResource.EXPORT, export.id)
         await write_audit_entries(transaction, [export.patient_id], access, is_refused=is_refused)
-    if is_refused:
+    if is_refused or export.file_key is None:
         raise refusal
-    return export
+    return export.file_key, f"anara-export-{export.requested_at:%Y-%m-%d}.zip"

@@ -11,7 +11,6 @@ from app.core.schemas import CalendarDate
 from app.features.accounts.authentication import RequestTransaction
 from app.features.accounts.sessions import sign_out
 from app.features.privacy import deletion, devices, exports, history
-from app.features.privacy.export_files import get_file_key
 from app.features.privacy.schemas import (
     AccessGroupPage,
     DeletionConfirmation,
@@ -58,12 +57,9 @@ async def request_export(transaction: RequestTransaction) -> ExportResponse:
 async def download_export(context: Context, token: str = "") -> Response:
     """A browser opens this link, so a refusal is a page."""
     try:
-        export = await exports.authorize_download(context, token)
+        file_key, file_name = await exports.authorize_download(context, token)
         return await create_download_response(
-            context.file_store,
-            get_file_key(export),
-            "application/zip",
-            f"anara-export-{export.requested_at:%Y-%m-%d}.zip",
+            context.file_store, file_key, "application/zip", file_name
         )
     except (ExpiredError, FileNotFoundError):
         clinic = context.settings.clinic
