@@ -5,7 +5,7 @@ from sqlalchemy import delete, select, text, update
 from sqlalchemy.exc import DBAPIError
 
 from app.db.transaction import begin_restricted_transaction, begin_system_transaction
-from app.features.accounts.authentication import begin_actor_transaction
+from app.features.accounts.authentication import Caller, begin_actor_transaction
 from app.features.audit.models import AuditAction, AuditEntry, AuditResource
 from app.features.messages.models import ReadCursor, Thread
 from tests.support.database import list_audit_entries, update_profile
@@ -13,7 +13,7 @@ from tests.support.responses import get_json
 
 
 async def select_all_thread_owners(context, user):
-    async with begin_actor_transaction(context, user.token) as transaction:
+    async with begin_actor_transaction(Caller(context, user.token)) as transaction:
         return list(await transaction.db.scalars(select(Thread.patient_id)))
 
 
@@ -40,7 +40,7 @@ async def test_database_refuses_insert_for_other_patient(context, clock, patient
     row = ReadCursor(patient_id=other_patient.id, reader_id=patient.id, read_until=clock.now)
 
     with pytest.raises(DBAPIError, match="row-level security"):
-        async with begin_actor_transaction(context, patient.token) as transaction:
+        async with begin_actor_transaction(Caller(context, patient.token)) as transaction:
             transaction.db.add(row)
 
 
@@ -55,7 +55,7 @@ async def test_database_refuses_audit_entry_in_other_name(context, clock, patien
     )
 
     with pytest.raises(DBAPIError, match="row-level security"):
-        async with begin_actor_transaction(context, patient.token) as transaction:
+        async with begin_actor_transaction(Caller(context, patient.token)) as transaction:
             transaction.db.add(entry)
 
 

@@ -4,22 +4,16 @@ from collections.abc import Collection
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Uuid, bindparam, or_, select
+from sqlalchemy import ColumnElement, Select, Uuid, bindparam, or_
 
 from app.core.actor import ALL_ROLES, Actor, Role
-from app.core.context import AppContext
 from app.core.error_codes import ErrorCode
 from app.core.errors import ForbiddenError
 from app.db.base import PatientRecord
-from app.db.transaction import ActorTransaction, Transaction, begin_system_transaction
+from app.db.transaction import ActorTransaction, Transaction
 from app.features.accounts.models import PatientProfile
 from app.features.audit.models import AuditAction, AuditResource
-from app.features.audit.service import (
-    Access,
-    build_audit_insert,
-    get_audit_parameters,
-    write_audit_entries,
-)
+from app.features.audit.service import Access, build_audit_insert, get_audit_parameters
 
 Record = TypeVar("Record", bound=PatientRecord)
 
@@ -48,11 +42,16 @@ def build_assignment_filter(staff_id: ColumnElement[UUID] | UUID) -> ColumnEleme
     )
 
 
-ACTOR_ID = bindparam("member_id", type_=Uuid)
+def build_membership_filter(user_id: ColumnElement[UUID] | UUID) -> ColumnElement[bool]:
+    """Return the condition that `user_id` is a PatientProfile's patient or on their care team."""
+    return or_(PatientProfile.patient_id == user_id, build_assignment_filter(user_id))
+
+
+TARGET_PATIENT_ID = bindparam("target_patient_id", type_=Uuid)
 INSERT_ENTRY_IF_AUTHORIZED = build_audit_insert(
-    PatientProfile.patient_id.expression,
-    PatientProfile.patient_id == bindparam("target_patient_id"),
-    or_(PatientProfile.patient_id == ACTOR_ID, build_assignment_filter(ACTOR_ID)),
+    PatientProfile.patient_id == TARGET_PATIENT_ID,
+    build_membership_filter(bindparam("member_id", type_=Uuid)),
+    patient_id=TARGET_PATIENT_ID,
 )
 
 
@@ -143,15 +142,3 @@ async def authorize_creation(
         transaction, patient_id, action, resource, stored_id or record_id, roles=roles
     )
     return stored_id
-
-
-async def audit_refusal(context: AppContext, actor: Actor, error: AccessDeniedError) -> None:
-    async with begin_system_transaction(context) as transaction:
-        patient_id = error.patient_id
-        if record_type := error.record_type:
-            patient_id = await transaction.db.scalar(
-                select(record_type.patient_id).where(record_type.id == error.access.resource_id)
-            )
-        await write_audit_entries(
-            transaction, [patient_id], error.access, actor=actor, is_refused=True
-        )

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from app.core.context import ClientAddress, Context
 from app.features.accounts import codes, service, sessions
-from app.features.accounts.authentication import PatientId, RequestTransaction
+from app.features.accounts.authentication import PatientId, RequestCaller, RequestTransaction
 from app.features.accounts.schemas import (
     CodeRequest,
     CurrentUserResponse,
@@ -57,8 +57,8 @@ async def check_patient_access(
 
 
 @router.get("/patients/{patientId}")
-async def get_patient(transaction: RequestTransaction, patient_id: PatientId) -> PatientResponse:
-    return await service.get_patient(transaction, patient_id)
+async def get_patient(caller: RequestCaller, patient_id: PatientId) -> PatientResponse:
+    return await service.get_patient(caller, patient_id)
 
 
 @router.get("/staff")

@@ -2,18 +2,20 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select
+from sqlalchemy import ScalarSelect, SQLColumnExpression, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from app.core.actor import STAFF_ROLES, Role
 from app.core.error_codes import ErrorCode
 from app.core.errors import ConflictError, InvalidInputError
+from app.db.rows import fetch_rows
 from app.db.transaction import ActorTransaction, Transaction
 from app.features.accounts.access import (
     authorize_patient_access,
     authorize_role,
-    build_assignment_filter,
+    build_membership_filter,
 )
+from app.features.accounts.authentication import Caller, begin_patient_read
 from app.features.accounts.models import PatientProfile, UserAccount
 from app.features.accounts.schemas import (
     CurrentUserResponse,
@@ -25,6 +27,17 @@ from app.features.audit.models import AuditAction, AuditResource
 from app.features.registration.models import Invitation
 
 SELECT_STAFF = select(UserAccount.id, UserAccount.role, UserAccount.staff_name.label("full_name"))
+
+
+def build_staff_name_select(staff_id: SQLColumnExpression[UUID | None]) -> ScalarSelect[str | None]:
+    return select(UserAccount.staff_name).where(UserAccount.id == staff_id).scalar_subquery()
+
+
+SELECT_PATIENT = select(
+    *PatientProfile.__table__.columns,
+    build_staff_name_select(PatientProfile.assigned_doctor_id).label("doctor_name"),
+    build_staff_name_select(PatientProfile.coordinator_id).label("coordinator_name"),
+).where(PatientProfile.patient_id == bindparam("patient_id"))
 
 
 async def find_account(transaction: Transaction, email: str) -> UserAccount | None:
@@ -85,32 +98,30 @@ async def list_active_staff(transaction: ActorTransaction) -> list[StaffMemberRe
 
 async def load_patient(transaction: Transaction, patient_id: UUID) -> PatientResponse:
     """Return the profile with its care team. The caller authorizes."""
-    profile = await transaction.db.get_one(PatientProfile, patient_id)
-    rows = await transaction.db.execute(
-        SELECT_STAFF.where(UserAccount.id.in_([profile.assigned_doctor_id, profile.coordinator_id]))
-    )
-    staff_by_role = {row.role: StaffMemberResponse.model_validate(row) for row in rows}
-    return PatientResponse(
-        id=patient_id,
-        full_name=profile.full_name,
-        date_of_birth=profile.date_of_birth,
-        country=profile.country,
-        time_zone=profile.time_zone,
-        status=profile.status,
-        deletion_requested_at=profile.deletion_requested_at,
-        doctor=staff_by_role.get(Role.DOCTOR),
-        coordinator=staff_by_role.get(Role.COORDINATOR),
-    )
+    [row] = await fetch_rows(transaction, SELECT_PATIENT, {"patient_id": patient_id})
+    care_team = {
+        role.value: {"id": staff_id, "role": role, "full_name": name} if staff_id else None
+        for role, staff_id, name in (
+            (Role.DOCTOR, row["assigned_doctor_id"], row["doctor_name"]),
+            (Role.COORDINATOR, row["coordinator_id"], row["coordinator_name"]),
+        )
+    }
+    return PatientResponse.model_validate(row | care_team | {"id": patient_id})
 
 
-async def get_patient(transaction: ActorTransaction, patient_id: UUID) -> PatientResponse:
-    await authorize_patient_access(transaction, patient_id, AuditAction.READ, AuditResource.PROFILE)
-    return await load_patient(transaction, patient_id)
+async def get_patient(caller: Caller, patient_id: UUID) -> PatientResponse:
+    async with begin_patient_read(caller, patient_id, AuditResource.PROFILE) as transaction:
+        return await load_patient(transaction, patient_id)
 
 
 async def get_current_user(transaction: ActorTransaction) -> CurrentUserResponse:
     account = await transaction.db.get_one(UserAccount, transaction.actor.user_id)
-    patient = await get_patient(transaction, account.id) if account.role is Role.PATIENT else None
+    patient = None
+    if account.role is Role.PATIENT:
+        await authorize_patient_access(
+            transaction, account.id, AuditAction.READ, AuditResource.PROFILE
+        )
+        patient = await load_patient(transaction, account.id)
     return CurrentUserResponse(
         id=account.id,
         role=account.role,
@@ -136,12 +147,11 @@ async def update_profile(transaction: ActorTransaction, changes: ProfileUpdate) 
 async def filter_accessible_patient_ids(
     transaction: ActorTransaction, patient_ids: list[UUID]
 ) -> list[UUID]:
-    actor_id = transaction.actor.user_id
     return list(
         await transaction.db.scalars(
             select(PatientProfile.patient_id).where(
                 PatientProfile.patient_id.in_(patient_ids),
-                (PatientProfile.patient_id == actor_id) | build_assignment_filter(actor_id),
+                build_membership_filter(transaction.actor.user_id),
             )
         )
     )

@@ -13,7 +13,7 @@ from app.core.context import AppContext
 from app.core.error_codes import ErrorCode
 from app.core.errors import UnauthenticatedError
 from app.core.schemas import RequestModel
-from app.features.accounts.authentication import begin_actor_transaction
+from app.features.accounts.authentication import Caller, begin_actor_transaction
 from app.features.accounts.events import get_session_room, get_thread_room
 
 # Any id can be joined, so a client could otherwise fill the memory with rooms.
@@ -36,7 +36,7 @@ def register_socket_handlers(context: AppContext) -> None:
     async def handle_connect(socket_id: str, _environ: object, auth: object = None) -> None:
         try:
             token = HandshakeAuth.model_validate(auth).token
-            async with begin_actor_transaction(context, token) as transaction:
+            async with begin_actor_transaction(Caller(context, token)) as transaction:
                 session_id = transaction.actor.session_id
         except (ValidationError, UnauthenticatedError) as error:
             raise HandshakeRefusedError(ErrorCode.UNAUTHENTICATED.value) from error

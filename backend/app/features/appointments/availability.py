@@ -13,6 +13,7 @@ from app.core.errors import ConflictError
 from app.db.rows import fetch_rows
 from app.db.transaction import ActorTransaction, Transaction
 from app.features.accounts.access import authorize_patient_access, lock_patient
+from app.features.accounts.authentication import Caller, begin_patient_read
 from app.features.accounts.models import PatientProfile, PatientStatus
 from app.features.appointments.models import Appointment, Slot, SlotState
 from app.features.appointments.queries import IS_ACTIVE
@@ -75,23 +76,21 @@ async def fetch_booking_status(
     return row.assigned_doctor_id, restriction
 
 
-async def get_availability(transaction: ActorTransaction, patient_id: UUID) -> AvailabilityResponse:
-    await authorize_patient_access(
-        transaction, patient_id, AuditAction.READ, AuditResource.APPOINTMENT
-    )
-    doctor_id, restriction = await fetch_booking_status(transaction, patient_id)
-    slots = await fetch_rows(
-        transaction,
-        SELECT_AVAILABLE_SLOTS,
-        {
-            "doctor_id": doctor_id,
-            "patient_id": patient_id,
-            "now": transaction.now,
-            "earliest_start": transaction.now + MIN_NOTICE,
-            "latest_start": transaction.now + BOOKING_HORIZON,
-        },
-    )
-    return AvailabilityResponse.model_validate({"restriction": restriction, "slots": slots})
+async def get_availability(caller: Caller, patient_id: UUID) -> AvailabilityResponse:
+    async with begin_patient_read(caller, patient_id, AuditResource.APPOINTMENT) as transaction:
+        doctor_id, restriction = await fetch_booking_status(transaction, patient_id)
+        slots = await fetch_rows(
+            transaction,
+            SELECT_AVAILABLE_SLOTS,
+            {
+                "doctor_id": doctor_id,
+                "patient_id": patient_id,
+                "now": transaction.now,
+                "earliest_start": transaction.now + MIN_NOTICE,
+                "latest_start": transaction.now + BOOKING_HORIZON,
+            },
+        )
+        return AvailabilityResponse.model_validate({"restriction": restriction, "slots": slots})
 
 
 async def lock_available_slot(

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Path, Query
 
 from app.core.schemas import Instant
 from app.db.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
-from app.features.accounts.authentication import PatientId, RequestTransaction
+from app.features.accounts.authentication import PatientId, RequestCaller, RequestTransaction
 from app.features.appointments import availability, schedule, service, slots
 from app.features.appointments.schemas import (
     AppointmentCancellation,
@@ -39,22 +39,20 @@ DoctorId = Annotated[UUID, Query(alias="doctorId")]
 
 @router.get("/patients/{patientId}/appointments")
 async def list_appointments(
-    transaction: RequestTransaction,
+    caller: RequestCaller,
     patient_id: PatientId,
     period: AppointmentPeriod = AppointmentPeriod.UPCOMING,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> AppointmentPage:
     """List all upcoming appointments, earliest first, or a page of ended and cancelled ones."""
-    return await service.list_appointments(transaction, patient_id, period, cursor, limit)
+    return await service.list_appointments(caller, patient_id, period, cursor, limit)
 
 
 @router.get("/patients/{patientId}/slots")
-async def get_availability(
-    transaction: RequestTransaction, patient_id: PatientId
-) -> AvailabilityResponse:
+async def get_availability(caller: RequestCaller, patient_id: PatientId) -> AvailabilityResponse:
     """List the assigned doctor's available slots from 24 hours to 60 days ahead."""
-    return await availability.get_availability(transaction, patient_id)
+    return await availability.get_availability(caller, patient_id)
 
 
 @router.put("/patients/{patientId}/slots/{slotId}/hold")

@@ -10,12 +10,8 @@ from app.core.actor import ALL_ROLES, STAFF_ROLES, Role
 from app.core.error_codes import ErrorCode
 from app.core.errors import ConflictError, InvalidInputError
 from app.db.transaction import ActorTransaction
-from app.features.accounts.access import (
-    authorize_creation,
-    authorize_patient_access,
-    authorize_record_access,
-    lock_patient,
-)
+from app.features.accounts.access import authorize_creation, authorize_record_access, lock_patient
+from app.features.accounts.authentication import Caller, begin_patient_read
 from app.features.accounts.events import publish_patient_update
 from app.features.appointments import announcements, queries
 from app.features.appointments.announcements import announce_change
@@ -39,19 +35,17 @@ from app.features.notifications.service import delete_reminders
 
 
 async def list_appointments(
-    transaction: ActorTransaction,
+    caller: Caller,
     patient_id: UUID,
     period: AppointmentPeriod,
     cursor: str | None,
     limit: int,
 ) -> AppointmentPage:
-    await authorize_patient_access(
-        transaction, patient_id, AuditAction.READ, AuditResource.APPOINTMENT
-    )
-    if period is AppointmentPeriod.PAST:
-        return await queries.fetch_past_appointments(transaction, patient_id, cursor, limit)
-    items = await queries.fetch_upcoming_appointments(transaction, patient_id)
-    return AppointmentPage(items=items, next_cursor=None)
+    async with begin_patient_read(caller, patient_id, AuditResource.APPOINTMENT) as transaction:
+        if period is AppointmentPeriod.PAST:
+            return await queries.fetch_past_appointments(transaction, patient_id, cursor, limit)
+        items = await queries.fetch_upcoming_appointments(transaction, patient_id)
+        return AppointmentPage(items=items, next_cursor=None)
 
 
 async def get_appointment(

@@ -12,9 +12,7 @@ from app.core.actor import Actor
 from app.db.transaction import ActorTransaction, Transaction
 from app.features.audit.models import AuditAction, AuditEntry, AuditResource
 
-PARAMETER_COLUMNS = [
-    column for column in AuditEntry.__table__.columns if column.name not in ("id", "patient_id")
-]
+ENTRY_COLUMNS = [column for column in AuditEntry.__table__.columns if column.name != "id"]
 
 
 @dataclass(frozen=True, slots=True)
@@ -24,15 +22,13 @@ class Access:
     resource_id: UUID | None = None
 
 
-def build_audit_insert(patient_id: ColumnElement[Any], *conditions: ColumnElement[bool]) -> Insert:
-    """Return an INSERT … SELECT that writes one entry per selected `patient_id`."""
-    parameters = [
-        bindparam(f"entry_{column.name}", type_=column.type) for column in PARAMETER_COLUMNS
+def build_audit_insert(*conditions: ColumnElement[bool], **values: ColumnElement[Any]) -> Insert:
+    """Return an INSERT … SELECT of entries. A column that is not in `values` is a parameter."""
+    expressions = [
+        values.get(column.name, bindparam(f"entry_{column.name}", type_=column.type))
+        for column in ENTRY_COLUMNS
     ]
-    return insert(AuditEntry).from_select(
-        ["patient_id", *(column.name for column in PARAMETER_COLUMNS)],
-        select(patient_id, *parameters).where(*conditions),
-    )
+    return insert(AuditEntry).from_select(ENTRY_COLUMNS, select(*expressions).where(*conditions))
 
 
 def get_audit_parameters(
@@ -51,7 +47,9 @@ def get_audit_parameters(
     }
 
 
-INSERT_ENTRIES = build_audit_insert(func.unnest(bindparam("patient_ids", type_=ARRAY(Uuid))))
+INSERT_ENTRIES = build_audit_insert(
+    patient_id=func.unnest(bindparam("patient_ids", type_=ARRAY(Uuid)))
+)
 
 
 async def write_audit_entries(

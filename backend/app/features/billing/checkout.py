@@ -11,7 +11,7 @@ from app.core.settings import PaymentSettings
 from app.db.rate_limits import RateLimit, enforce_rate_limit
 from app.db.transaction import ActorTransaction
 from app.features.accounts.access import lock_patient
-from app.features.accounts.authentication import begin_actor_transaction
+from app.features.accounts.authentication import Caller, begin_actor_transaction
 from app.features.audit.models import AuditAction
 from app.features.billing.models import (
     LIVE_STATES,
@@ -65,11 +65,9 @@ async def add_intent(transaction: ActorTransaction, invoice: Invoice) -> Payment
     return intent
 
 
-async def reserve_intent(
-    context: AppContext, token: str, invoice_id: UUID
-) -> tuple[Invoice, PaymentIntent]:
+async def reserve_intent(caller: Caller, invoice_id: UUID) -> tuple[Invoice, PaymentIntent]:
     """Commit the live intent before the service is called, so every retry uses its payment_id."""
-    async with begin_actor_transaction(context, token) as transaction:
+    async with begin_actor_transaction(caller) as transaction:
         if transaction.actor.role in PAYER_ROLES:
             # The purge checks for live intents under this lock, and takes it before any invoice's.
             await lock_patient(transaction, transaction.actor.user_id)
@@ -77,15 +75,15 @@ async def reserve_intent(
             transaction, invoice_id, AuditAction.UPDATE, PAYER_ROLES
         )
         require_payable(invoice)
-        require_payment_settings(context)
+        require_payment_settings(caller.context)
         return invoice, invoice.find_live_intent() or await add_intent(transaction, invoice)
 
 
 async def record_progress(
-    context: AppContext, token: str, invoice_id: UUID, payment: Payment
+    caller: Caller, invoice_id: UUID, payment: Payment
 ) -> tuple[Invoice, PaymentIntent]:
     """Store a retrieved state. A success stays CONFIRMING until `apply_payment_event` runs."""
-    async with begin_actor_transaction(context, token) as transaction:
+    async with begin_actor_transaction(caller) as transaction:
         invoice = await authorize_invoice_access(
             transaction, invoice_id, AuditAction.UPDATE, PAYER_ROLES
         )
@@ -109,12 +107,12 @@ def build_progress(intent: PaymentIntent, payment: Payment | None) -> PaymentPro
     )
 
 
-async def start_payment(context: AppContext, token: str, invoice_id: UUID) -> PaymentSession:
+async def start_payment(caller: Caller, invoice_id: UUID) -> PaymentSession:
     """Return the invoice's live intent. A new one is created only after the last one has ended."""
     for _ in range(MAX_PASS_COUNT):
-        invoice, intent = await reserve_intent(context, token, invoice_id)
-        settings = require_payment_settings(context)
-        payment = await fetch_current_payment(settings, intent, context.clock())
+        invoice, intent = await reserve_intent(caller, invoice_id)
+        settings = require_payment_settings(caller.context)
+        payment = await fetch_current_payment(settings, intent, caller.context.clock())
         if payment is None:
             if intent.state is not PaymentState.OPEN:
                 raise PaymentServiceError(f"the payment service lost a {intent.state} payment")
@@ -122,7 +120,7 @@ async def start_payment(context: AppContext, token: str, invoice_id: UUID) -> Pa
                 settings, intent.payment_id, invoice.total_minor, invoice.currency
             )
 
-        invoice, intent = await record_progress(context, token, invoice_id, payment)
+        invoice, intent = await record_progress(caller, invoice_id, payment)
         # The invoice may have been voided or paid during the calls.
         require_payable(invoice)
         if intent.state in LIVE_STATES:
@@ -136,9 +134,9 @@ async def start_payment(context: AppContext, token: str, invoice_id: UUID) -> Pa
     raise PaymentServiceError(f"no intent stayed live in MAX_PASS_COUNT={MAX_PASS_COUNT} passes")
 
 
-async def refresh_payment(context: AppContext, token: str, invoice_id: UUID) -> PaymentProgress:
+async def refresh_payment(caller: Caller, invoice_id: UUID) -> PaymentProgress:
     """Retrieve the outcome of the invoice's latest intent. It creates nothing."""
-    async with begin_actor_transaction(context, token) as transaction:
+    async with begin_actor_transaction(caller) as transaction:
         invoice = await authorize_invoice_access(
             transaction, invoice_id, AuditAction.READ, PAYER_ROLES
         )
@@ -148,9 +146,9 @@ async def refresh_payment(context: AppContext, token: str, invoice_id: UUID) -> 
     if intent.state not in LIVE_STATES:
         return build_progress(intent, None)
 
-    settings = require_payment_settings(context)
+    settings = require_payment_settings(caller.context)
     should_cancel = invoice.status is not InvoiceStatus.ISSUED
-    payment = await fetch_current_payment(settings, intent, context.clock(), should_cancel)
+    payment = await fetch_current_payment(settings, intent, caller.context.clock(), should_cancel)
     if payment:
-        _, intent = await record_progress(context, token, invoice_id, payment)
+        _, intent = await record_progress(caller, invoice_id, payment)
     return build_progress(intent, payment)

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Header, Path, Request
 
 from app.core.context import Context
 from app.db.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
-from app.features.accounts.authentication import PatientId, RequestTransaction, SessionToken
+from app.features.accounts.authentication import PatientId, RequestCaller, RequestTransaction
 from app.features.billing import checkout, payment_events, service
 from app.features.billing.schemas import (
     InvoiceDraft,
@@ -25,20 +25,18 @@ InvoiceId = Annotated[UUID, Path(alias="invoiceId")]
 
 @router.get("/patients/{patientId}/invoices")
 async def list_invoices(
-    transaction: RequestTransaction,
+    caller: RequestCaller,
     patient_id: PatientId,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> InvoicePage:
     """List invoices, newest first. Only the coordinator sees drafts."""
-    return await service.list_invoices(transaction, patient_id, cursor, limit)
+    return await service.list_invoices(caller, patient_id, cursor, limit)
 
 
 @router.get("/patients/{patientId}/unpaid-totals")
-async def list_unpaid_totals(
-    transaction: RequestTransaction, patient_id: PatientId
-) -> list[UnpaidTotal]:
-    return await service.list_unpaid_totals(transaction, patient_id)
+async def list_unpaid_totals(caller: RequestCaller, patient_id: PatientId) -> list[UnpaidTotal]:
+    return await service.list_unpaid_totals(caller, patient_id)
 
 
 @router.put("/patients/{patientId}/invoices/{invoiceId}")
@@ -69,9 +67,9 @@ async def issue_invoice(transaction: RequestTransaction, invoice_id: InvoiceId) 
 
 @router.post("/invoices/{invoiceId}/void")
 async def void_invoice(
-    context: Context, token: SessionToken, invoice_id: InvoiceId, body: InvoiceVoid
+    caller: RequestCaller, invoice_id: InvoiceId, body: InvoiceVoid
 ) -> InvoiceResponse:
-    return await service.void_invoice(context, token, invoice_id, body.reason)
+    return await service.void_invoice(caller, invoice_id, body.reason)
 
 
 @router.post("/invoices/{invoiceId}/resolve-exception")
@@ -82,19 +80,15 @@ async def resolve_payment_exception(
 
 
 @router.post("/invoices/{invoiceId}/pay")
-async def pay_invoice(
-    context: Context, token: SessionToken, invoice_id: InvoiceId
-) -> PaymentSession:
+async def pay_invoice(caller: RequestCaller, invoice_id: InvoiceId) -> PaymentSession:
     """Return the client secret with which the app sends the card to the payment service."""
-    return await checkout.start_payment(context, token, invoice_id)
+    return await checkout.start_payment(caller, invoice_id)
 
 
 @router.post("/invoices/{invoiceId}/refresh-payment")
-async def refresh_invoice_payment(
-    context: Context, token: SessionToken, invoice_id: InvoiceId
-) -> PaymentProgress:
+async def refresh_invoice_payment(caller: RequestCaller, invoice_id: InvoiceId) -> PaymentProgress:
     """Return the latest intent's state at the payment service, with the reason for a decline."""
-    return await checkout.refresh_payment(context, token, invoice_id)
+    return await checkout.refresh_payment(caller, invoice_id)
 
 
 @router.post("/payments/webhook", status_code=204)

@@ -8,7 +8,6 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from app.core.actor import ALL_ROLES, Role
-from app.core.context import AppContext
 from app.core.error_codes import ErrorCode
 from app.core.errors import ConflictError, NotFoundError
 from app.core.time import format_date, get_local_date
@@ -20,7 +19,7 @@ from app.features.accounts.access import (
     authorize_patient_access,
     authorize_record_access,
 )
-from app.features.accounts.authentication import begin_actor_transaction
+from app.features.accounts.authentication import Caller, begin_actor_transaction, begin_patient_read
 from app.features.accounts.events import publish_patient_update
 from app.features.audit.models import AuditAction, AuditResource
 from app.features.audit.service import Access
@@ -81,24 +80,24 @@ async def summarize_unpaid_invoices(
     return [UnpaidTotal.model_validate(row) for row in rows]
 
 
-async def list_unpaid_totals(transaction: ActorTransaction, patient_id: UUID) -> list[UnpaidTotal]:
-    await authorize_patient_access(transaction, patient_id, AuditAction.READ, AuditResource.INVOICE)
-    return await summarize_unpaid_invoices(transaction, patient_id)
+async def list_unpaid_totals(caller: Caller, patient_id: UUID) -> list[UnpaidTotal]:
+    async with begin_patient_read(caller, patient_id, AuditResource.INVOICE) as transaction:
+        return await summarize_unpaid_invoices(transaction, patient_id)
 
 
 async def list_invoices(
-    transaction: ActorTransaction, patient_id: UUID, cursor: str | None, limit: int
+    caller: Caller, patient_id: UUID, cursor: str | None, limit: int
 ) -> InvoicePage:
-    await authorize_patient_access(transaction, patient_id, AuditAction.READ, AuditResource.INVOICE)
-    statement = select(Invoice).where(Invoice.patient_id == patient_id)
-    if transaction.actor.role not in EDITOR_ROLES:
-        statement = statement.where(Invoice.status != InvoiceStatus.DRAFT)
-    invoices, next_cursor = await fetch_page(
-        transaction.db, statement, Invoice.created_at, cursor, limit
-    )
-    today = get_clinic_date(transaction)
-    items = [build_invoice_response(invoice, today) for invoice in invoices]
-    return InvoicePage(items=items, next_cursor=next_cursor)
+    async with begin_patient_read(caller, patient_id, AuditResource.INVOICE) as transaction:
+        statement = select(Invoice).where(Invoice.patient_id == patient_id)
+        if transaction.actor.role not in EDITOR_ROLES:
+            statement = statement.where(Invoice.status != InvoiceStatus.DRAFT)
+        invoices, next_cursor = await fetch_page(
+            transaction.db, statement, Invoice.created_at, cursor, limit
+        )
+        today = get_clinic_date(transaction)
+        items = [build_invoice_response(invoice, today) for invoice in invoices]
+        return InvoicePage(items=items, next_cursor=next_cursor)
 
 
 async def get_invoice(transaction: ActorTransaction, invoice_id: UUID) -> InvoiceResponse:
@@ -194,19 +193,17 @@ async def mark_invoice_void(transaction: Transaction, invoice: Invoice, reason: 
     await announce_invoice(transaction, invoice, "An invoice was cancelled", body)
 
 
-async def void_invoice(
-    context: AppContext, token: str, invoice_id: UUID, reason: str
-) -> InvoiceResponse:
+async def void_invoice(caller: Caller, invoice_id: UUID, reason: str) -> InvoiceResponse:
     """Void an invoice, then cancel its intent. The job retries a cancellation that fails."""
-    async with begin_actor_transaction(context, token) as transaction:
+    async with begin_actor_transaction(caller) as transaction:
         invoice = await authorize_invoice_access(
             transaction, invoice_id, AuditAction.UPDATE, EDITOR_ROLES
         )
         if invoice.status is not InvoiceStatus.VOID:
             await mark_invoice_void(transaction, invoice, reason)
     if intent := invoice.find_live_intent():
-        await reconcile_intents(context, [intent], should_cancel=True)
-    async with begin_actor_transaction(context, token) as transaction:
+        await reconcile_intents(caller.context, [intent], should_cancel=True)
+    async with begin_actor_transaction(caller) as transaction:
         return await get_invoice(transaction, invoice_id)
 
 

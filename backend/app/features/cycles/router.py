@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path
 
-from app.features.accounts.authentication import PatientId, RequestTransaction
+from app.features.accounts.authentication import PatientId, RequestCaller, RequestTransaction
 from app.features.cycles import service
 from app.features.cycles.schemas import CycleEdit, CycleList, CycleResponse
 
@@ -13,9 +13,9 @@ CycleId = Annotated[UUID, Path(alias="cycleId")]
 
 
 @router.get("/patients/{patientId}/cycles")
-async def list_cycles(transaction: RequestTransaction, patient_id: PatientId) -> CycleList:
+async def list_cycles(caller: RequestCaller, patient_id: PatientId) -> CycleList:
     """List every cycle, latest start first."""
-    return await service.list_cycles(transaction, patient_id)
+    return await service.list_cycles(caller, patient_id)
 
 
 @router.put("/patients/{patientId}/cycles/{cycleId}")

@@ -11,6 +11,7 @@ from app.core.errors import ConflictError
 from app.db.tombstones import delete_record, require_not_deleted
 from app.db.transaction import ActorTransaction, Transaction
 from app.features.accounts.access import authorize_patient_access, authorize_record_access
+from app.features.accounts.authentication import Caller, begin_patient_read
 from app.features.accounts.events import publish_patient_update
 from app.features.audit.models import AuditAction, AuditResource
 from app.features.cycles.models import Cycle, CycleContent
@@ -32,9 +33,9 @@ async def fetch_cycles(transaction: Transaction, patient_id: UUID) -> list[Cycle
     return sorted(responses, key=lambda cycle: (cycle.start_date, cycle.id), reverse=True)
 
 
-async def list_cycles(transaction: ActorTransaction, patient_id: UUID) -> CycleList:
-    await authorize_patient_access(transaction, patient_id, AuditAction.READ, AuditResource.CYCLE)
-    return CycleList(items=await fetch_cycles(transaction, patient_id))
+async def list_cycles(caller: Caller, patient_id: UUID) -> CycleList:
+    async with begin_patient_read(caller, patient_id, AuditResource.CYCLE) as transaction:
+        return CycleList(items=await fetch_cycles(transaction, patient_id))
 
 
 async def save_cycle(

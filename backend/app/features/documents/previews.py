@@ -15,7 +15,7 @@ from app.core.context import AppContext
 from app.core.error_codes import ErrorCode
 from app.core.errors import ConflictError, InvalidInputError
 from app.db.rate_limits import RateLimit, enforce_rate_limit
-from app.features.accounts.authentication import begin_actor_transaction
+from app.features.accounts.authentication import Caller, begin_actor_transaction
 from app.features.documents import render_worker, storage
 from app.features.documents.rendering import RenderedPage, RenderError, RenderOptions
 from app.features.documents.schemas import RenderRequest, RenderResponse, ThumbnailResponse
@@ -72,16 +72,16 @@ async def render_stored_file(
 
 
 async def render_document_page(
-    context: AppContext, token: str, document_id: UUID, request: RenderRequest
+    caller: Caller, document_id: UUID, request: RenderRequest
 ) -> RenderResponse:
-    async with begin_actor_transaction(context, token) as transaction:
+    async with begin_actor_transaction(caller) as transaction:
         document = await authorize_stored_document(transaction, document_id)
         await enforce_rate_limit(transaction, RENDER_LIMIT, str(transaction.actor.user_id))
     options = RenderOptions(
         document.mime_type, PAGE_EDGE_PIXELS, request.page_number, request.password
     )
     try:
-        page = await render_stored_file(context, document.storage_key, options)
+        page = await render_stored_file(caller.context, document.storage_key, options)
     except RenderError as error:
         raise InvalidInputError(error.code, error.detail) from None
     return RenderResponse(
@@ -92,15 +92,15 @@ async def render_document_page(
     )
 
 
-async def get_thumbnail(context: AppContext, token: str, document_id: UUID) -> ThumbnailResponse:
-    async with begin_actor_transaction(context, token) as transaction:
+async def get_thumbnail(caller: Caller, document_id: UUID) -> ThumbnailResponse:
+    async with begin_actor_transaction(caller) as transaction:
         document = await authorize_stored_document(transaction, document_id)
-    file_store, storage_key = context.file_store, document.storage_key
+    file_store, storage_key = caller.context.file_store, document.storage_key
     jpeg = await to_thread.run_sync(storage.read_thumbnail, file_store, storage_key)
     if jpeg is None:
         options = RenderOptions(document.mime_type, THUMBNAIL_EDGE_PIXELS)
         try:
-            jpeg = (await render_stored_file(context, storage_key, options)).jpeg
+            jpeg = (await render_stored_file(caller.context, storage_key, options)).jpeg
         except RenderError:
             # An empty thumbnail records that the file has no preview, so it is decoded only once.
             jpeg = b""

@@ -8,14 +8,13 @@ from fastapi.responses import StreamingResponse
 from fastapi.routing import APIRoute
 from starlette.formparsers import MultiPartParser
 
-from app.core.context import Context, get_context
 from app.core.downloads import create_download_response
 from app.db.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
 from app.features.accounts.authentication import (
     PatientId,
+    RequestCaller,
     RequestTransaction,
-    SessionToken,
-    get_session_token,
+    get_caller,
 )
 from app.features.documents import previews, service, uploads
 from app.features.documents.file_types import EXTENSIONS
@@ -50,7 +49,7 @@ class UploadRoute(APIRoute):
         handle_request = super().get_route_handler()
 
         async def handle_upload(request: Request) -> Response:
-            await uploads.admit_upload(await get_context(request), await get_session_token(request))
+            await uploads.admit_upload(await get_caller(request))
             async with upload_limiter:
                 return await handle_request(request)
 
@@ -62,10 +61,10 @@ upload_router = APIRouter(route_class=UploadRoute)
 
 @upload_router.post("/documents", status_code=201, max_body_size=MAX_UPLOAD_BODY_BYTES)
 async def upload_document(
-    context: Context, token: SessionToken, form: Annotated[DocumentUpload, File()]
+    caller: RequestCaller, form: Annotated[DocumentUpload, File()]
 ) -> DocumentResponse:
     """Store a PDF, JPEG, PNG or HEIC file of up to 26,214,400 bytes."""
-    return DocumentResponse.model_validate(await uploads.upload_document(context, token, form))
+    return DocumentResponse.model_validate(await uploads.upload_document(caller, form))
 
 
 router = APIRouter(tags=["documents"])
@@ -74,14 +73,14 @@ router.include_router(upload_router)
 
 @router.get("/patients/{patientId}/documents")
 async def list_documents(
-    transaction: RequestTransaction,
+    caller: RequestCaller,
     patient_id: PatientId,
     category: DocumentCategory | None = None,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> DocumentPage:
     """List documents, newest first. Only its uploader sees one that is not stored."""
-    return await service.list_documents(transaction, patient_id, category, cursor, limit)
+    return await service.list_documents(caller, patient_id, category, cursor, limit)
 
 
 @router.get(
@@ -89,13 +88,11 @@ async def list_documents(
     response_class=StreamingResponse,
     responses={200: {"content": {mime_type: {} for mime_type in EXTENSIONS}}},
 )
-async def download_document(
-    context: Context, token: SessionToken, document_id: DocumentId
-) -> StreamingResponse:
+async def download_document(caller: RequestCaller, document_id: DocumentId) -> StreamingResponse:
     """Stream the original file, unchanged."""
-    document = await service.authorize_download(context, token, document_id)
+    document = await service.authorize_download(caller, document_id)
     return await create_download_response(
-        context.file_store, document.storage_key, document.mime_type, document.file_name
+        caller.context.file_store, document.storage_key, document.mime_type, document.file_name
     )
 
 
@@ -109,17 +106,17 @@ async def open_document(
 
 @router.get("/documents/{documentId}/thumbnail")
 async def get_document_thumbnail(
-    context: Context, token: SessionToken, document_id: DocumentId
+    caller: RequestCaller, document_id: DocumentId
 ) -> ThumbnailResponse:
-    return await previews.get_thumbnail(context, token, document_id)
+    return await previews.get_thumbnail(caller, document_id)
 
 
 @router.post("/documents/{documentId}/render")
 async def render_document_page(
-    context: Context, token: SessionToken, document_id: DocumentId, body: RenderRequest
+    caller: RequestCaller, document_id: DocumentId, body: RenderRequest
 ) -> RenderResponse:
     """Render one page. It is a POST so that the password stays out of URLs."""
-    return await previews.render_document_page(context, token, document_id, body)
+    return await previews.render_document_page(caller, document_id, body)
 
 
 @router.patch("/documents/{documentId}")
@@ -131,5 +128,5 @@ async def edit_document(
 
 
 @router.delete("/documents/{documentId}", status_code=204)
-async def delete_document(context: Context, token: SessionToken, document_id: DocumentId) -> None:
-    await service.delete_document(context, token, document_id)
+async def delete_document(caller: RequestCaller, document_id: DocumentId) -> None:
+    await service.delete_document(caller, document_id)

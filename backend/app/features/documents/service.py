@@ -6,14 +6,13 @@ from anyio import to_thread
 from sqlalchemy import or_, select
 
 from app.core.actor import STAFF_ROLES
-from app.core.context import AppContext
 from app.core.error_codes import ErrorCode
 from app.core.errors import ConflictError
 from app.db.pagination import fetch_page
 from app.db.tombstones import delete_record
 from app.db.transaction import ActorTransaction, Transaction
-from app.features.accounts.access import authorize_patient_access, authorize_record_access
-from app.features.accounts.authentication import begin_actor_transaction
+from app.features.accounts.access import authorize_record_access
+from app.features.accounts.authentication import Caller, begin_actor_transaction, begin_patient_read
 from app.features.accounts.events import publish_patient_update
 from app.features.audit.models import AuditAction, AuditResource
 from app.features.documents import storage
@@ -22,29 +21,27 @@ from app.features.documents.schemas import DocumentEdit, DocumentPage, DocumentR
 
 
 async def list_documents(
-    transaction: ActorTransaction,
+    caller: Caller,
     patient_id: UUID,
     category: DocumentCategory | None,
     cursor: str | None,
     limit: int,
 ) -> DocumentPage:
-    await authorize_patient_access(
-        transaction, patient_id, AuditAction.READ, AuditResource.DOCUMENT
-    )
-    statement = select(Document).where(
-        Document.patient_id == patient_id,
-        or_(
-            Document.status == DocumentStatus.STORED,
-            Document.uploader_id == transaction.actor.user_id,
-        ),
-    )
-    if category:
-        statement = statement.where(Document.category == category)
-    documents, next_cursor = await fetch_page(
-        transaction.db, statement, Document.created_at, cursor, limit
-    )
-    items = list(map(DocumentResponse.model_validate, documents))
-    return DocumentPage(items=items, next_cursor=next_cursor)
+    async with begin_patient_read(caller, patient_id, AuditResource.DOCUMENT) as transaction:
+        statement = select(Document).where(
+            Document.patient_id == patient_id,
+            or_(
+                Document.status == DocumentStatus.STORED,
+                Document.uploader_id == transaction.actor.user_id,
+            ),
+        )
+        if category:
+            statement = statement.where(Document.category == category)
+        documents, next_cursor = await fetch_page(
+            transaction.db, statement, Document.created_at, cursor, limit
+        )
+        items = list(map(DocumentResponse.model_validate, documents))
+        return DocumentPage(items=items, next_cursor=next_cursor)
 
 
 async def find_stored_document(
@@ -92,9 +89,9 @@ async def open_document(transaction: ActorTransaction, document_id: UUID) -> Doc
     return document
 
 
-async def authorize_download(context: AppContext, token: str, document_id: UUID) -> Document:
+async def authorize_download(caller: Caller, document_id: UUID) -> Document:
     """Authorize in a transaction that ends before the transfer starts."""
-    async with begin_actor_transaction(context, token) as transaction:
+    async with begin_actor_transaction(caller) as transaction:
         return await authorize_stored_document(transaction, document_id)
 
 
@@ -108,11 +105,11 @@ async def edit_document(
     return document
 
 
-async def delete_document(context: AppContext, token: str, document_id: UUID) -> None:
-    async with begin_actor_transaction(context, token) as transaction:
+async def delete_document(caller: Caller, document_id: UUID) -> None:
+    async with begin_actor_transaction(caller) as transaction:
         document = await authorize_uploader(transaction, document_id, AuditAction.DELETE)
         await delete_record(transaction, document, document.idempotency_key)
         # If the process exits after the commit, a job deletes the files.
         transaction.db.add(FileDeletion(storage_key=document.storage_key, due_at=transaction.now))
         await publish_patient_update(transaction, document.patient_id)
-    await to_thread.run_sync(storage.delete_files, context.file_store, document.storage_key)
+    await to_thread.run_sync(storage.delete_files, caller.context.file_store, document.storage_key)

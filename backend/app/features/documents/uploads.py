@@ -9,7 +9,6 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from app.core.actor import STAFF_ROLES, Actor
-from app.core.context import AppContext
 from app.core.error_codes import ErrorCode
 from app.core.errors import (
     ConflictError,
@@ -21,7 +20,7 @@ from app.db.rate_limits import RateLimit, enforce_rate_limit
 from app.db.tombstones import require_not_deleted
 from app.db.transaction import ActorTransaction
 from app.features.accounts.access import authorize_creation, lock_patient
-from app.features.accounts.authentication import begin_actor_transaction
+from app.features.accounts.authentication import Caller, begin_actor_transaction
 from app.features.accounts.events import publish_patient_update
 from app.features.audit.models import AuditAction, AuditResource
 from app.features.audit.service import Access
@@ -39,9 +38,9 @@ UPLOAD_TIMEOUT = timedelta(hours=24)
 UPLOAD_LIMIT = RateLimit("uploads_per_user", 60, timedelta(minutes=10))
 
 
-async def admit_upload(context: AppContext, token: str) -> None:
+async def admit_upload(caller: Caller) -> None:
     """Authenticate and count an upload whose body has not been read yet."""
-    async with begin_actor_transaction(context, token) as transaction:
+    async with begin_actor_transaction(caller) as transaction:
         await enforce_rate_limit(transaction, UPLOAD_LIMIT, str(transaction.actor.user_id))
 
 
@@ -125,10 +124,10 @@ async def complete_upload(
     return document
 
 
-async def upload_document(context: AppContext, token: str, upload: DocumentUpload) -> Document:
+async def upload_document(caller: Caller, upload: DocumentUpload) -> Document:
     """Store a file. Repeating a clientId returns the stored document and changes nothing."""
     mime_type = await validate_file(upload.file)
-    async with begin_actor_transaction(context, token) as transaction:
+    async with begin_actor_transaction(caller) as transaction:
         document = await reserve_document(transaction, upload, mime_type)
         if document.status is DocumentStatus.STORED:
             return document
@@ -138,7 +137,7 @@ async def upload_document(context: AppContext, token: str, upload: DocumentUploa
         transaction.db.add(FileDeletion(storage_key=storage_key, due_at=due_at))
 
     await to_thread.run_sync(
-        storage.write_original, context.file_store, storage_key, upload.file.file
+        storage.write_original, caller.context.file_store, storage_key, upload.file.file
     )
-    async with begin_actor_transaction(context, token) as transaction:
+    async with begin_actor_transaction(caller) as transaction:
         return await complete_upload(transaction, document, storage_key)

@@ -1,13 +1,12 @@
 """Summarizes every area of the patient's record, in a fixed number of statements."""
 
-from uuid import UUID
-
-from sqlalchemy import ScalarSelect, SQLColumnExpression, func, select
+from sqlalchemy import func, select
 
 from app.core.actor import Role
 from app.db.transaction import ActorTransaction
 from app.features.accounts.access import authorize_patient_access, authorize_role
-from app.features.accounts.models import PatientProfile, UserAccount
+from app.features.accounts.models import PatientProfile
+from app.features.accounts.service import build_staff_name_select
 from app.features.appointments.queries import fetch_next_appointment
 from app.features.audit.models import AuditAction, AuditResource
 from app.features.billing.service import summarize_unpaid_invoices
@@ -19,10 +18,6 @@ from app.features.updates.feed import load_updates
 from app.features.updates.models import Update
 
 LATEST_UPDATE_COUNT = 3
-
-
-def build_staff_name_select(staff_id: SQLColumnExpression[UUID | None]) -> ScalarSelect[str | None]:
-    return select(UserAccount.staff_name).where(UserAccount.id == staff_id).scalar_subquery()
 
 
 # The parameter reader_id is the patient.

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path
 
-from app.features.accounts.authentication import PatientId, RequestTransaction
+from app.features.accounts.authentication import PatientId, RequestCaller, RequestTransaction
 from app.features.hormones import service
 from app.features.hormones.schemas import (
     HormoneRemoval,
@@ -20,11 +20,9 @@ ResultId = Annotated[UUID, Path(alias="resultId")]
 
 
 @router.get("/patients/{patientId}/hormone-results")
-async def list_hormone_results(
-    transaction: RequestTransaction, patient_id: PatientId
-) -> HormoneResultList:
+async def list_hormone_results(caller: RequestCaller, patient_id: PatientId) -> HormoneResultList:
     """List every result, latest first. It is not paged, because a chart needs all of them."""
-    return await service.list_results(transaction, patient_id)
+    return await service.list_results(caller, patient_id)
 
 
 @router.post("/patients/{patientId}/hormone-results", status_code=201)

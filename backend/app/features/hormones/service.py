@@ -12,11 +12,8 @@ from app.core.errors import ConflictError, InvalidInputError
 from app.core.time import get_local_date
 from app.db.rate_limits import RateLimit, enforce_rate_limit
 from app.db.transaction import ActorTransaction
-from app.features.accounts.access import (
-    authorize_creation,
-    authorize_patient_access,
-    authorize_record_access,
-)
+from app.features.accounts.access import authorize_creation, authorize_record_access
+from app.features.accounts.authentication import Caller, begin_patient_read
 from app.features.accounts.events import publish_patient_update
 from app.features.accounts.models import PatientProfile
 from app.features.audit.models import AuditAction, AuditResource
@@ -37,9 +34,9 @@ RESOURCE = AuditResource.HORMONE_RESULT
 CREATE_LIMIT = RateLimit("hormone_results_per_user", 300, timedelta(days=1))
 
 
-async def list_results(transaction: ActorTransaction, patient_id: UUID) -> HormoneResultList:
-    await authorize_patient_access(transaction, patient_id, AuditAction.READ, RESOURCE)
-    return HormoneResultList(items=await fetch_results(transaction, patient_id))
+async def list_results(caller: Caller, patient_id: UUID) -> HormoneResultList:
+    async with begin_patient_read(caller, patient_id, RESOURCE) as transaction:
+        return HormoneResultList(items=await fetch_results(transaction, patient_id))
 
 
 async def get_result(transaction: ActorTransaction, result_id: UUID) -> HormoneResultResponse:

@@ -11,7 +11,8 @@ from app.core.errors import InvalidInputError
 from app.core.time import get_local_date
 from app.db.tombstones import delete_record, require_not_deleted
 from app.db.transaction import ActorTransaction, Transaction
-from app.features.accounts.access import AccessDeniedError, authorize_patient_access
+from app.features.accounts.access import AccessDeniedError
+from app.features.accounts.authentication import Caller, begin_patient_read
 from app.features.accounts.events import publish_patient_update
 from app.features.audit.models import AuditAction, AuditResource
 from app.features.audit.service import Access
@@ -31,14 +32,12 @@ async def load_prior_treatments(
     return sorted(treatments, key=lambda treatment: (-treatment.year, treatment.id))
 
 
-async def list_prior_treatments(
-    transaction: ActorTransaction, patient_id: UUID
-) -> list[PriorTreatmentResponse]:
-    await authorize_patient_access(transaction, patient_id, AuditAction.READ, AuditResource.INTAKE)
-    state = await load_intake_state(transaction, patient_id)
-    if not state.are_prior_treatments_visible:
-        return []
-    return await load_prior_treatments(transaction, patient_id)
+async def list_prior_treatments(caller: Caller, patient_id: UUID) -> list[PriorTreatmentResponse]:
+    async with begin_patient_read(caller, patient_id, AuditResource.INTAKE) as transaction:
+        state = await load_intake_state(transaction, patient_id)
+        if not state.are_prior_treatments_visible:
+            return []
+        return await load_prior_treatments(transaction, patient_id)
 
 
 async def insert_prior_treatment(

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path
 
-from app.features.accounts.authentication import PatientId, RequestTransaction
+from app.features.accounts.authentication import PatientId, RequestCaller, RequestTransaction
 from app.features.intake import edit_requests, prior_treatments, service
 from app.features.intake.schemas import (
     AnswersUpdate,
@@ -21,10 +21,8 @@ EditRequestId = Annotated[UUID, Path(alias="editRequestId")]
 
 
 @router.get("/intake")
-async def get_intake(
-    transaction: RequestTransaction, patient_id: PatientId
-) -> IntakeDetailResponse:
-    return await service.get_intake(transaction, patient_id)
+async def get_intake(caller: RequestCaller, patient_id: PatientId) -> IntakeDetailResponse:
+    return await service.get_intake(caller, patient_id)
 
 
 @router.patch("/intake/answers")
@@ -75,10 +73,10 @@ async def decline_edit_request(
 
 @router.get("/prior-treatments")
 async def list_prior_treatments(
-    transaction: RequestTransaction, patient_id: PatientId
+    caller: RequestCaller, patient_id: PatientId
 ) -> list[PriorTreatmentResponse]:
     """List earlier treatments, latest year first. It is empty unless the intake answers yes."""
-    return await prior_treatments.list_prior_treatments(transaction, patient_id)
+    return await prior_treatments.list_prior_treatments(caller, patient_id)
 
 
 @router.put("/prior-treatments/{treatmentId}", status_code=204)

@@ -11,10 +11,10 @@ from app.core.error_codes import ErrorCode
 from app.core.errors import ConflictError, InvalidInputError
 from app.core.time import get_local_date
 from app.db.transaction import ActorTransaction, Transaction
-from app.features.accounts.access import authorize_patient_access
+from app.features.accounts.authentication import Caller, begin_patient_read
 from app.features.accounts.events import publish_patient_update
 from app.features.accounts.models import PatientStatus
-from app.features.audit.models import AuditAction, AuditResource
+from app.features.audit.models import AuditResource
 from app.features.intake.answers import InvalidAnswerError, merge_answer, parse_answer
 from app.features.intake.edit_requests import find_latest_edit_request
 from app.features.intake.models import IntakeStatus, PriorTreatment, StoredAnswer
@@ -74,10 +74,10 @@ async def load_intake(
     )
 
 
-async def get_intake(transaction: ActorTransaction, patient_id: UUID) -> IntakeDetailResponse:
-    await authorize_patient_access(transaction, patient_id, AuditAction.READ, AuditResource.INTAKE)
-    is_patient = transaction.actor.role is Role.PATIENT
-    return await load_intake(transaction, patient_id, include_hidden=is_patient)
+async def get_intake(caller: Caller, patient_id: UUID) -> IntakeDetailResponse:
+    async with begin_patient_read(caller, patient_id, AuditResource.INTAKE) as transaction:
+        is_patient = transaction.actor.role is Role.PATIENT
+        return await load_intake(transaction, patient_id, include_hidden=is_patient)
 
 
 def refuse_edits_after_submission(state: IntakeState, edits: Sequence[AnswerEdit]) -> None:

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from app.core.schemas import Instant
 from app.db.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
-from app.features.accounts.authentication import PatientId, RequestTransaction
+from app.features.accounts.authentication import PatientId, RequestCaller, RequestTransaction
 from app.features.messages import inbox, service
 from app.features.messages.schemas import (
     InboxCounts,
@@ -19,20 +19,20 @@ router = APIRouter(tags=["messages"])
 
 
 @router.get("/patients/{patientId}/thread")
-async def get_thread(transaction: RequestTransaction, patient_id: PatientId) -> ThreadResponse:
-    return await service.get_thread(transaction, patient_id)
+async def get_thread(caller: RequestCaller, patient_id: PatientId) -> ThreadResponse:
+    return await service.get_thread(caller, patient_id)
 
 
 @router.get("/patients/{patientId}/messages")
 async def list_messages(
-    transaction: RequestTransaction,
+    caller: RequestCaller,
     patient_id: PatientId,
     cursor: Cursor = None,
     after: Instant | None = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> MessagePage:
     """List messages, newest first. `after` keeps only those with a later sentAt."""
-    return await service.list_messages(transaction, patient_id, cursor, after, limit)
+    return await service.list_messages(caller, patient_id, cursor, after, limit)
 
 
 @router.post("/patients/{patientId}/messages", status_code=201)

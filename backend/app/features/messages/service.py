@@ -16,6 +16,7 @@ from app.db.rate_limits import RateLimit, enforce_rate_limit
 from app.db.rows import Fields, fetch_rows
 from app.db.transaction import ActorTransaction, Transaction
 from app.features.accounts.access import AccessDeniedError, authorize_patient_access
+from app.features.accounts.authentication import Caller, begin_patient_read
 from app.features.accounts.events import get_session_room, get_thread_room, list_member_session_ids
 from app.features.accounts.models import PatientProfile
 from app.features.audit.models import AuditAction, AuditResource
@@ -108,46 +109,48 @@ async def publish_thread_events(
     transaction.events.append(SocketEvent("thread:update", reference, session_rooms))
 
 
-async def get_thread(transaction: ActorTransaction, patient_id: UUID) -> ThreadResponse:
-    await authorize_patient_access(transaction, patient_id, AuditAction.READ, AuditResource.MESSAGE)
-    result = await transaction.connection.execute(
-        SELECT_THREAD_WITH_UNREAD,
-        {"patient_id": patient_id, "reader_id": transaction.actor.user_id},
-    )
-    thread = result.one()
-    cursors = await transaction.connection.execute(SELECT_READ_CURSORS, {"patient_id": patient_id})
-    return ThreadResponse(
-        id=thread.id,
-        patient_id=patient_id,
-        member_ids=[patient_id, *get_staff_ids(thread)],
-        last_message_at=thread.last_message_at,
-        unread_count=thread.unread_count,
-        needs_reply=transaction.actor.role in STAFF_ROLES and thread.needs_reply_at is not None,
-        read_until={cursor.reader_id: cursor.read_until for cursor in cursors},
-    )
+async def get_thread(caller: Caller, patient_id: UUID) -> ThreadResponse:
+    async with begin_patient_read(caller, patient_id, AuditResource.MESSAGE) as transaction:
+        result = await transaction.connection.execute(
+            SELECT_THREAD_WITH_UNREAD,
+            {"patient_id": patient_id, "reader_id": transaction.actor.user_id},
+        )
+        thread = result.one()
+        cursors = await transaction.connection.execute(
+            SELECT_READ_CURSORS, {"patient_id": patient_id}
+        )
+        return ThreadResponse(
+            id=thread.id,
+            patient_id=patient_id,
+            member_ids=[patient_id, *get_staff_ids(thread)],
+            last_message_at=thread.last_message_at,
+            unread_count=thread.unread_count,
+            needs_reply=transaction.actor.role in STAFF_ROLES and thread.needs_reply_at is not None,
+            read_until={cursor.reader_id: cursor.read_until for cursor in cursors},
+        )
 
 
 async def list_messages(
-    transaction: ActorTransaction,
+    caller: Caller,
     patient_id: UUID,
     cursor: str | None,
     after: datetime | None,
     limit: int,
 ) -> MessagePage:
-    await authorize_patient_access(transaction, patient_id, AuditAction.READ, AuditResource.MESSAGE)
-    rows = await fetch_rows(
-        transaction,
-        SELECT_MESSAGE_PAGE,
-        {
-            "patient_id": patient_id,
-            "after": after or EPOCH,
-            "before": decode_cursor(cursor)[0] if cursor else END_OF_TIME,
-            "limit": limit + 1,
-        },
-    )
-    items = [create_message_response(row) for row in rows[:limit]]
-    next_cursor = encode_cursor(items[-1].sent_at, items[-1].id) if len(rows) > limit else None
-    return MessagePage(items=items, next_cursor=next_cursor)
+    async with begin_patient_read(caller, patient_id, AuditResource.MESSAGE) as transaction:
+        rows = await fetch_rows(
+            transaction,
+            SELECT_MESSAGE_PAGE,
+            {
+                "patient_id": patient_id,
+                "after": after or EPOCH,
+                "before": decode_cursor(cursor)[0] if cursor else END_OF_TIME,
+                "limit": limit + 1,
+            },
+        )
+        items = [create_message_response(row) for row in rows[:limit]]
+        next_cursor = encode_cursor(items[-1].sent_at, items[-1].id) if len(rows) > limit else None
+        return MessagePage(items=items, next_cursor=next_cursor)
 
 
 async def load_attachment(

@@ -17,6 +17,7 @@ from app.features.accounts.access import (
     authorize_patient_access,
     authorize_record_access,
 )
+from app.features.accounts.authentication import Caller, begin_patient_read
 from app.features.accounts.events import publish_patient_update
 from app.features.accounts.models import UserAccount
 from app.features.audit.models import AuditAction, AuditResource
@@ -80,14 +81,14 @@ async def load_updates(
 
 
 async def list_updates(
-    transaction: ActorTransaction, patient_id: UUID, cursor: str | None, limit: int
+    caller: Caller, patient_id: UUID, cursor: str | None, limit: int
 ) -> UpdatePage:
-    await authorize_patient_access(transaction, patient_id, AuditAction.READ, AuditResource.UPDATE)
-    updates = await load_updates(transaction, patient_id, limit + 1, cursor)
-    items = updates[:limit]
-    has_next_page = len(updates) > limit
-    next_cursor = encode_cursor(items[-1].created_at, items[-1].id) if has_next_page else None
-    return UpdatePage(items=items, next_cursor=next_cursor)
+    async with begin_patient_read(caller, patient_id, AuditResource.UPDATE) as transaction:
+        updates = await load_updates(transaction, patient_id, limit + 1, cursor)
+        items = updates[:limit]
+        has_next_page = len(updates) > limit
+        next_cursor = encode_cursor(items[-1].created_at, items[-1].id) if has_next_page else None
+        return UpdatePage(items=items, next_cursor=next_cursor)
 
 
 async def mark_updates_read(

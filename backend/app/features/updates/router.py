@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path
 
 from app.db.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
-from app.features.accounts.authentication import PatientId, RequestTransaction
+from app.features.accounts.authentication import PatientId, RequestCaller, RequestTransaction
 from app.features.updates import feed, links
 from app.features.updates.schemas import (
     LinkTargetList,
@@ -19,13 +19,13 @@ router = APIRouter(tags=["updates"])
 
 @router.get("/patients/{patientId}/updates")
 async def list_updates(
-    transaction: RequestTransaction,
+    caller: RequestCaller,
     patient_id: PatientId,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> UpdatePage:
     """List the feed, newest first."""
-    return await feed.list_updates(transaction, patient_id, cursor, limit)
+    return await feed.list_updates(caller, patient_id, cursor, limit)
 
 
 @router.post("/patients/{patientId}/updates", status_code=201)

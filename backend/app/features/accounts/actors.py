@@ -1,0 +1,69 @@
+"""Loads the actor that a session names, which sets their id for row-level security."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import Text, bindparam, cast, func, select, true
+
+from app.core.actor import Actor
+from app.core.error_codes import ErrorCode
+from app.core.errors import UnauthenticatedError
+from app.db.transaction import Transaction
+from app.features.accounts.access import TARGET_PATIENT_ID, build_membership_filter
+from app.features.accounts.models import PatientProfile, UserAccount, UserSession
+from app.features.audit.service import Access, build_audit_insert, get_audit_parameters
+
+LOAD_ACTOR = (
+    select(
+        UserAccount.id,
+        UserAccount.role,
+        UserAccount.staff_name,
+        UserSession.device_id,
+        # Sets the transaction-local id that the row-level security policies read.
+        func.set_config("app.actor_id", cast(UserAccount.id, Text), True),
+    )
+    .join_from(UserSession, UserAccount)
+    .where(
+        UserSession.id == bindparam("session_id"),
+        UserSession.expires_at > bindparam("now"),
+        UserAccount.deactivated_at.is_(None),
+    )
+)
+
+# The subquery and the INSERT both depend on ACTOR's row, so they run after set_config.
+ACTOR = LOAD_ACTOR.cte("actor")
+IS_MEMBER = select(true()).where(
+    PatientProfile.patient_id == TARGET_PATIENT_ID, build_membership_filter(ACTOR.c.id)
+)
+INSERT_ENTRY = build_audit_insert(
+    actor_id=ACTOR.c.id,
+    actor_role=ACTOR.c.role,
+    device_id=ACTOR.c.device_id,
+    patient_id=TARGET_PATIENT_ID,
+)
+LOAD_ACTOR_AND_AUDIT = select(ACTOR, IS_MEMBER.label("is_member")).add_cte(INSERT_ENTRY.cte())
+
+
+@dataclass(frozen=True, slots=True)
+class PatientRead:
+    patient_id: UUID
+    access: Access
+
+
+async def load_actor(
+    transaction: Transaction, session_id: UUID, read: PatientRead | None = None
+) -> tuple[Actor, bool]:
+    """Return the actor, and whether they are the patient of `read` or on their care team.
+
+    It audits `read` in either case, so the caller must roll back when it refuses.
+    """
+    parameters = {"session_id": session_id, "now": transaction.now}
+    if read:
+        parameters |= get_audit_parameters(transaction, None, read.access)
+        parameters["target_patient_id"] = read.patient_id
+    statement = LOAD_ACTOR_AND_AUDIT if read else LOAD_ACTOR
+    row = (await transaction.connection.execute(statement, parameters)).first()
+    if row is None:
+        raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "session is revoked or expired")
+    actor = Actor(row.id, row.role, row.staff_name, session_id, row.device_id)
+    return actor, bool(read and row.is_member)
