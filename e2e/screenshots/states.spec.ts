@@ -26,6 +26,20 @@ test('error', async ({ careTeam, openApp }) => {
   await captureScreen(page, 'state-error');
 });
 
+test('failed refresh', async ({ careTeam, openApp }) => {
+  const page = await openApp(careTeam.patient.email);
+  await expect(getButton(page, /questionnaire/i)).toBeVisible();
+  await page.route(`${API_URL}/home`, (route) =>
+    route.fulfill({ status: 503, json: { code: 'service_unavailable' } }),
+  );
+  // The socket's reconnection refetches every screen.
+  await page.context().setOffline(true);
+  await expect(page.getByText(/You’re offline/)).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(page.getByText(/may be out of date/)).toBeVisible();
+  await captureScreen(page, 'state-failed-refresh');
+});
+
 test('offline without saved data', async ({ careTeam, openApp }) => {
   const page = await openApp(careTeam.coordinator.email);
   await openTab(page, 'Schedule');
