@@ -53,6 +53,8 @@ async def test_import_reads_spreadsheet_variant(import_csv, context, doctor, coo
     [
         ("mei@,Mei,{doctor},{coordinator}", "row 3, column email: 'mei@' is invalid"),
         ("mei@example.com,,{doctor},{coordinator}", "row 3, column name: '' is empty"),
+        ("mei@example.com,Mei\0,{doctor},{coordinator}", "contains a NUL byte (U+0000)"),
+        ("mei@example.com,\x1b[32mMei,{doctor},{coordinator}", "a control character (U+001B)"),
         ("mei@example.com,Mei,{coordinator},{coordinator}", "row 3, column doctor"),
         ("mei@example.com,Mei,{doctor}", "row 3, column coordinator: '' is empty"),
         ("mei@example.com,Lin, Mei,{doctor},{coordinator}", "row 3: has more cells"),
@@ -71,6 +73,23 @@ async def test_invalid_row_is_named_and_imports_nothing(
 
 async def test_missing_column_is_named(import_csv):
     assert "lacks these columns: coordinator" in (await import_csv("email,name,doctor\n")).stderr
+
+
+async def test_empty_file_is_named_as_the_cause(import_csv):
+    assert "the file is empty" in (await import_csv("")).stderr
+
+
+@pytest.mark.parametrize(
+    "name", ["Dr Jose\u0301 O'Neil", "Dr José O’Neil"], ids=["combining accent", "curly apostrophe"]
+)
+async def test_staff_name_matches_in_another_encoding_of_its_characters(
+    import_csv, context, create_staff_member, name
+):
+    member = await create_staff_member(Role.DOCTOR, "Dr José O'Neil")
+
+    await import_csv(HEADER + ROW.replace("{doctor}", name))
+
+    assert [row.doctor_id for row in await list_rows(context, Invitation)] == [member.id]
 
 
 async def test_ambiguous_staff_name_is_refused(import_csv, create_staff_member):

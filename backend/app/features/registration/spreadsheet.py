@@ -3,6 +3,7 @@
 import csv
 import io
 import re
+import unicodedata
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from typing import Any
@@ -28,6 +29,7 @@ VALIDATOR_BY_COLUMN: dict[str, TypeAdapter[str]] = {
     "email": TypeAdapter(Email),
     "name": TypeAdapter(FullName),
 }
+CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f-\x9f]")
 
 
 class SpreadsheetError(Exception):
@@ -74,12 +76,17 @@ def find_header(text: str) -> Header:
     raise SpreadsheetError(f"the header row lacks these columns: {', '.join(missing_columns)}")
 
 
+def normalize_name(name: str) -> str:
+    """Remove the differences that a reader does not see, or that autocorrect makes."""
+    return " ".join(unicodedata.normalize("NFC", name).replace("’", "'").casefold().split())
+
+
 def find_staff_id(staff: Sequence[UserAccount], role: Role, email_or_name: str) -> UUID:
-    key = email_or_name.casefold()
+    key = normalize_name(email_or_name)
     matches = [
         member.id
         for member in staff
-        if member.role is role and key in (member.email, (member.staff_name or "").casefold())
+        if member.role is role and key in (member.email, normalize_name(member.staff_name or ""))
     ]
     if not matches:
         raise ValueError(f"is not the email or name of an active {role}")
@@ -91,6 +98,9 @@ def find_staff_id(staff: Sequence[UserAccount], role: Role, email_or_name: str) 
 def parse_cell(column: str, value: str, staff: Sequence[UserAccount]) -> str | UUID:
     if not value:
         raise ValueError("is empty")
+    if match := CONTROL_CHARACTER.search(value):
+        description = "a NUL byte" if match[0] == "\0" else "a control character"
+        raise ValueError(f"contains {description} (U+{ord(match[0]):04X}); retype the cell")
     if column not in VALIDATOR_BY_COLUMN:
         return find_staff_id(staff, Role(column), value)
     try:
@@ -129,6 +139,8 @@ def parse_row(
 
 def parse_invitations(text: str, staff: Sequence[UserAccount]) -> list[InvitationDetails]:
     """Return one invitation per distinct email, or raise SpreadsheetError with every problem."""
+    if not text.strip():
+        raise SpreadsheetError("the file is empty")
     first_row_by_email: dict[str, tuple[int, InvitationDetails]] = {}
     messages: list[str] = []
     row_number = 0
