@@ -19,10 +19,23 @@ POLL_INTERVAL_SECONDS = 0.1
 
 Process = subprocess.Popen[bytes]
 
+port_reservations: list[socket.socket] = []
+
 
 def find_free_port() -> int:
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port: int = listener.getsockname()[1]
+    """Return a port for a child process. On Linux it stays reserved until this process exits.
+
+    The kernel gives a bound port to no other caller, but Linux lets a server that sets
+    SO_REUSEADDR listen on it.
+    """
+    reservation = socket.socket()
+    reservation.setsockopt(socket.SOL_SOCKET, socket.SO_REUSEADDR, 1)
+    reservation.bind(("127.0.0.1", 0))
+    port: int = reservation.getsockname()[1]
+    if sys.platform == "linux":
+        port_reservations.append(reservation)
+    else:
+        reservation.close()
     return port
 
 

@@ -3,19 +3,19 @@
 import asyncio
 
 import pytest
-from sqlalchemy import func, select, text
+from sqlalchemy import func, select
 
 from app.db.transaction import begin_system_transaction
 from app.features.privacy.purge import delete_patient_rows
-from dev.processes import wait_until
-from tests.support.database import execute_statements, list_audit_entries, update_profile
+from tests.support.database import (
+    execute_statements,
+    list_audit_entries,
+    update_profile,
+    wait_for_blocked_session,
+)
 from tests.support.responses import get_error
 
 LOCK_KEY = 1
-SELECT_IS_REQUEST_PAUSED = text("""
-    SELECT true FROM pg_locks
-    WHERE locktype = 'advisory' AND pg_backend_pid() = ANY (pg_blocking_pids(pid))
-""")
 
 # After authorizing, each of these inserts a row that refers to the patient, or needs to find one.
 STAFF_OPERATION_IDS = ["get_hormone_result", "save_cycle", "save_invoice_draft"]
@@ -36,7 +36,7 @@ async def send_interrupted_request(context, case, send_request):
         async with begin_system_transaction(context) as transaction:
             await transaction.db.execute(select(func.pg_advisory_xact_lock(LOCK_KEY)))
             request = asyncio.create_task(send_request(case.actor.client))
-            await wait_until(lambda: transaction.db.scalar(SELECT_IS_REQUEST_PAUSED))
+            await wait_for_blocked_session(transaction)
             await interruption()
         return await request
 

@@ -127,12 +127,11 @@ async def test_pay_cancels_an_inactive_intent_before_replacing_it(driver, clock)
     assert driver.list_service_statuses() == ["cancelled", "requires_payment_method"]
 
 
-async def test_retry_after_a_create_timeout_reuses_the_intent(driver, payment_proxy, monkeypatch):
-    payment_proxy.timeout_path = "/payments"
-    with monkeypatch.context() as patch:
-        patch.setattr(payment_client, "REQUEST_TIMEOUT_SECONDS", 0.3)
-        assert get_error(await driver.request_payment()) == (503, "payment_unavailable")
-    payment_proxy.timeout_path = None
+async def test_retry_after_a_lost_response_reuses_the_intent(driver, payment_proxy):
+    payment_proxy.lost_response_path = "/payments"
+    assert get_error(await driver.request_payment()) == (503, "payment_unavailable")
+    assert driver.list_service_statuses() == ["requires_payment_method"]
+    payment_proxy.lost_response_path = None
 
     await driver.submit_card(SUCCESS_CARD)
 

@@ -1,11 +1,27 @@
+import os
+import re
 import shlex
+import signal
+import sys
 
+import anyio
 import pytest
+from sqlalchemy import select
 
-from app.cli import rotation
+from app.db.transaction import begin_system_transaction
+from app.features.messages.models import Message
+from dev.processes import ANARA_COMMAND, run_process
 from dev.seed import seed_database
+from dev.settings import build_environment
 from tests.documents.factories import upload_document
 from tests.operations.snapshot import read_all_data
+from tests.support.database import wait_for_blocked_session
+from tests.support.server import BACKEND_DIRECTORY
+
+
+async def count_values_with_old_key(run_cli, keysets):
+    result = await run_cli("keys", "retire", **keysets)
+    return int(re.search(r"(\d+) values", result.stderr)[1])
 
 
 def parse_variables(result):
@@ -21,6 +37,11 @@ async def stored_data(context):
 @pytest.fixture
 async def extended_keysets(run_cli):
     return parse_variables(await run_cli("keys", "add"))
+
+
+@pytest.fixture
+def process_environment(context, extended_keysets):
+    return os.environ | build_environment(context.settings) | extended_keysets
 
 
 @pytest.fixture
@@ -42,17 +63,36 @@ async def test_everything_opens_without_old_keys_after_rotation(
     assert await read_with_new_keys_only() == stored_data
 
 
-async def test_interrupted_rotation_resumes(
-    run_cli, stored_data, extended_keysets, read_with_new_keys_only, monkeypatch
+async def test_rotation_killed_among_values_resumes(
+    run_cli, context, stored_data, extended_keysets, process_environment, read_with_new_keys_only
 ):
-    monkeypatch.setattr(rotation, "BATCH_SIZE", 2)
-    with monkeypatch.context() as patch:
-        patch.setattr(rotation, "ENCRYPTED_COLUMNS", rotation.ENCRYPTED_COLUMNS[:3])
-        patch.setattr(rotation, "reencrypt_file", lambda *_: None)
-        await run_cli("keys", "rotate", **extended_keysets)
+    value_count = await count_values_with_old_key(run_cli, extended_keysets)
+    # The lock stops the rotation at the messages, after it has committed earlier tables.
+    async with begin_system_transaction(context) as transaction:
+        await transaction.db.execute(select(Message.id).limit(1).with_for_update())
+        with run_process(ANARA_COMMAND, "keys", "rotate", env=process_environment) as process:
+            await wait_for_blocked_session(transaction)
+            process.kill()
+    assert 0 < await count_values_with_old_key(run_cli, extended_keysets) < value_count
 
     await run_cli("keys", "rotate", **extended_keysets)
 
+    assert await read_with_new_keys_only() == stored_data
+
+
+async def test_rotation_killed_in_a_file_resumes(
+    run_cli, stored_data, extended_keysets, process_environment, read_with_new_keys_only
+):
+    command = [sys.executable, "-m", "tests.operations.rotation_process"]
+    process = await anyio.run_process(
+        command, cwd=BACKEND_DIRECTORY, env=process_environment, check=False
+    )
+    assert process.returncode == -signal.SIGKILL, process.stderr.decode()
+
+    result = await run_cli("keys", "rotate", **extended_keysets)
+
+    _, stored_files = stored_data
+    assert result.stdout == f"Re-encrypted 0 values and {len(stored_files) - 1} files.\n"
     assert await read_with_new_keys_only() == stored_data
 
 

@@ -67,7 +67,7 @@ async def test_response_has_hsts_header(proxy_client):
 
 async def test_websocket_upgrade_passes(proxy_url, tls_context, patient):
     async with aiohttp.ClientSession(connector=aiohttp.TCPConnector(ssl=tls_context)) as session:
-        client = socketio.AsyncClient(http_session=session, reconnection=False)
+        client = socketio.AsyncClient(http_session=session, reconnection=False, request_timeout=30)
         await client.connect(
             proxy_url, auth={"token": patient.token}, transports=["websocket"], wait_timeout=30
         )

@@ -1,12 +1,10 @@
 import subprocess
-from pathlib import Path
 from zipfile import ZipFile
 
 import pytest
 
 from tests.operations.programs import find_program
-
-BACKEND_DIRECTORY = Path(__file__).parents[2]
+from tests.support.server import BACKEND_DIRECTORY
 
 
 @pytest.fixture(scope="module")

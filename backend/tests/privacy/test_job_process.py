@@ -19,8 +19,8 @@ from dev.settings import build_environment
 from tests.documents.factories import list_stored_files, upload_document
 from tests.privacy.factories import get_export, request_deletion, request_export
 from tests.support.database import list_rows
+from tests.support.server import BACKEND_DIRECTORY
 
-BACKEND_DIRECTORY = Path(__file__).parents[2]
 LARGE_DOCUMENT_COUNT = 20
 MAX_EXTRA_MEMORY_BYTES = 200_000_000
 

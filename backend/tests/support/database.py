@@ -5,6 +5,16 @@ from sqlalchemy import select, text, update
 from app.db.transaction import begin_system_transaction
 from app.features.accounts.models import PatientProfile
 from app.features.audit.models import AuditEntry
+from dev.processes import wait_until
+
+SELECT_BLOCKED_SESSION = text(
+    "SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))"
+)
+
+
+async def wait_for_blocked_session(transaction):
+    """Return once another database session waits for a lock that `transaction` holds."""
+    await wait_until(lambda: transaction.db.scalar(SELECT_BLOCKED_SESSION))
 
 
 async def execute_statements(context, *statements):

@@ -12,7 +12,9 @@ class RecordingSocket:
     """A real Socket.IO client that queues the events it receives."""
 
     def __init__(self):
-        self.client = socketio.AsyncClient(reconnection=False)
+        self.client = socketio.AsyncClient(
+            reconnection=False, request_timeout=EVENT_TIMEOUT_SECONDS
+        )
         self.events = []
         self._received = asyncio.Condition()
         self.client.on("*", self._record_event)

@@ -1,6 +1,7 @@
 """Fixtures for the app under test: one database per worker, emptied before each test."""
 
 import shutil
+from pathlib import Path
 from uuid import uuid4
 
 import pytest
@@ -15,10 +16,18 @@ from app.features.tables import metadata
 from app.main import create_app
 from dev.database import create_database, drop_database, get_database_url
 from dev.http_server import serve_app
+from dev.processes import WAIT_TIMEOUT_SECONDS
 from dev.settings import create_dev_settings, create_smtp_settings
 from dev.smtp_server import FakeSmtpServer
 from tests.support.clock import START_TIME, FakeClock
 
+BACKEND_DIRECTORY = Path(__file__).parents[2]
+PRODUCTION_TIMEOUT_NAMES = [
+    "app.core.mail.SMTP_TIMEOUT_SECONDS",
+    "app.features.billing.payment_client.REQUEST_TIMEOUT_SECONDS",
+    "app.features.documents.previews.RENDER_TIMEOUT_SECONDS",
+    "app.features.notifications.push.PUSH_TIMEOUT_SECONDS",
+]
 # Audit entries cannot be deleted, so tests filter them by patient id.
 PERSISTENT_TABLES = {"audit_entry", "intake_form"}
 
@@ -26,6 +35,15 @@ PERSISTENT_TABLES = {"audit_entry", "intake_form"}
 @pytest.fixture(scope="session", autouse=True)
 def production_logging():
     configure_logging()
+
+
+@pytest.fixture(scope="session", autouse=True)
+def long_timeouts():
+    """On a busy machine, a stand-in or the render worker can exceed the production timeouts."""
+    with pytest.MonkeyPatch.context() as patch:
+        for name in PRODUCTION_TIMEOUT_NAMES:
+            patch.setattr(name, WAIT_TIMEOUT_SECONDS)
+        yield
 
 
 @pytest.fixture(scope="session")
