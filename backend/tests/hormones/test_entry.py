@@ -90,6 +90,16 @@ async def test_repeated_request_creates_one_result(patient):
     assert len(await list_results(patient)) == 1
 
 
+async def test_repeated_request_does_not_recreate_a_deleted_result(patient):
+    result = await create_result(patient, patient)
+    await patient.client.delete(f"/hormone-results/{result['id']}")
+
+    response = await post_result(patient, patient, id=result["id"])
+
+    assert get_error(response) == (409, "record_deleted")
+    assert await list_results(patient) == []
+
+
 async def test_repeated_id_with_another_value_is_refused(patient):
     result = await create_result(patient, patient)
 

@@ -11,6 +11,7 @@ from app.core.error_codes import ErrorCode
 from app.core.errors import ConflictError, InvalidInputError
 from app.core.time import get_local_date
 from app.db.rate_limits import RateLimit, enforce_rate_limit
+from app.db.tombstones import delete_record, require_not_deleted
 from app.db.transaction import ActorTransaction
 from app.features.accounts.access import authorize_creation, authorize_record_access
 from app.features.accounts.authentication import Caller, begin_patient_read
@@ -102,10 +103,13 @@ async def create_result(
         patient_id,
         RESOURCE,
         request.id,
-        select(HormoneResult.id).filter_by(id=request.id, patient_id=patient_id),
+        select(HormoneResult.id)
+        .filter_by(id=request.id, patient_id=patient_id)
+        .with_for_update(read=True, key_share=True),
         roles={Role.PATIENT, Role.DOCTOR},
     )
     if stored_id is None:
+        await require_not_deleted(transaction, HormoneResult, patient_id, request.id)
         await insert_result(transaction, patient_id, request)
     else:
         stored_result = await transaction.db.get_one(HormoneResult, stored_id)
@@ -155,7 +159,7 @@ async def edit_result(
 
 async def delete_result(transaction: ActorTransaction, result_id: UUID) -> None:
     result = await lock_unverified_result(transaction, result_id, AuditAction.DELETE)
-    await transaction.db.delete(result)
+    await delete_record(transaction, result, result_id)
     await publish_patient_update(transaction, result.patient_id)
 
 
