@@ -32,6 +32,7 @@ def import_csv(run_cli, tmp_path, doctor, coordinator):
         pytest.param(HEADER + "\n,,,\n" + ROW + "\n", id="empty rows"),
         pytest.param("Patients, January\n\n" + HEADER + ROW, id="title"),
         pytest.param("notes," + HEADER + "x," + ROW, id="extra column"),
+        pytest.param(HEADER + ROW.replace("ë", "e\u0308"), id="combining accent"),
         pytest.param(HEADER + ROW + ROW, id="repeated row"),
         pytest.param(HEADER + " Zoe@Example.com ,Zoë Shah,dr helen marsh,Amara Okafor", id="names"),
     ],

@@ -100,7 +100,10 @@ def parse_cell(column: str, value: str, staff: Sequence[UserAccount]) -> str | U
         raise ValueError("is empty")
     if match := CONTROL_CHARACTER.search(value):
         description = "a NUL byte" if match[0] == "\0" else "a control character"
-        raise ValueError(f"contains {description} (U+{ord(match[0]):04X}); retype the cell")
+        raise ValueError(
+            f"contains {description} (U+{ord(match[0]):04X}); "
+            'retype the cell, or save the file as "CSV UTF-8"'
+        )
     if column not in VALIDATOR_BY_COLUMN:
         return find_staff_id(staff, Role(column), value)
     try:
@@ -141,6 +144,7 @@ def parse_invitations(text: str, staff: Sequence[UserAccount]) -> list[Invitatio
     """Return one invitation per distinct email, or raise SpreadsheetError with every problem."""
     if not text.strip():
         raise SpreadsheetError("the file is empty")
+    text = unicodedata.normalize("NFC", text)
     first_row_by_email: dict[str, tuple[int, InvitationDetails]] = {}
     messages: list[str] = []
     row_number = 0
