@@ -7,8 +7,8 @@ from sqlalchemy import select
 
 from app.core.actor import Role
 from app.db.transaction import Transaction
-from app.features.messages.models import Message, MessageContent, ReadCursor, Thread
-from app.features.messages.service import get_next_sent_at
+from app.features.messages.models import Message, MessageContent, Thread
+from app.features.messages.sending import truncate_to_millisecond
 from dev.seed.people import SampleClinic
 
 PATIENT, DOCTOR, COORDINATOR = Role.PATIENT, Role.DOCTOR, Role.COORDINATOR
@@ -47,7 +47,7 @@ async def add_conversation(
     for role, age_hours, body in conversation:
         staff_member = staff_by_role.get(role)
         sender_id = staff_member.id if staff_member else patient_id
-        sent_at = get_next_sent_at(transaction.now - timedelta(hours=age_hours), None)
+        sent_at = truncate_to_millisecond(transaction.now - timedelta(hours=age_hours))
         read_at = (sent_at + timedelta(minutes=20)).isoformat()
         reader_ids = set(member_ids) - {sender_id} if age_hours > READ_AFTER_HOURS else set()
         sender_name = staff_member.staff_name if staff_member else None
@@ -64,12 +64,11 @@ async def add_conversation(
             )
         )
         thread.last_message_at = sent_at
-        thread.needs_reply_at = sent_at if role is PATIENT else None
+        thread.needs_reply = role is PATIENT
+        if role is PATIENT:
+            thread.last_patient_message_at = sent_at
     read_until = transaction.now - timedelta(hours=READ_AFTER_HOURS)
-    transaction.db.add_all(
-        ReadCursor(patient_id=patient_id, reader_id=member_id, read_until=read_until)
-        for member_id in member_ids
-    )
+    thread.read_until = {str(member_id): read_until.isoformat() for member_id in member_ids}
 
 
 async def seed_messages(transaction: Transaction, clinic: SampleClinic) -> None:

@@ -45,25 +45,25 @@ LOAD_ACTOR_AND_AUDIT = select(ACTOR, IS_MEMBER.label("is_member")).add_cte(INSER
 
 
 @dataclass(frozen=True, slots=True)
-class PatientRead:
+class PatientAccess:
     patient_id: UUID
     access: Access
 
 
 async def load_actor(
-    transaction: Transaction, session_id: UUID, read: PatientRead | None = None
+    transaction: Transaction, session_id: UUID, target: PatientAccess | None = None
 ) -> tuple[Actor, bool]:
-    """Return the actor, and whether they are the patient of `read` or on their care team.
+    """Return the actor, and whether they are the patient of `target` or on their care team.
 
-    It audits `read` in either case, so the caller must roll back when it refuses.
+    It audits `target` in either case, so the caller must roll back when it refuses.
     """
     parameters = {"session_id": session_id, "now": transaction.now}
-    if read:
-        parameters |= get_audit_parameters(transaction, None, read.access)
-        parameters["target_patient_id"] = read.patient_id
-    statement = LOAD_ACTOR_AND_AUDIT if read else LOAD_ACTOR
+    if target:
+        parameters |= get_audit_parameters(transaction, None, target.access)
+        parameters["target_patient_id"] = target.patient_id
+    statement = LOAD_ACTOR_AND_AUDIT if target else LOAD_ACTOR
     row = (await transaction.connection.execute(statement, parameters)).first()
     if row is None:
         raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "session is revoked or expired")
     actor = Actor(row.id, row.role, row.staff_name, session_id, row.device_id)
-    return actor, bool(read and row.is_member)
+    return actor, bool(target and row.is_member)

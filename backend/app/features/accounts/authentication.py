@@ -14,7 +14,7 @@ from app.core.error_codes import ErrorCode
 from app.core.errors import UnauthenticatedError
 from app.db.transaction import ActorTransaction, begin_restricted_transaction
 from app.features.accounts.access import AccessDeniedError
-from app.features.accounts.actors import PatientRead, load_actor
+from app.features.accounts.actors import PatientAccess, load_actor
 from app.features.accounts.refusals import audit_refusal, recheck_access
 from app.features.audit.models import AuditAction, AuditResource
 from app.features.audit.service import Access
@@ -51,19 +51,22 @@ RequestCaller = Annotated[Caller, Depends(get_caller)]
 
 @asynccontextmanager
 async def begin_actor_transaction(
-    caller: Caller, read: PatientRead | None = None
+    caller: Caller, target: PatientAccess | None = None
 ) -> AsyncIterator[ActorTransaction]:
-    """Begin a transaction as the token's user, and audit a refusal raised inside it."""
+    """Begin a transaction as the token's user, and audit a refusal raised inside it.
+
+    The statement that loads the session also authorizes and audits `target`.
+    """
     session_id = caller.read_session_id()
     actor_transaction = None
     try:
         async with begin_restricted_transaction(caller.context) as transaction:
-            actor, is_member = await load_actor(transaction, session_id, read)
+            actor, is_member = await load_actor(transaction, session_id, target)
             actor_transaction = ActorTransaction(**vars(transaction), actor=actor)
-            if read:
+            if target:
                 if not is_member:
-                    raise AccessDeniedError(read.access, read.patient_id)
-                actor_transaction.authorized_accesses[read.patient_id] = read.access
+                    raise AccessDeniedError(target.access, target.patient_id)
+                actor_transaction.authorized_accesses[target.patient_id] = target.access
             yield actor_transaction
     except AccessDeniedError as error:
         await audit_refusal(caller.context, actor, error)
@@ -77,9 +80,9 @@ async def begin_actor_transaction(
 def begin_patient_read(
     caller: Caller, patient_id: UUID, resource: AuditResource
 ) -> AbstractAsyncContextManager[ActorTransaction]:
-    """Like `authorize_patient_access` in a new transaction, but with one statement less."""
-    read = PatientRead(patient_id, Access(AuditAction.READ, resource))
-    return begin_actor_transaction(caller, read)
+    """Begin a transaction that is authorized and audited to read the patient's `resource`."""
+    target = PatientAccess(patient_id, Access(AuditAction.READ, resource))
+    return begin_actor_transaction(caller, target)
 
 
 async def get_request_transaction(caller: RequestCaller) -> AsyncIterator[ActorTransaction]:

@@ -17,13 +17,8 @@ from app.features.audit.models import AuditAction, AuditResource
 from app.features.audit.service import Access, write_audit_entries
 from app.features.documents.models import Document
 from app.features.messages.models import Message, Thread
-from app.features.messages.queries import HAS_UNREAD, READER_ID, UNREAD_COUNT
-from app.features.messages.schemas import (
-    InboxCounts,
-    InboxPage,
-    InboxRow,
-    InboxSearch,
-)
+from app.features.messages.queries import HAS_UNREAD_FOR_STAFF, READER_ID, UNREAD_COUNT
+from app.features.messages.schemas import InboxCounts, InboxPage, InboxRow, InboxSearch
 
 PREVIEW_LENGTH = 120
 # The block of accents that NFKD splits from Latin letters. Indic vowel signs lie outside it.
@@ -31,7 +26,6 @@ ACCENT_REMOVAL_TABLE = dict.fromkeys(range(0x0300, 0x0370))
 # Letters with a stroke have no decomposition, and keyboards differ in their apostrophe.
 SEARCH_TABLE = ACCENT_REMOVAL_TABLE | str.maketrans("øłđı’", "oldi'")
 
-NEEDS_REPLY = Thread.needs_reply_at.is_not(None)
 SELECT_ASSIGNED_THREADS = (
     select(Thread.patient_id).join(PatientProfile).where(build_assignment_filter(READER_ID))
 )
@@ -39,12 +33,12 @@ SELECT_NAMES = select(PatientProfile.patient_id, PatientProfile.full_name).where
     build_assignment_filter(READER_ID)
 )
 SELECT_COUNTS = SELECT_ASSIGNED_THREADS.with_only_columns(
-    func.count().filter(HAS_UNREAD).label("unread_thread_count"),
-    func.count().filter(NEEDS_REPLY).label("needs_reply_count"),
+    func.count().filter(HAS_UNREAD_FOR_STAFF).label("unread_thread_count"),
+    func.count().filter(Thread.needs_reply).label("needs_reply_count"),
     maintain_column_froms=True,
 )
 SORT_KEY = (
-    HAS_UNREAD.label("has_unread"),
+    HAS_UNREAD_FOR_STAFF.label("has_unread"),
     func.coalesce(Thread.last_message_at, EPOCH).label("activity_at"),
     Thread.patient_id,
 )
@@ -61,11 +55,11 @@ PAGE = (
         PatientProfile.full_name,
         PatientProfile.status,
         UNREAD_COUNT.label("unread_count"),
-        NEEDS_REPLY.label("needs_reply"),
+        Thread.needs_reply,
     )
     .where(
         or_(MATCHING_IDS.is_(None), Thread.patient_id.in_(select(func.unnest(MATCHING_IDS)))),
-        or_(~bindparam("only_needs_reply", type_=Boolean), NEEDS_REPLY),
+        or_(~bindparam("only_needs_reply", type_=Boolean), Thread.needs_reply),
         or_(CURSOR_KEY[0].is_(None), tuple_(*SORT_KEY) < tuple_(*CURSOR_KEY)),
     )
     .order_by(*(column.desc() for column in SORT_KEY))

@@ -24,8 +24,11 @@ class Thread(PatientRecord):
     __table_args__ = (UniqueConstraint("patient_id"),)
 
     last_message_at: Mapped[datetime | None]
-    # The sent_at of the patient's latest message, until staff reply or resolve it.
-    needs_reply_at: Mapped[datetime | None]
+    last_patient_message_at: Mapped[datetime | None]
+    # The patient wrote last, and staff have not resolved it.
+    needs_reply: Mapped[bool] = mapped_column(default=False)
+    # By reader id, the ISO 8601 sent_at of the last message that they have read.
+    read_until: Mapped[dict[str, str]] = mapped_column(JSONB, default=dict)
 
 
 class Message(PatientRecord):
@@ -45,13 +48,3 @@ class Message(PatientRecord):
     sent_at: Mapped[datetime]
     # ISO 8601 timestamps by reader id.
     read_by: Mapped[dict[str, str]] = mapped_column(JSONB)
-
-
-class ReadCursor(PatientRecord):
-    """How far one member has read one thread."""
-
-    __tablename__ = "read_cursor"
-    __table_args__ = (UniqueConstraint("patient_id", "reader_id"),)
-
-    reader_id: Mapped[UUID] = mapped_column(ForeignKey("user_account.id", ondelete="CASCADE"))
-    read_until: Mapped[datetime]

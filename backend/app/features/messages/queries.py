@@ -1,19 +1,15 @@
 """SQL expressions about unread messages. They take the reader's id as the parameter reader_id."""
 
-from sqlalchemy import Uuid, and_, bindparam, func, select
+from sqlalchemy import DateTime, Text, Uuid, and_, bindparam, cast, func, select
 
 from app.db.pagination import EPOCH
-from app.features.messages.models import Message, ReadCursor, Thread
+from app.features.messages.models import Message, Thread
 
 READER_ID = bindparam("reader_id", type_=Uuid)
 
 # GREATEST ignores NULL. Row-level security would keep COALESCE out of the index condition.
 READ_UNTIL = func.greatest(
-    select(ReadCursor.read_until)
-    .where(ReadCursor.patient_id == Thread.patient_id, ReadCursor.reader_id == READER_ID)
-    .correlate(Thread)
-    .scalar_subquery(),
-    EPOCH,
+    cast(Thread.read_until[cast(READER_ID, Text)].astext, DateTime(timezone=True)), EPOCH
 )
 
 # Only the other side's messages are unread: staff do not count each other's replies.
@@ -23,6 +19,6 @@ IS_UNREAD = and_(
     (Message.sender_id == Thread.patient_id) != (Thread.patient_id == READER_ID),
 )
 
-# Both correlate to Thread in the enclosing statement.
+# It correlates to Thread in the enclosing statement.
 UNREAD_COUNT = select(func.count()).where(IS_UNREAD).correlate(Thread).scalar_subquery()
-HAS_UNREAD = select(Message.id).where(IS_UNREAD).correlate(Thread).exists()
+HAS_UNREAD_FOR_STAFF = (Thread.last_patient_message_at > READ_UNTIL).is_(True)

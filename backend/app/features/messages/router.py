@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from app.core.schemas import Instant
 from app.db.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
 from app.features.accounts.authentication import PatientId, RequestCaller, RequestTransaction
-from app.features.messages import inbox, service
+from app.features.messages import inbox, sending, service
 from app.features.messages.schemas import (
     InboxCounts,
     InboxPage,
@@ -37,9 +37,9 @@ async def list_messages(
 
 @router.post("/patients/{patientId}/messages", status_code=201)
 async def send_message(
-    transaction: RequestTransaction, patient_id: PatientId, body: MessageCreate
+    caller: RequestCaller, patient_id: PatientId, body: MessageCreate
 ) -> MessageResponse:
-    return await service.send_message(transaction, patient_id, body)
+    return await sending.send_message(caller, patient_id, body)
 
 
 @router.post("/patients/{patientId}/messages/read", status_code=204)

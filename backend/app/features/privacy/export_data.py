@@ -24,7 +24,7 @@ from app.features.documents.models import Document, DocumentStatus
 from app.features.hormones.models import HormoneResult
 from app.features.hormones.queries import fetch_results
 from app.features.intake.models import IntakeEditRequest, IntakeForm, IntakeResponse, PriorTreatment
-from app.features.messages.models import Message, ReadCursor, Thread
+from app.features.messages.models import Message, Thread
 from app.features.notifications.models import NotificationOptOut
 from app.features.privacy.history import fetch_full_history
 from app.features.privacy.models import ExportRequest
@@ -95,7 +95,6 @@ DATA_FILES = [
     define_table_file("appointments", Appointment.start),
     define_table_file("thread", Thread.id),
     define_table_file("messages", Message.sent_at),
-    define_table_file("message-read-positions", ReadCursor.read_until),
     define_table_file("documents", Document.created_at, Document.status == DocumentStatus.STORED),
     define_table_file("invoices", Invoice.created_at, Invoice.status != InvoiceStatus.DRAFT),
     define_table_file("payments", PaymentIntent.state_changed_at),

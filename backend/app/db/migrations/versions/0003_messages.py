@@ -16,7 +16,9 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("patient_id", sa.Uuid(), nullable=False),
         sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("needs_reply_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_patient_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("needs_reply", sa.Boolean(), nullable=False),
+        sa.Column("read_until", postgresql.JSONB(), nullable=False),
         sa.ForeignKeyConstraint(
             ["patient_id"],
             ["patient_profile.patient_id"],
@@ -54,29 +56,5 @@ def upgrade() -> None:
         sa.UniqueConstraint("patient_id", "sent_at", name=op.f("uq_message_patient_id_sent_at")),
         sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_message_sender_id_client_id")),
     )
-    op.create_table(
-        "read_cursor",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("patient_id", sa.Uuid(), nullable=False),
-        sa.Column("reader_id", sa.Uuid(), nullable=False),
-        sa.Column("read_until", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["patient_id"],
-            ["patient_profile.patient_id"],
-            name=op.f("fk_read_cursor_patient_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["reader_id"],
-            ["user_account.id"],
-            name=op.f("fk_read_cursor_reader_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_read_cursor")),
-        sa.UniqueConstraint(
-            "patient_id", "reader_id", name=op.f("uq_read_cursor_patient_id_reader_id")
-        ),
-    )
     enable_patient_policy("thread")
     enable_patient_policy("message")
-    enable_patient_policy("read_cursor")
