@@ -7,7 +7,7 @@ from app.features.messages.models import Message, Thread
 
 READER_ID = bindparam("reader_id", type_=Uuid)
 
-# GREATEST ignores NULL. Row-level security would keep COALESCE out of the index condition.
+# GREATEST ignores the NULL of a reader who has read nothing.
 READ_UNTIL = func.greatest(
     cast(Thread.read_until[cast(READER_ID, Text)].astext, DateTime(timezone=True)), EPOCH
 )
@@ -15,7 +15,8 @@ READ_UNTIL = func.greatest(
 # Only the other side's messages are unread: staff do not count each other's replies.
 IS_UNREAD = and_(
     Message.patient_id == Thread.patient_id,
-    Message.sent_at > READ_UNTIL,
+    # Without the subquery, row-level security keeps this out of the index condition.
+    Message.sent_at > select(READ_UNTIL).correlate(Thread).scalar_subquery(),
     (Message.sender_id == Thread.patient_id) != (Thread.patient_id == READER_ID),
 )
 
