@@ -30,11 +30,7 @@ from app.core.actor import STAFF_ROLES, Role
 from app.db.base import PatientRecord
 from app.features.accounts.access import build_assignment_filter
 from app.features.accounts.models import PatientProfile
-from app.features.appointments.models import (
-    Appointment,
-    AppointmentMode,
-    AppointmentStatus,
-)
+from app.features.appointments.models import Appointment, AppointmentMode, AppointmentStatus
 from app.features.appointments.queries import IS_ACTIVE
 from app.features.billing.models import Invoice, InvoiceStatus
 from app.features.documents.models import Document, DocumentStatus
@@ -55,13 +51,18 @@ STAFF_ID = bindparam("staff_id", type_=Uuid)
 NOW = bindparam("now", type_=DateTime(timezone=True))
 CLINIC_DATE = bindparam("clinic_date", type_=Date)
 
-# With the ids in one array, each rule is one index scan, whatever the size of the clinic.
 ASSIGNED = (
-    select(func.array_agg(PatientProfile.patient_id).label("patient_ids"))
+    select(
+        PatientProfile.patient_id,
+        PatientProfile.assigned_doctor_id,
+        PatientProfile.deletion_requested_at,
+    )
     .where(build_assignment_filter(STAFF_ID))
     .cte()
 )
-ASSIGNED_IDS = cast(select(ASSIGNED.c.patient_ids).scalar_subquery(), ARRAY(Uuid))
+# With the ids in one array, each rule is one index scan, whatever the size of the clinic.
+ID_ARRAY = select(func.array_agg(ASSIGNED.c.patient_id).label("patient_ids")).cte()
+ASSIGNED_IDS = cast(select(ID_ARRAY).scalar_subquery(), ARRAY(Uuid))
 
 
 @dataclass(frozen=True)
@@ -118,33 +119,28 @@ TASK_RULES = {
     TaskType.PENDING_DELETION: TaskRule(
         COORDINATORS,
         None,
-        PatientProfile.deletion_requested_at,
-        PatientProfile.deletion_requested_at.is_not(None),
+        ASSIGNED.c.deletion_requested_at,
+        ASSIGNED.c.deletion_requested_at.is_not(None),
     ),
 }
 
 
 def build_task_select(type_index: ColumnElement[int], rule: TaskRule) -> Select[*tuple[Any, ...]]:
     record_type = rule.record_type
-    patient_id = record_type.patient_id if record_type else PatientProfile.patient_id
-    statement: Select[*tuple[Any, ...]] = (
-        select(
-            type_index.label("type_index"),
-            rule.at.label("at"),
-            (record_type.id if record_type else patient_id).label("record_id"),
-            patient_id.label("patient_id"),
-            PatientProfile.full_name.label("patient_name"),
-        )
-        .select_from(PatientProfile)
-        .where(patient_id == any_(ASSIGNED_IDS), rule.condition)
-    )
-    return statement.join(record_type) if record_type else statement
+    patient_id = record_type.patient_id if record_type else ASSIGNED.c.patient_id
+    statement: Select[*tuple[Any, ...]] = select(
+        type_index.label("type_index"),
+        rule.at.label("at"),
+        (record_type.id if record_type else patient_id).label("record_id"),
+        patient_id.label("patient_id"),
+    ).where(rule.condition)
+    return statement.where(patient_id == any_(ASSIGNED_IDS)) if record_type else statement
 
 
 def build_appointment_select(role: Role) -> Select[*tuple[Any, ...]]:
     """An active appointment has at most one task, so one scan finds all four types."""
     # Without the join, a doctor's scan skips row-level security for appointments with no task.
-    assigned_doctor_id = STAFF_ID if role is Role.DOCTOR else PatientProfile.assigned_doctor_id
+    assigned_doctor_id = STAFF_ID if role is Role.DOCTOR else ASSIGNED.c.assigned_doctor_id
     needs_video_link = and_(
         Appointment.status == AppointmentStatus.CONFIRMED,
         Appointment.mode == AppointmentMode.VIDEO,
@@ -161,6 +157,8 @@ def build_appointment_select(role: Role) -> Select[*tuple[Any, ...]]:
         *((condition, TASK_TYPES.index(task_type)) for task_type, condition in conditions.items())
     )
     has_task = and_(IS_ACTIVE, type_index.is_not(None))
+    if role is Role.COORDINATOR:
+        has_task &= Appointment.patient_id == ASSIGNED.c.patient_id
     return build_task_select(type_index, TaskRule({role}, Appointment, Appointment.start, has_task))
 
 

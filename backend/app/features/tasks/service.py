@@ -11,6 +11,7 @@ from app.db.pagination import decode_cursor, encode_cursor
 from app.db.rows import fetch_rows
 from app.db.transaction import ActorTransaction
 from app.features.accounts.access import authorize_role
+from app.features.accounts.models import PatientProfile
 from app.features.audit.models import AuditAction, AuditResource
 from app.features.audit.service import Access, write_audit_entries
 from app.features.billing.service import get_clinic_date
@@ -23,11 +24,17 @@ FIRST_PAGE_KEY = (-1, datetime(1970, 1, 1, tzinfo=UTC), UUID(int=0))
 def build_page_select(tasks: Subquery) -> Select[*tuple[Any, ...]]:
     sort_key = (tasks.c.type_index, tasks.c.at, tasks.c.record_id)
     cursor_key = [bindparam(f"after_{column.name}", type_=column.type) for column in sort_key]
-    return (
+    page = (
         select(tasks)
         .where(tuple_(*sort_key) > tuple_(*cursor_key))
         .order_by(*sort_key)
         .limit(bindparam("limit"))
+        .subquery()
+    )
+    # As a subquery of the page, the name is looked up only for the rows that are returned.
+    patient_name = select(PatientProfile.full_name).filter_by(patient_id=page.c.patient_id)
+    return select(page, patient_name.label("patient_name")).order_by(
+        page.c.type_index, page.c.at, page.c.record_id
     )
 
 
