@@ -7,7 +7,20 @@ from datetime import timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import and_, bindparam, delete, exists, or_, select, update
+from sqlalchemy import (
+    DateTime,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    delete,
+    exists,
+    func,
+    or_,
+    select,
+    update,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from app.core.context import AppContext
 from app.core.errors import ServiceUnavailableError
@@ -37,6 +50,8 @@ MAX_RETRY_DELAY = timedelta(hours=1)
 # The delays add up to about a day.
 MAX_ATTEMPT_COUNT = 30
 
+NOW = bindparam("now", type_=DateTime(timezone=True))
+IDS = bindparam("ids", type_=ARRAY(Uuid))
 IS_DELIVERABLE = and_(
     or_(
         Notification.recipient_id == Notification.patient_id,
@@ -47,15 +62,35 @@ IS_DELIVERABLE = and_(
         NotificationOptOut.category == Notification.category,
     ),
 )
-LOCK_DUE_NOTIFICATIONS = (
-    select(Notification, UserAccount.email, IS_DELIVERABLE)
-    .join(UserAccount, UserAccount.id == Notification.recipient_id)
-    .join(PatientProfile, PatientProfile.patient_id == Notification.patient_id)
-    .where(Notification.due_at <= bindparam("now"))
+DUE = (
+    select(Notification.id)
+    .where(Notification.due_at <= NOW)
     .order_by(Notification.due_at)
     .limit(BATCH_SIZE)
-    .with_for_update(of=Notification, skip_locked=True)
+    .with_for_update(skip_locked=True)
+    .cte()
 )
+RETRY_DELAY = func.least(
+    func.power(2, Notification.attempt_count) * FIRST_RETRY_DELAY, MAX_RETRY_DELAY
+)
+# It schedules each row's retry before the row is sent, so that a crash loses nothing.
+CLAIM_DUE_NOTIFICATIONS = (
+    update(Notification)
+    .where(
+        Notification.id == DUE.c.id,
+        UserAccount.id == Notification.recipient_id,
+        PatientProfile.patient_id == Notification.patient_id,
+    )
+    .values(attempt_count=Notification.attempt_count + 1, due_at=NOW + RETRY_DELAY)
+    .returning(Notification, UserAccount.email, IS_DELIVERABLE)
+    .execution_options(synchronize_session=False)
+)
+SELECT_PUSH_TOKENS = (
+    select(UserSession.user_id, PushToken)
+    .join_from(PushToken, UserSession)
+    .where(UserSession.user_id == any_(IDS), UserSession.expires_at > NOW)
+)
+DELETE_NOTIFICATIONS = delete(Notification).where(Notification.id == any_(IDS))
 
 logger = structlog.get_logger()
 
@@ -72,24 +107,24 @@ class Delivery:
     has_failed: bool = False
 
 
-def get_retry_delay(attempt_count: int) -> timedelta:
-    return min(FIRST_RETRY_DELAY * (1 << (attempt_count - 1)), MAX_RETRY_DELAY)
+async def delete_notifications(transaction: Transaction, notification_ids: list[UUID]) -> None:
+    if notification_ids:
+        await transaction.connection.execute(DELETE_NOTIFICATIONS, {"ids": notification_ids})
 
 
 async def claim_deliveries(transaction: Transaction) -> list[Delivery]:
-    """Schedule the retry of each due row before it is sent, so that a crash loses nothing."""
-    result = await transaction.db.execute(LOCK_DUE_NOTIFICATIONS, {"now": transaction.now})
-    deliveries = []
+    """Claim a batch, and delete those of its rows that must not be sent."""
+    result = await transaction.db.execute(CLAIM_DUE_NOTIFICATIONS, {"now": transaction.now})
+    deliveries, discarded_ids = [], []
     for notification, email, is_deliverable in result.all():
-        has_attempts_left = notification.attempt_count < MAX_ATTEMPT_COUNT
+        has_attempts_left = notification.attempt_count <= MAX_ATTEMPT_COUNT
         if not has_attempts_left:
             logger.error("notification_abandoned", channel=notification.channel)
         if is_deliverable and has_attempts_left:
-            notification.attempt_count += 1
-            notification.due_at = transaction.now + get_retry_delay(notification.attempt_count)
             deliveries.append(Delivery(notification, email))
         else:
-            await transaction.db.delete(notification)
+            discarded_ids.append(notification.id)
+    await delete_notifications(transaction, discarded_ids)
     if deliveries:
         await load_push_tokens(transaction, deliveries)
     return deliveries
@@ -97,12 +132,9 @@ async def claim_deliveries(transaction: Transaction) -> list[Delivery]:
 
 async def load_push_tokens(transaction: Transaction, deliveries: Sequence[Delivery]) -> None:
     """Give each delivery its recipient's tokens, without those that an earlier attempt reached."""
-    recipient_ids = {delivery.notification.recipient_id for delivery in deliveries}
-    rows = await transaction.db.execute(
-        select(UserSession.user_id, PushToken)
-        .join_from(PushToken, UserSession)
-        .where(UserSession.user_id.in_(recipient_ids), UserSession.expires_at > transaction.now)
-    )
+    recipient_ids = [delivery.notification.recipient_id for delivery in deliveries]
+    parameters = {"ids": recipient_ids, "now": transaction.now}
+    rows = await transaction.db.execute(SELECT_PUSH_TOKENS, parameters)
     for user_id, push_token in rows:
         for delivery in deliveries:
             is_reached = push_token.session_id in delivery.notification.delivered_session_ids
@@ -148,7 +180,7 @@ async def record_results(transaction: Transaction, deliveries: Sequence[Delivery
     if invalid_tokens := [token for delivery in deliveries for token in delivery.invalid_tokens]:
         await transaction.db.execute(delete(PushToken).where(PushToken.token.in_(invalid_tokens)))
     finished_ids = [delivery.notification.id for delivery in deliveries if not delivery.has_failed]
-    await transaction.db.execute(delete(Notification).where(Notification.id.in_(finished_ids)))
+    await delete_notifications(transaction, finished_ids)
     for delivery in deliveries:
         if delivery.has_failed and delivery.delivered_session_ids:
             notification = delivery.notification
@@ -161,12 +193,13 @@ async def record_results(transaction: Transaction, deliveries: Sequence[Delivery
 
 
 async def deliver_notifications(context: AppContext) -> None:
-    while True:
-        async with begin_system_transaction(context) as transaction:
-            deliveries = await claim_deliveries(transaction)
-        if not deliveries:
-            return
-        async with open_push_clients(context.settings, context.clock) as clients:
+    async with begin_system_transaction(context) as transaction:
+        deliveries = await claim_deliveries(transaction)
+    if not deliveries:
+        return
+    async with open_push_clients(context.settings, context.clock) as clients:
+        while deliveries:
             await send_deliveries(context, clients, deliveries)
-        async with begin_system_transaction(context) as transaction:
-            await record_results(transaction, deliveries)
+            async with begin_system_transaction(context) as transaction:
+                await record_results(transaction, deliveries)
+                deliveries = await claim_deliveries(transaction)
