@@ -10,7 +10,6 @@ from sqlalchemy import ColumnElement, and_, bindparam, func, or_, select, update
 
 from app.core.error_codes import ErrorCode
 from app.core.errors import ConflictError
-from app.db.rows import fetch_rows
 from app.db.transaction import ActorTransaction, Transaction
 from app.features.accounts.access import authorize_patient_access, lock_patient
 from app.features.accounts.authentication import Caller, begin_patient_read
@@ -21,6 +20,7 @@ from app.features.appointments.schemas import (
     AvailabilityResponse,
     BookingRestriction,
     SlotHoldResponse,
+    SlotResponse,
 )
 from app.features.audit.models import AuditAction, AuditResource
 
@@ -79,8 +79,7 @@ async def fetch_booking_status(
 async def get_availability(caller: Caller, patient_id: UUID) -> AvailabilityResponse:
     async with begin_patient_read(caller, patient_id, AuditResource.APPOINTMENT) as transaction:
         doctor_id, restriction = await fetch_booking_status(transaction, patient_id)
-        slots = await fetch_rows(
-            transaction,
+        result = await transaction.connection.execute(
             SELECT_AVAILABLE_SLOTS,
             {
                 "doctor_id": doctor_id,
@@ -90,7 +89,8 @@ async def get_availability(caller: Caller, patient_id: UUID) -> AvailabilityResp
                 "latest_start": transaction.now + BOOKING_HORIZON,
             },
         )
-        return AvailabilityResponse.model_validate({"restriction": restriction, "slots": slots})
+    slots = [SlotResponse(*row) for row in result.all()]
+    return AvailabilityResponse(restriction=restriction, slots=slots)
 
 
 async def lock_available_slot(

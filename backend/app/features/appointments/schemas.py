@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime, time, timedelta
 from enum import StrEnum
 from typing import Annotated, Literal, Self
@@ -81,7 +82,9 @@ class VideoUrlUpdate(RequestModel):
     video_url: HttpsUrl | None
 
 
-class SlotResponse(ResponseModel):
+# A dataclass, because validating the hundreds of slots in a response would dominate its cost.
+@dataclass(slots=True)
+class SlotResponse:
     id: UUID
     start: datetime
     end: datetime
@@ -116,6 +119,7 @@ class ScheduleAppointment(ResponseModel):
     has_video_url: bool
 
 
+@dataclass(slots=True)
 class ScheduleSlot(SlotResponse):
     state: SlotState
     appointment: ScheduleAppointment | None

@@ -82,7 +82,7 @@ async def insert_slots(
             for start in future_starts
         ],
     )
-    slots = [SlotResponse.model_validate(row) for row in result]
+    slots = [SlotResponse(*row) for row in result]
     if overlapping_starts := set(future_starts) - {slot.start for slot in slots}:
         zone = get_clinic_zone(transaction)
         dates = format_dates(start.astimezone(zone) for start in overlapping_starts)
