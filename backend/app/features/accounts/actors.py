@@ -31,22 +31,25 @@ LOAD_ACTOR = (
 )
 
 # The subquery and the INSERT both depend on ACTOR's row, so they run after set_config.
-ACTOR = LOAD_ACTOR.cte("actor")
+ACTOR = LOAD_ACTOR.add_columns(
+    func.coalesce(TARGET_PATIENT_ID, UserAccount.id).label("patient_id")
+).cte("actor")
 IS_MEMBER = select(true()).where(
-    PatientProfile.patient_id == TARGET_PATIENT_ID, build_membership_filter(ACTOR.c.id)
+    PatientProfile.patient_id == ACTOR.c.patient_id, build_membership_filter(ACTOR.c.id)
 )
 INSERT_ENTRY = build_audit_insert(
     actor_id=ACTOR.c.id,
     actor_role=ACTOR.c.role,
     device_id=ACTOR.c.device_id,
-    patient_id=TARGET_PATIENT_ID,
+    patient_id=ACTOR.c.patient_id,
 )
 LOAD_ACTOR_AND_AUDIT = select(ACTOR, IS_MEMBER.label("is_member")).add_cte(INSERT_ENTRY.cte())
 
 
 @dataclass(frozen=True, slots=True)
 class PatientAccess:
-    patient_id: UUID
+    patient_id: UUID | None
+    """None stands for the actor's own record."""
     access: Access
 
 

@@ -66,7 +66,8 @@ async def begin_actor_transaction(
             if target:
                 if not is_member:
                     raise AccessDeniedError(target.access, target.patient_id)
-                actor_transaction.authorized_accesses[target.patient_id] = target.access
+                patient_id = target.patient_id or actor.user_id
+                actor_transaction.authorized_accesses[patient_id] = target.access
             yield actor_transaction
     except AccessDeniedError as error:
         await audit_refusal(caller.context, actor, error)
@@ -78,9 +79,12 @@ async def begin_actor_transaction(
 
 
 def begin_patient_read(
-    caller: Caller, patient_id: UUID, resource: AuditResource
+    caller: Caller, patient_id: UUID | None, resource: AuditResource
 ) -> AbstractAsyncContextManager[ActorTransaction]:
-    """Begin a transaction that is authorized and audited to read the patient's `resource`."""
+    """Begin a transaction that is authorized and audited to read the patient's `resource`.
+
+    A `patient_id` of None stands for the actor's own record, so it refuses staff.
+    """
     target = PatientAccess(patient_id, Access(AuditAction.READ, resource))
     return begin_actor_transaction(caller, target)
 

@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from app.features.accounts.authentication import RequestTransaction
+from app.features.accounts.authentication import RequestCaller
 from app.features.home import service
 from app.features.home.schemas import HomeResponse
 
@@ -8,6 +8,6 @@ router = APIRouter(tags=["home"])
 
 
 @router.get("/home")
-async def get_home(transaction: RequestTransaction) -> HomeResponse:
+async def get_home(caller: RequestCaller) -> HomeResponse:
     """Return everything on the patient's Home screen."""
-    return await service.get_home(transaction)
+    return await service.get_home(caller)

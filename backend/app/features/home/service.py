@@ -1,14 +1,15 @@
 """Summarizes every area of the patient's record, in a fixed number of statements."""
 
+from uuid import UUID
+
 from sqlalchemy import func, select
 
-from app.core.actor import Role
-from app.db.transaction import ActorTransaction
-from app.features.accounts.access import authorize_patient_access, authorize_role
+from app.db.transaction import Transaction
+from app.features.accounts.authentication import Caller, begin_patient_read
 from app.features.accounts.models import PatientProfile
 from app.features.accounts.service import build_staff_name_select
 from app.features.appointments.queries import fetch_next_appointment
-from app.features.audit.models import AuditAction, AuditResource
+from app.features.audit.models import AuditResource
 from app.features.billing.service import summarize_unpaid_invoices
 from app.features.home.schemas import HomeResponse
 from app.features.intake.service import load_intake_progress
@@ -37,11 +38,7 @@ SELECT_OVERVIEW = (
 )
 
 
-async def get_home(transaction: ActorTransaction) -> HomeResponse:
-    authorize_role(transaction.actor, {Role.PATIENT})
-    patient_id = transaction.actor.user_id
-    await authorize_patient_access(transaction, patient_id, AuditAction.READ, AuditResource.SUMMARY)
-
+async def load_home(transaction: Transaction, patient_id: UUID) -> HomeResponse:
     result = await transaction.connection.execute(SELECT_OVERVIEW, {"reader_id": patient_id})
     return HomeResponse(
         **result.mappings().one(),
@@ -51,3 +48,8 @@ async def get_home(transaction: ActorTransaction) -> HomeResponse:
         unpaid_totals=await summarize_unpaid_invoices(transaction, patient_id),
         latest_updates=await load_updates(transaction, patient_id, LATEST_UPDATE_COUNT),
     )
+
+
+async def get_home(caller: Caller) -> HomeResponse:
+    async with begin_patient_read(caller, None, AuditResource.SUMMARY) as transaction:
+        return await load_home(transaction, transaction.actor.user_id)
