@@ -33,7 +33,7 @@ def configure_logging(stream: TextIO | None = None) -> None:
     ]
     renderer = structlog.processors.JSONRenderer()
     structlog.configure(
-        processors=[*processors, renderer], logger_factory=structlog.PrintLoggerFactory(stream)
+        processors=[*processors, renderer], logger_factory=structlog.WriteLoggerFactory(stream)
     )
 
     handler = logging.StreamHandler(stream or sys.stdout)

@@ -37,5 +37,6 @@ class Encrypted(TypeDecorator[Any]):
 
     def result_processor(self, dialect: Dialect, coltype: Any) -> Callable[[Any], Any]:
         """Look up the cipher once, which process_result_value would do for every value."""
-        decrypt, validate_json = _cipher_by_dialect[dialect].decrypt, self._adapter.validate_json
+        decrypt = _cipher_by_dialect[dialect].decrypt
+        validate_json = self._adapter.validator.validate_json
         return lambda value: None if value is None else validate_json(decrypt(value, b""))

@@ -11,7 +11,7 @@ from app.features.accounts.models import UserAccount
 from app.features.documents.models import Document
 from app.features.hormones.models import HormoneResult, Marker
 from app.features.hormones.schemas import HormoneResultResponse
-from app.features.hormones.units import UNIT_FACTORS, convert_value, format_value
+from app.features.hormones.units import UNIT_FACTORS, convert_value
 
 SELECT_RESULTS = (
     select(
@@ -28,14 +28,11 @@ SELECT_RESULT = SELECT_RESULTS.where(HormoneResult.id == bindparam("result_id"))
 
 def create_result_response(row: Fields) -> HormoneResultResponse:
     measurement = row["measurement"]
-    display_values = {
-        unit: {
-            "unit": unit,
-            "value": float(convert_value(measurement, unit)),
-            "text": format_value(measurement, unit),
-        }
-        for unit in UNIT_FACTORS[measurement.marker]
-    }
+    display_values = {}
+    for unit in UNIT_FACTORS[measurement.marker]:
+        value = convert_value(measurement, unit)
+        text = f"{measurement.comparator or ''}{value:f}"
+        display_values[unit] = {"unit": unit, "value": float(value), "text": text}
     entered_value = display_values[measurement.unit]
     return HormoneResultResponse.model_validate(
         {**row, **vars(measurement), **entered_value, "display_values": display_values.values()}

@@ -23,8 +23,3 @@ def convert_value(measurement: Measurement, unit: Unit) -> Decimal:
     # One decimal from 10, two below, and more only where the result would read as zero.
     exponent = -1 if value >= 10 else min(-2, value.adjusted())
     return value.quantize(Decimal(1).scaleb(exponent), ROUND_HALF_UP)
-
-
-def format_value(measurement: Measurement, unit: Unit | None = None) -> str:
-    """Return the comparator and the number, such as "<0.07". `unit` defaults to the entered one."""
-    return f"{measurement.comparator or ''}{convert_value(measurement, unit or measurement.unit):f}"
