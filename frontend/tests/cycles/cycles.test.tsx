@@ -30,9 +30,9 @@ async function renderTimeline(role: Role, cycle = CYCLE) {
 }
 
 test.each<[Partial<Cycle>, string | RegExp]>([
-  [{}, '11 May – 3 Jun 2026'],
-  [{ status: 'planned', endDate: null }, 'Planned for 11 May 2026'],
-  [{ status: 'cancelled', endDate: null }, /^11 May 2026$/],
+  [{}, '11\u00a0May – 3\u00a0Jun 2026'],
+  [{ status: 'planned', endDate: null }, 'Planned for 11\u00a0May 2026'],
+  [{ status: 'cancelled', endDate: null }, /^11\u00a0May 2026$/],
   [{ status: 'in_progress', startDate: addDays(getDateKey(), -6) }, /day 7$/],
 ])('describes the period of %j', (overrides, expectedText) => {
   expect(formatCyclePeriod({ ...CYCLE, ...overrides })).toMatch(expectedText);

@@ -21,8 +21,8 @@ const LONDON = 'Europe/London';
 beforeEach(() => jest.setSystemTime(new Date('2027-01-10T15:00:00+05:30')));
 
 test.each([
-  ['2027-03-22T09:00:00Z', '2:30 pm'],
-  ['2027-03-29T09:00:00+01:00', '1:30 pm'],
+  ['2027-03-22T09:00:00Z', '2:30\u00a0pm'],
+  ['2027-03-29T09:00:00+01:00', '1:30\u00a0pm'],
 ])('09:00 in London at %s is %s on a device in India', (instant, expected) => {
   expect(formatTime(instant)).toBe(expected);
 });
@@ -32,19 +32,19 @@ test('an evening in London falls on the next date in India', () => {
 });
 
 test('a calendar date keeps its day west of Greenwich', () => {
-  expect(formatDate('2027-01-08', 'medium', 'America/Los_Angeles')).toBe('8 Jan 2027');
+  expect(formatDate('2027-01-08', 'medium', 'America/Los_Angeles')).toBe('8\u00a0Jan 2027');
 });
 
 test.each([
-  ['2027-01-14T10:00:00Z', 'Thu 14 Jan, 3:30 pm'],
-  ['2026-01-15T10:00:00Z', 'Thu 15 Jan 2026, 3:30 pm'],
+  ['2027-01-14T10:00:00Z', 'Thu 14\u00a0Jan, 3:30\u00a0pm'],
+  ['2026-01-15T10:00:00Z', 'Thu 15\u00a0Jan 2026, 3:30\u00a0pm'],
 ])('formatDateTime shows the year only outside the current one: %s', (instant, expected) => {
   expect(formatDateTime(instant)).toBe(expected);
 });
 
 test.each([
-  ['2026-09-02', '2026-10-06', '2 Sep – 6 Oct 2026'],
-  ['2026-12-20', '2027-01-06', '20 Dec 2026 – 6 Jan 2027'],
+  ['2026-09-02', '2026-10-06', '2\u00a0Sep – 6\u00a0Oct 2026'],
+  ['2026-12-20', '2027-01-06', '20\u00a0Dec 2026 – 6\u00a0Jan 2027'],
 ])('formatDateRange from %s to %s', (start, end, expected) => {
   expect(formatDateRange(start, end)).toBe(expected);
 });
@@ -55,11 +55,11 @@ test('addDays crosses a month boundary', () => {
 
 describe('formatClinicTime', () => {
   test('is the time alone on the same date', () => {
-    expect(formatClinicTime('2027-01-14T10:00:00Z', LONDON)).toBe('10:00 am');
+    expect(formatClinicTime('2027-01-14T10:00:00Z', LONDON)).toBe('10:00\u00a0am');
   });
 
   test('includes the clinic’s date when it differs', () => {
-    expect(formatClinicTime('2027-01-18T19:00:00Z', LONDON)).toBe('Mon 18 Jan, 7:00 pm');
+    expect(formatClinicTime('2027-01-18T19:00:00Z', LONDON)).toBe('Mon 18\u00a0Jan, 7:00\u00a0pm');
   });
 
   test('is null for another zone with the same offset', () => {
@@ -89,7 +89,7 @@ test.each([
   ['2027-01-10T14:48:00+05:30', '12 minutes ago', '12 min'],
   ['2027-01-10T13:30:00+05:30', '1 hour ago', '1 hour'],
   ['2027-01-09T20:00:00+05:30', 'Yesterday', 'Sat'],
-  ['2027-01-03T20:00:00+05:30', '3 Jan', '3 Jan'],
+  ['2027-01-03T20:00:00+05:30', '3\u00a0Jan', '3\u00a0Jan'],
 ])('%s is "%s", or "%s" in a list row', (instant, expected, expectedCompact) => {
   expect(formatRelativeTime(instant)).toBe(expected);
   expect(formatCompactRelativeTime(instant)).toBe(expectedCompact);

@@ -17,7 +17,7 @@ test('centres values that share one date', () => {
   const { points, dateTicks } = layOutDates('2020-01-01', '2020-01-01');
 
   expect(points.map(({ x }) => x)).toEqual([150, 150]);
-  expect(dateTicks).toEqual([{ x: 150, label: '1 Jan 2020' }]);
+  expect(dateTicks).toEqual([{ x: 150, label: '1\u00a0Jan 2020' }]);
 });
 
 test.each([

@@ -63,8 +63,7 @@ function NextAppointment({ appointment, clinicTimeZone }: NextAppointmentProps) 
     <HeroCard
       overline={t('home.nextAppointment', { when })}
       badge={<AppointmentStatusBadge status={status} />}
-      // A no-break space keeps "pm" with the time when the title wraps.
-      title={formatDateTime(start).replace(/ (?=[ap]m$)/, '\u00a0')}
+      title={formatDateTime(start)}
       message={clinicTime ? t('appointments.time.atClinic', { time: clinicTime }) : undefined}
       detail={{ icon: MODE_ICONS[mode], text: describeAppointment(appointment) }}
       onPress={() => navigation.navigate('Appointment', { appointmentId: id })}

@@ -18,8 +18,6 @@ import { SummaryRows } from './SummaryRows';
 
 type Patient = PatientSummary['patient'];
 
-const NO_BREAK_SPACE = '\u00a0';
-
 export function PatientScreen() {
   const { t } = useTranslation();
   const { patientId } = useRouteParams<'Patient'>();
@@ -64,7 +62,7 @@ function PatientHeader({ patient }: { patient: Patient }) {
     t('patients.subtitle', {
       age: getAge(patient.dateOfBirth, getDateKey(Date.now(), patient.timeZone)),
       country: formatCountry(patient.country),
-      time: formatTime(Date.now(), patient.timeZone).replace(' ', NO_BREAK_SPACE),
+      time: formatTime(Date.now(), patient.timeZone),
     }),
   );
 

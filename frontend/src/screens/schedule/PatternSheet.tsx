@@ -1,11 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import { FormChipGroup, FormDateField, FormTimeField } from '../../components/FormFields';
 import { Row, Stack } from '../../components/Stack';
 import { showToast } from '../../components/Toast';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { addDays } from '../../shared/format/dateTime';
 import { useCreatePatternMutation } from '../../shared/hooks/schedule';
 import { formatWeekday, getModeOptions, ISO_WEEKDAYS } from '../appointments/presentation';
@@ -21,6 +23,7 @@ const DEFAULT_WEEK_COUNT = 12;
 
 export function PatternSheet(props: SlotFormProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const mutation = useCreatePatternMutation();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(patternSchema),
@@ -65,9 +68,9 @@ export function PatternSheet(props: SlotFormProps) {
           />
         )}
       />
-      <Row gap="md" align="flex-start">
+      <Row wrap gap="md" align="flex-start">
         {(['startTime', 'endTime'] as const).map((name) => (
-          <Stack key={name} fill>
+          <Stack key={name} fill={!isLargeText} style={isLargeText && styles.stacked}>
             <FormTimeField control={control} name={name} label={t(`schedule.fields.${name}`)} />
           </Stack>
         ))}
@@ -82,6 +85,7 @@ export function PatternSheet(props: SlotFormProps) {
         />
       ))}
       <FormChipGroup
+        fill
         control={control}
         name="durationMinutes"
         label={t('schedule.fields.duration')}
@@ -128,3 +132,5 @@ function WeekdayField({ value, onChange, error }: WeekdayFieldProps) {
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ stacked: { width: '100%' } });

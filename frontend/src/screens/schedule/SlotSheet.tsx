@@ -74,6 +74,7 @@ export function SlotSheet({ slot, onSelectDate, ...props }: SlotSheetProps) {
       />
       <FormTimeField control={control} name="startTime" label={t('schedule.fields.startTime')} />
       <FormChipGroup
+        fill
         control={control}
         name="durationMinutes"
         label={t('schedule.fields.duration')}

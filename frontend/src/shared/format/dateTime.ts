@@ -9,7 +9,10 @@ import { i18n } from '../i18n';
 type DateInput = string | Date | number;
 
 const DATE_KEY_FORMAT = 'YYYY-MM-DD';
-const TIME_FORMAT = 'h:mm a';
+// No-break spaces keep "3:30 pm" and "14 Jan" on one line when the surrounding text wraps.
+const TIME_FORMAT = 'h:mm\u00a0a';
+const SHORT_DAY_FORMAT = 'D\u00a0MMM';
+const LONG_DAY_FORMAT = 'D\u00a0MMMM';
 const DAYS_PER_WEEK = 7;
 
 /** Former names that phones still report. */
@@ -24,11 +27,12 @@ const TIME_ZONE_ALIASES: Record<string, string> = {
 
 /** The second format of a pair applies outside the current year. */
 const DATE_FORMATS = {
-  medium: ['D MMM YYYY'],
-  long: ['D MMMM YYYY'],
-  short: ['D MMM', 'D MMM YYYY'],
-  dayMonth: ['D MMMM', 'D MMMM YYYY'],
-  weekdayShort: ['ddd D MMM', 'ddd D MMM YYYY'],
+  medium: [`${SHORT_DAY_FORMAT} YYYY`],
+  long: [`${LONG_DAY_FORMAT} YYYY`],
+  short: [SHORT_DAY_FORMAT, `${SHORT_DAY_FORMAT} YYYY`],
+  dayMonth: [LONG_DAY_FORMAT, `${LONG_DAY_FORMAT} YYYY`],
+  weekdayShort: [`ddd ${SHORT_DAY_FORMAT}`, `ddd ${SHORT_DAY_FORMAT} YYYY`],
+  // Breakable: as a title at 200% text size, "30 September" is wider than a 320-point screen.
   weekdayLong: ['dddd D MMMM', 'dddd D MMMM YYYY'],
   weekday: ['dddd'],
   day: ['D'],
@@ -100,7 +104,7 @@ export function formatDateTime(value: DateInput, timeZone?: string): string {
 export function formatDateRange(start: DateInput, end: DateInput): string {
   const startDate = toZonedMoment(start);
   const isSameYear = startDate.year() === toZonedMoment(end).year();
-  return `${isSameYear ? startDate.format('D MMM') : formatDate(start)} – ${formatDate(end)}`;
+  return `${isSameYear ? startDate.format(SHORT_DAY_FORMAT) : formatDate(start)} – ${formatDate(end)}`;
 }
 
 /** "Today", "Yesterday", "Tomorrow" or "Tuesday 19 January" */
