@@ -5,6 +5,9 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>{{ self.title() }} · Anara</title>
     <style>
+      @font-face { font-family: Figtree; font-weight: 400; src: url("{{ read_font_data_url('figtree-400.woff2') }}"); }
+      @font-face { font-family: Figtree; font-weight: 600; src: url("{{ read_font_data_url('figtree-600.woff2') }}"); }
+      @font-face { font-family: Fraunces; font-weight: 600; src: url("{{ read_font_data_url('fraunces-600.woff2') }}"); }
       :root {
         color-scheme: light dark;
         --background: #fcf2f0; --surface: #fff; --text: #42161f; --muted: #775259;
@@ -19,11 +22,12 @@
         }
       }
       * { box-sizing: border-box; }
-      body { margin: 0; background: var(--background); color: var(--text); font: 16px/1.45 system-ui, sans-serif; overflow-wrap: anywhere; }
+      body { margin: 0; background: var(--background); color: var(--text); font: 16px/1.45 Figtree, system-ui, sans-serif; overflow-wrap: anywhere; }
       header { background: var(--surface); border-radius: 0 0 28px 28px; }
       header > div, main { max-width: 680px; margin: auto; padding: 16px; }
       header > div { display: flex; align-items: center; gap: 12px; }
-      h1, h2 { font-family: ui-serif, Georgia, serif; font-weight: 600; }
+      header svg { flex: none; }
+      h1, h2 { font-family: Fraunces, ui-serif, Georgia, serif; font-weight: 600; }
       h1 { margin: 0; font-size: 26px; line-height: 32px; }
       h2 { margin: 24px 0 12px; font-size: 20px; }
       a { color: var(--primary); }
@@ -42,12 +46,12 @@
       summary::after { content: ""; flex: none; width: 7px; height: 7px; border: solid var(--muted); border-width: 0 2px 2px 0; transform: translateY(-2px) rotate(45deg); }
       details[open] summary::after { transform: translateY(2px) rotate(-135deg); }
       nav { display: flex; flex-wrap: wrap; justify-content: center; }
-      nav a { padding: 12px 16px; font-size: 14px; font-weight: 600; text-decoration: none; }
+      nav a { padding: 12px; font-size: 14px; font-weight: 600; text-decoration: none; }
       :focus-visible { outline: 2px solid var(--primary); }
       a:active, button:active, summary:active { opacity: 0.7; }
       textarea { resize: vertical; }
       details p { margin: 0 0 12px; color: var(--muted); }
-      label { display: block; margin: 12px 0 4px; font-size: 14px; font-weight: 600; }
+      label { display: block; margin: 16px 0 8px; font-size: 14px; font-weight: 600; }
       input, textarea { width: 100%; padding: 14px; border: 1px solid var(--input-border); border-radius: 14px; background: var(--surface); color: inherit; font: inherit; }
       button { width: 100%; min-height: 52px; margin-top: 16px; border: 0; border-radius: 26px; background: var(--primary); color: var(--on-primary); font: inherit; font-weight: 600; }
     </style>

@@ -12,6 +12,8 @@
   "no_show": "Not attended",
   "lab": "Lab result",
 } %}
+{% set places = {"Europe/London": "UK", "Asia/Kolkata": "India", "Asia/Calcutta": "India"} %}
+{% macro format_place(time_zone) %}{{ places.get(time_zone) or time_zone.split("/") | last | replace("_", " ") }}{% endmacro %}
 {% macro format_label(value) %}{{ labels.get(value) or value | replace("_", " ") | capitalize }}{% endmacro %}
 {% macro render_row(label) %}<tr><th scope="row">{{ label }}</th><td>{{ caller() }}</td></tr>{% endmacro %}
 {% macro render_empty_row() %}<tr><td class="muted">None recorded.</td></tr>{% endmacro %}
@@ -33,7 +35,7 @@
 </style>
 
 <p class="muted">
-  Exported on {{ format_instant(created_at) }}. All times are {{ patient.time_zone.split("/") | last | replace("_", " ") }} time.
+  Exported on {{ format_instant(created_at) }}. All times are {{ format_place(patient.time_zone) }} time.
   This is the copy held in the Anara patient portal. For the full medical record, call the clinic on <span class="unbroken">{{ clinic.phone }}</span> or write to {{ clinic.address }}.
 </p>
 

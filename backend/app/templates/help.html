@@ -58,8 +58,5 @@
   <textarea id="message" name="message" rows="5" maxlength="{{ max_length }}" required>{{ message }}</textarea>
   <button>Send message</button>
 </form>
-<nav>
-  <a href="terms">Terms of use</a>
-  <a href="privacy">Privacy notice</a>
-</nav>
+{% include "navigation.html" %}
 {% endblock %}

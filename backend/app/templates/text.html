@@ -10,4 +10,5 @@
     {% endif %}
   {% endfor %}
 </article>
+{% include "navigation.html" %}
 {% endblock %}

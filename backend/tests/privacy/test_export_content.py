@@ -57,6 +57,18 @@ async def test_summary_names_the_country(context, patient):
     assert "<td>India</td>" in read_summary(await download_archive(context, patient))
 
 
+@pytest.mark.parametrize(
+    ("time_zone", "expected_place"),
+    [("Asia/Calcutta", "India"), ("Europe/London", "UK"), ("America/New_York", "New York")],
+)
+async def test_summary_names_the_time_zone_by_place(
+    context, create_patient, time_zone, expected_place
+):
+    archive = await download_archive(context, await create_patient(time_zone=time_zone))
+
+    assert f"All times are {expected_place} time." in read_summary(archive)
+
+
 async def test_summary_shows_false_and_zero_as_answers(context, patient):
     await publish_questions(
         context,
