@@ -1,10 +1,13 @@
 import { useWindowDimensions } from 'react-native';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { useTheme } from '../shared/theme';
 
 /** With less room than this, a smaller drawing keeps the text and the action in view. */
 const MIN_HEIGHT_FOR_FULL_SIZE = 640;
 const COMPACT_SCALE = 0.6;
+
+/** Offsets the pale copy of the shape that is drawn behind it. */
+const BACKDROP_TRANSFORM = 'translate(-8 12) rotate(-10 84 74) scale(0.88)';
 
 const BLOB_PATH = 'M76 2c42 0 80 30 80 74 0 40-28 66-74 66C36 142 4 116 4 72 4 32 34 2 76 2Z';
 const PAGE_PATH =
@@ -72,16 +75,10 @@ export function Illustration({ name }: { name: IllustrationName }) {
   return (
     <Svg aria-hidden width={160 * scale} height={144 * scale} viewBox="0 0 160 144">
       <Path d={BLOB_PATH} fill={colors.primarySoft} />
-      <Rect
-        x={32}
-        y={36}
-        width={60}
-        height={80}
-        rx={12}
-        fill={colors.surface}
-        opacity={0.7}
-        transform="rotate(-10 62 76)"
-      />
+      {/* A smaller figure behind the person would suggest a child. */}
+      {name !== 'people' && (
+        <Path d={shape} fill={colors.surface} opacity={0.7} transform={BACKDROP_TRANSFORM} />
+      )}
       <G stroke={colors.primary} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round">
         <Path d={shape} fill={colors.surface} />
         <Path d={lines} fill="none" />

@@ -4,8 +4,9 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CODE_LENGTH, CodeField } from '../../components/CodeField';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { IconTile } from '../../components/IconTile';
-import { Row, Stack } from '../../components/Stack';
+import { FontScaleLimit } from '../../components/FontScaleLimit';
+import { Illustration } from '../../components/Illustration';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { getErrorCode, getErrorMessage, isTransientError } from '../../shared/api/errors';
@@ -86,7 +87,10 @@ export function CodeEntryForm({ email, onVerified }: CodeEntryFormProps) {
 
   if (finalRefusalTitle) {
     return (
-      <Stack gap="lg">
+      <Stack gap="lg" style={styles.form}>
+        <Stack align="center">
+          <Illustration name="lock" />
+        </Stack>
         <Banner tone="danger" title={t(finalRefusalTitle)} message={getErrorMessage(error)} />
         <ErrorBanner error={requestCode.error} />
         <Button {...resendProps} />
@@ -95,25 +99,34 @@ export function CodeEntryForm({ email, onVerified }: CodeEntryFormProps) {
   }
 
   return (
-    <Stack gap="lg">
-      <Row gap="md">
-        <IconTile icon="email-outline" />
-        <Stack fill gap="xxs">
-          <Text variant="label" color="textMuted">
+    <Stack gap="lg" style={styles.form}>
+      <Stack align="center">
+        <Illustration name="mail" />
+      </Stack>
+      {/* The limit keeps the field above the keyboard at a large text size. */}
+      <FontScaleLimit>
+        <Stack accessible gap="xxs">
+          <Text color="textMuted" align="center">
             {t('auth.code.sentTo')}
           </Text>
-          <Text variant="bodyStrong">{email}</Text>
+          <Text variant="bodyStrong" align="center">
+            {email}
+          </Text>
         </Stack>
-      </Row>
+      </FontScaleLimit>
       {resentMessage && <Banner tone="success" message={resentMessage} />}
       <CodeField
         label={t('auth.code.label')}
         isLabelHidden
-        hint={t('auth.code.hint')}
         error={isWrongCode ? getErrorMessage(error) : undefined}
         value={code}
         onChangeText={handleChangeCode}
       />
+      {!isWrongCode && (
+        <Text variant="label" color="textMuted" align="center">
+          {t('auth.code.hint')}
+        </Text>
+      )}
       <ErrorBanner error={requestCode.error ?? (isWrongCode ? null : error)} />
       <Stack gap="xs">
         <Button
@@ -134,4 +147,7 @@ export function CodeEntryForm({ email, onVerified }: CodeEntryFormProps) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ countdown: { paddingVertical: spacing.md } }));
+const useStyles = createStyles(({ spacing }) => ({
+  form: { paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
+  countdown: { paddingVertical: spacing.md },
+}));

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { VerifyResponse } from '../../shared/hooks/auth';
@@ -24,9 +23,8 @@ export function CodeEntryScreen({ navigation, route }: AuthScreenProps<'CodeEntr
       header={<ScreenHeader variant="back" title={t('auth.code.title')} />}
       offlineMessage={t('auth.welcome.offline')}
     >
-      <Card>
-        <CodeEntryForm email={route.params.email} onVerified={handleVerified} />
-      </Card>
+      <CodeEntryForm email={route.params.email} onVerified={handleVerified} />
+
       <HelpButton />
     </Screen>
   );

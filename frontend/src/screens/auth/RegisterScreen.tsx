@@ -8,10 +8,12 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { FormCheckbox, FormSelectField, FormTextField } from '../../components/FormFields';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeading } from '../../components/SectionHeading';
-import { Row, Stack } from '../../components/Stack';
+import { Stack } from '../../components/Stack';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useAdapters } from '../../shared/adapters';
 import { getErrorCode } from '../../shared/api/errors';
@@ -120,6 +122,18 @@ export function RegisterScreen({ navigation, route }: AuthScreenProps<'Register'
         </Stack>
       </Card>
       <SectionHeading title={t('auth.register.beforeYouStart')} />
+      <RowGroup>
+        <ListRow
+          icon="file-document-outline"
+          title={t('auth.register.readTerms')}
+          onPress={() => openPage('/terms')}
+        />
+        <ListRow
+          icon="shield-lock-outline"
+          title={t('auth.register.readPrivacy')}
+          onPress={() => openPage('/privacy')}
+        />
+      </RowGroup>
       <Card>
         <Stack gap="xs">
           <FormCheckbox
@@ -127,18 +141,6 @@ export function RegisterScreen({ navigation, route }: AuthScreenProps<'Register'
             name="acceptsTerms"
             label={t('auth.register.termsLabel')}
           />
-          <Row wrap gap="xs" justify="center">
-            <Button
-              variant="text"
-              label={t('auth.register.readTerms')}
-              onPress={() => openPage('/terms')}
-            />
-            <Button
-              variant="text"
-              label={t('auth.register.readPrivacy')}
-              onPress={() => openPage('/privacy')}
-            />
-          </Row>
           <Divider />
           <FormCheckbox
             control={control}

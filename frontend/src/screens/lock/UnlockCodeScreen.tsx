@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -30,9 +29,8 @@ export function UnlockCodeScreen({ email, onBack }: { email: string; onBack: () 
       header={<ScreenHeader variant="compact" title={t('lock.codeTitle')} leading={backButton} />}
       offlineMessage={t('lock.offline')}
     >
-      <Card>
-        <CodeEntryForm email={email} onVerified={handleVerified} />
-      </Card>
+      <CodeEntryForm email={email} onVerified={handleVerified} />
+
       <HelpButton />
     </Screen>
   );
