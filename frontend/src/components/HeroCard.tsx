@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { createStyles } from '../shared/theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
-import { Logo } from './Logo';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
-
-const WATERMARK_SIZE = 150;
 
 interface HeroCardProps {
   overline: string;
   title: string;
+  /** Use `display` for an amount. */
+  titleVariant?: 'title' | 'display';
   message?: string;
   badge?: ReactNode;
   detail?: { icon: IconName; text: string };
@@ -19,21 +17,26 @@ interface HeroCardProps {
 }
 
 /** The dark card that leads a screen. */
-export function HeroCard({ overline, title, message, badge, detail, onPress }: HeroCardProps) {
+export function HeroCard({
+  overline,
+  title,
+  titleVariant = 'title',
+  message,
+  badge,
+  detail,
+  onPress,
+}: HeroCardProps) {
   const styles = useStyles();
   return (
     <Card variant="hero" onPress={onPress} style={styles.card}>
-      <View style={styles.watermark}>
-        <Logo size={WATERMARK_SIZE} color="heroAccent" seedColor="hero" />
-      </View>
       <Stack gap="xs">
-        <Row wrap justify="space-between">
+        <Row justify="space-between" style={styles.overlineRow}>
           <Text variant="label" color="onHeroMuted" style={styles.text}>
             {overline}
           </Text>
           {badge}
         </Row>
-        <Text variant="title" color="onHero">
+        <Text variant={titleVariant} color="onHero">
           {title}
         </Text>
         {message ? (
@@ -55,12 +58,8 @@ export function HeroCard({ overline, title, message, badge, detail, onPress }: H
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: {
-    minHeight: WATERMARK_SIZE,
-    justifyContent: 'center',
-    gap: spacing.lg,
-    padding: spacing.lg + spacing.xs,
-  },
-  watermark: { position: 'absolute', right: -spacing.xl, bottom: -spacing.lg },
+  card: { gap: spacing.lg, padding: spacing.lg + spacing.xs },
+  // A badge that does not fit goes above the overline, which stays next to the title.
+  overlineRow: { flexWrap: 'wrap-reverse' },
   text: { flexShrink: 1 },
 }));

@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { StyleProp, TextStyle } from 'react-native';
 import { useTheme, type ColorName, type Theme } from '../shared/theme';
 import { useMaxFontScale } from './FontScaleLimit';
 
@@ -10,6 +11,7 @@ interface IconProps {
   color?: ColorName;
   /** Grows with the line of text that it is in. Defaults to true for the small sizes. */
   isInline?: boolean;
+  style?: StyleProp<TextStyle>;
 }
 
 /** A decorative glyph: the control or text beside it carries the accessible name. */
@@ -18,6 +20,7 @@ export function Icon({
   size = 'md',
   color = 'text',
   isInline = size === 'xs' || size === 'sm',
+  style,
 }: IconProps) {
   const { colors, iconSizes } = useTheme();
   const maxFontScale = useMaxFontScale();
@@ -29,6 +32,7 @@ export function Icon({
       color={colors[color]}
       allowFontScaling={isInline}
       maxFontSizeMultiplier={maxFontScale}
+      style={style}
     />
   );
 }

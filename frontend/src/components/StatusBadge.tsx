@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 import { createStyles, useTheme } from '../shared/theme';
+import { lightTheme } from '../shared/theme/tokens';
+import { useIsOnHero } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
@@ -11,15 +13,18 @@ interface StatusBadgeProps {
 }
 
 export function StatusBadge({ label, tone = 'neutral', icon }: StatusBadgeProps) {
-  const { colors } = useTheme();
+  const theme = useTheme();
+  // The dark theme's soft colours have too little contrast against a hero card.
+  const { colors } = useIsOnHero() ? lightTheme : theme;
   const styles = useStyles();
   const { foreground, background } = TONES[tone];
+  const foregroundStyle = { color: colors[foreground] };
   // The outer row keeps the pill at its content width in both column and row parents.
   return (
     <View style={styles.container}>
       <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-        {icon && <Icon name={icon} size="xs" color={foreground} />}
-        <Text variant="captionStrong" color={foreground} style={styles.label}>
+        {icon && <Icon name={icon} size="xs" style={foregroundStyle} />}
+        <Text variant="captionStrong" style={[styles.label, foregroundStyle]}>
           {label}
         </Text>
       </View>

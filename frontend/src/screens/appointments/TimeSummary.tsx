@@ -37,7 +37,7 @@ export function TimeSummary({ patientId, slot, isMuted, badge }: TimeSummaryProp
   return (
     <Card variant={isMuted ? 'surface' : 'hero'}>
       <Row wrap justify="space-between">
-        <Text variant="labelStrong" color={mutedColor}>
+        <Text variant="label" color={mutedColor}>
           {t('appointments.time.minutes', { count: getDurationMinutes(slot) })}
         </Text>
         {badge}
@@ -51,9 +51,13 @@ export function TimeSummary({ patientId, slot, isMuted, badge }: TimeSummaryProp
             ? t('appointments.time.yours', { time, place: formatTimeZonePlace() })
             : time}
         </Text>
-        {clinicLabel && <Text color={mutedColor}>{clinicLabel}</Text>}
+        {clinicLabel && (
+          <Text variant="label" color={mutedColor}>
+            {clinicLabel}
+          </Text>
+        )}
         {patientTime ? (
-          <Text color={mutedColor}>
+          <Text variant="label" color={mutedColor}>
             {t('appointments.time.patients', {
               time: patientTime,
               place: formatTimeZonePlace(patientTimeZone),

@@ -7,6 +7,7 @@ import { HeroCard } from '../../components/HeroCard';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { formatCurrency } from '../../shared/format/currency';
 import { formatDate } from '../../shared/format/dateTime';
 import {
@@ -74,6 +75,7 @@ function BalanceCard({ totals }: { totals: UnpaidTotal[] }) {
     <HeroCard
       overline={t('billing.list.balance')}
       title={formatUnpaidAmounts(totals)}
+      titleVariant="display"
       message={t('billing.list.invoiceCount', { count: countUnpaidInvoices(totals) })}
     />
   );
@@ -82,6 +84,7 @@ function BalanceCard({ totals }: { totals: UnpaidTotal[] }) {
 function InvoiceListItem({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { items, number, issuedAt } = invoice;
   const description = items[0]?.description ?? '';
 
@@ -99,7 +102,7 @@ function InvoiceListItem({ invoice }: { invoice: Invoice }) {
           </Text>
           <InvoiceStatusBadge invoice={invoice} />
         </Row>
-        <Text numberOfLines={2}>
+        <Text numberOfLines={isLargeText ? undefined : 2}>
           {items.length > 1
             ? t('billing.list.moreItems', { description, count: items.length - 1 })
             : description}
