@@ -6,6 +6,7 @@ const TEXT_PAIRS: [ColorName, ColorName][] = [
   ['text', 'surface'],
   ['textMuted', 'background'],
   ['textMuted', 'surface'],
+  ['textMuted', 'dangerSoft'],
   ['primary', 'background'],
   ['danger', 'surface'],
   ['onPrimary', 'primary'],

@@ -83,7 +83,7 @@ export function AnswerRow({ intake, question, isHighlighted, onPress, ref }: Ans
   );
 }
 
-const useStyles = createStyles(({ borderWidths, colors, radii, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   message: { flex: 1 },
   missing: {
@@ -91,7 +91,6 @@ const useStyles = createStyles(({ borderWidths, colors, radii, spacing }) => ({
     marginVertical: spacing.xs,
     padding: spacing.sm,
     borderRadius: radii.input,
-    borderWidth: borderWidths.thick,
-    borderColor: colors.danger,
+    backgroundColor: colors.dangerSoft,
   },
 }));

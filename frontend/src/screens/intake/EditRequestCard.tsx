@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CardHeading } from '../../components/CardHeading';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ReasonSheet } from '../../components/ReasonSheet';
 import { Row, Stack } from '../../components/Stack';
@@ -16,7 +17,6 @@ import {
 import { useSession } from '../../shared/stores/session';
 import { PatientIdentity } from '../patients/PatientIdentity';
 import { MAX_NOTE_LENGTH } from './schemas';
-import { StatusSummary } from './StatusSummary';
 
 interface EditRequestCardProps {
   patientId: string;
@@ -29,11 +29,11 @@ export function EditRequestCard({ patientId, request }: EditRequestCardProps) {
   const { role } = useSession();
   return (
     <Card>
-      <StatusSummary
+      <CardHeading
         icon="pencil-outline"
         tone="warning"
         title={t('intake.staff.requestTitle')}
-        message={t('intake.staff.requestDate', { date: formatDateTime(request.createdAt) })}
+        subtitle={t('intake.staff.requestDate', { date: formatDateTime(request.createdAt) })}
       />
       <Text selectable>{request.reason}</Text>
       {role === 'coordinator' ? (

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { Tile } from '../../components/Tile';
 import type { Intake, Section } from '../../shared/hooks/intake';
 import { DraftBoundary } from './DraftBoundary';
 import { DraftHeader } from './DraftHeader';
@@ -77,10 +78,11 @@ function SectionOverview({ draft }: { draft: Intake }) {
       </Card>
       <SectionHeading size="small" title={t('intake.overview.sections')} />
       <RowGroup>
-        {sections.map((section) => (
+        {sections.map((section, index) => (
           <SectionRow
             key={section.id}
             section={section}
+            sectionNumber={index + 1}
             answers={draft.answers}
             onPress={() => openSection(section)}
           />
@@ -102,11 +104,12 @@ function SectionOverview({ draft }: { draft: Intake }) {
 
 interface SectionRowProps {
   section: Section;
+  sectionNumber: number;
   answers: Intake['answers'];
   onPress: () => void;
 }
 
-function SectionRow({ section, answers, onPress }: SectionRowProps) {
+function SectionRow({ section, sectionNumber, answers, onPress }: SectionRowProps) {
   const { t } = useTranslation();
   const { title, questions } = section;
   const count = questions.length;
@@ -115,7 +118,14 @@ function SectionRow({ section, answers, onPress }: SectionRowProps) {
 
   if (answeredCount === 0) {
     const subtitle = t('intake.overview.questionCount', { count });
-    return <ListRow icon="circle-outline" tone="neutral" {...{ title, subtitle, onPress }} />;
+    const leading = (
+      <Tile tone="neutral">
+        <Text variant="heading" color="textMuted">
+          {sectionNumber}
+        </Text>
+      </Tile>
+    );
+    return <ListRow {...{ leading, title, subtitle, onPress }} />;
   }
   if (missingCount > 0) {
     const subtitle = t('intake.overview.missingCount', { count: missingCount });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CardHeading } from '../../components/CardHeading';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -17,7 +18,6 @@ import { useSession } from '../../shared/stores/session';
 import { PatientIdentity } from '../patients/PatientIdentity';
 import { AnswerList } from './AnswerList';
 import { EditRequestCard } from './EditRequestCard';
-import { StatusSummary } from './StatusSummary';
 import { getProgress, getVisibleSections } from './visibility';
 
 export function PatientIntakeScreen() {
@@ -90,11 +90,11 @@ function StatusCard({ intake }: { intake: Intake }) {
   if (status === 'submitted' && submittedAt) {
     return (
       <Card>
-        <StatusSummary
+        <CardHeading
           icon="clipboard-check-outline"
           tone="success"
           title={t('intake.submitted.title', { date: formatDate(submittedAt, 'dayMonth') })}
-          message={
+          subtitle={
             reviewedAt
               ? t('intake.staff.reviewed', { date: formatDate(reviewedAt, 'dayMonth') })
               : t('intake.staff.notReviewed')
@@ -106,11 +106,11 @@ function StatusCard({ intake }: { intake: Intake }) {
   const { percent } = getProgress(getVisibleSections(intake), intake.answers);
   return (
     <Card>
-      <StatusSummary
+      <CardHeading
         icon="clipboard-edit-outline"
         tone="primary"
         title={t(`intake.staff.${submittedAt ? 'reopenedTitle' : 'draftTitle'}`, { percent })}
-        message={t('intake.staff.draftMessage')}
+        subtitle={t('intake.staff.draftMessage')}
       />
       <ProgressBar percent={percent} label={t('intake.progressLabel')} />
     </Card>

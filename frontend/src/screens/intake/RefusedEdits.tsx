@@ -47,7 +47,7 @@ export function RefusedEdits() {
         <Row>
           <Stack fill>
             <Button
-              variant="dangerSoft"
+              variant="text"
               size="small"
               label={t('intake.refused.discard')}
               onPress={() => discardIntakeEdit(id).catch(reportStorageError)}

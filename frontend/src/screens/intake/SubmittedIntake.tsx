@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CardHeading } from '../../components/CardHeading';
 import { ReasonSheet } from '../../components/ReasonSheet';
 import { formatDate } from '../../shared/format/dateTime';
 import { useRequestEditMutation, type Intake } from '../../shared/hooks/intake';
 import { AnswerList } from './AnswerList';
 import { RefusedEdits } from './RefusedEdits';
 import { MAX_NOTE_LENGTH } from './schemas';
-import { StatusSummary } from './StatusSummary';
 
 /** The patient's read-only answers, and the way to ask for a change. */
 export function SubmittedIntake({ intake }: { intake: Intake }) {
@@ -22,11 +22,11 @@ export function SubmittedIntake({ intake }: { intake: Intake }) {
     <>
       <RefusedEdits />
       <Card>
-        <StatusSummary
+        <CardHeading
           icon="clipboard-check-outline"
           tone="success"
           title={t('intake.submitted.title', { date: formatDate(submittedAt ?? '', 'dayMonth') })}
-          message={t('intake.submitted.message')}
+          subtitle={t('intake.submitted.message')}
         />
         {editRequest?.declineReason && editRequest.decidedAt && (
           <Banner
