@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { getErrorMessage } from '../../shared/api/errors';
 import { useResolveThreadMutation, useThreadStatusQuery } from '../../shared/hooks/messages';
@@ -24,13 +27,20 @@ export function ResolveButton({ patientId, lastSentAt }: ResolveButtonProps) {
   }
 
   return (
-    <Button
-      variant="text"
-      icon="check"
-      label={t('messages.staffThread.noReplyNeeded')}
-      busy={resolveMutation.isPending}
-      requiresConnection
-      onPress={resolveThread}
-    />
+    <Row justify="space-between">
+      <Text variant="label" color="textMuted" style={styles.status}>
+        {t('messages.staffThread.awaitingReply')}
+      </Text>
+      <Button
+        variant="secondary"
+        size="small"
+        label={t('messages.staffThread.noReplyNeeded')}
+        busy={resolveMutation.isPending}
+        requiresConnection
+        onPress={resolveThread}
+      />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ status: { flex: 1 } });

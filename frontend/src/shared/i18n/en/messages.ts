@@ -8,6 +8,7 @@ export const messages = {
     title: 'Messages',
     dateOfBirth: 'Born {{date}}',
     openPatient: 'Open patient record',
+    awaitingReply: 'Waiting for a reply',
     noReplyNeeded: 'No reply needed',
     resolved: 'Marked as no reply needed',
   },
