@@ -36,7 +36,7 @@ export function Banner({ tone = 'neutral', icon, title, message, action }: Banne
       <View style={styles.body}>
         <View accessible role={isAlert ? 'alert' : undefined}>
           {title ? (
-            <Text variant="labelStrong" color={foreground}>
+            <Text variant="labelStrong" color={tone === 'neutral' ? 'text' : foreground}>
               {title}
             </Text>
           ) : null}

@@ -4,6 +4,7 @@ import { createStyles } from '../shared/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface FieldProps {
   label: string;
@@ -25,13 +26,14 @@ export function Field({
   children,
 }: FieldProps & { counter?: string; children: ReactNode }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && <Text variant="labelStrong">{label}</Text>}
       {children}
       {error || hint || counter ? (
-        <View style={styles.footer}>
-          <View style={styles.message}>
+        <View style={isLargeText ? styles.stackedFooter : styles.footer}>
+          <View style={!isLargeText && styles.message}>
             <FieldError message={error} />
             {hint && !error ? (
               <Text variant="label" color="textMuted">
@@ -40,7 +42,7 @@ export function Field({
             ) : null}
           </View>
           {counter ? (
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" align="right">
               {counter}
             </Text>
           ) : null}
@@ -67,6 +69,8 @@ export function FieldError({ message }: { message: string | undefined }) {
 const useStyles = createStyles(({ spacing }) => ({
   field: { gap: spacing.sm },
   footer: { flexDirection: 'row', gap: spacing.md },
+  // Beside the counter, a hint in large text would have too few words per line.
+  stackedFooter: { flexDirection: 'column-reverse' },
   error: { flexDirection: 'row', gap: spacing.xs + spacing.xxs },
   message: { flex: 1 },
 }));

@@ -56,7 +56,7 @@ export function Overlay({ onDismiss, children }: OverlayProps) {
 
 /** The heading of a sheet or dialog, which takes the screen reader's focus when it appears. */
 export function OverlayTitle({ title }: { title: string }) {
-  const { compactFontScale } = useTheme();
+  const { pinnedFontScale } = useTheme();
   const titleRef = useRef<View>(null);
 
   useEffect(() => {
@@ -68,7 +68,7 @@ export function OverlayTitle({ title }: { title: string }) {
 
   return (
     <View ref={titleRef} accessible role="heading">
-      <Text variant="heading" maxFontSizeMultiplier={compactFontScale}>
+      <Text variant="heading" maxFontSizeMultiplier={pinnedFontScale}>
         {title}
       </Text>
     </View>

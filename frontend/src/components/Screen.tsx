@@ -113,7 +113,7 @@ function OfflineBanner({ message }: { message: string | undefined }) {
 
 const useStyles = createStyles(({ borderWidths, colors, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  banner: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  banner: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },

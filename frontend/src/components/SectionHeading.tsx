@@ -15,7 +15,7 @@ export function SectionHeading({ title, subtitle, size = 'regular', action }: Se
   const styles = useStyles();
   const isSmall = size === 'small';
   return (
-    <View style={[styles.row, !isSmall && styles.spaced]}>
+    <View style={[styles.row, styles[size]]}>
       <View style={styles.text}>
         <Text
           role="heading"
@@ -43,7 +43,8 @@ export function SectionHeading({ title, subtitle, size = 'regular', action }: Se
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  spaced: { paddingTop: spacing.sm },
+  regular: { paddingTop: spacing.sm },
+  small: { paddingTop: spacing.xs },
   text: { flex: 1 },
   action: {
     minWidth: sizes.touchTarget,

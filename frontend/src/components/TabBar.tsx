@@ -123,5 +123,13 @@ const useStyles = createStyles(({ borderWidths, colors, radii, sizes, spacing })
     borderRadius: radii.full,
   },
   activePill: { backgroundColor: colors.primarySoft },
-  badge: { position: 'absolute', top: -spacing.xs, right: 0 },
+  // A longer count grows away from the icon.
+  badge: {
+    position: 'absolute',
+    top: -spacing.xs,
+    left: sizes.control - sizes.badge,
+    width: sizes.control,
+    alignItems: 'flex-start',
+    pointerEvents: 'none',
+  },
 }));

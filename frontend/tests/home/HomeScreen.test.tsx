@@ -146,6 +146,15 @@ test('Settings stays reachable when Home cannot load', async () => {
   expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
 });
 
+test('the greeting is left out while there is no name to greet', async () => {
+  stubRoute('get', '/home', createApiError(400, 'invalid_request'));
+  await renderWithProviders(<HomeScreen />);
+
+  await screen.findByText('We couldn’t load this');
+
+  expect(screen.queryByText(/^Good (morning|afternoon|evening)$/)).toBeNull();
+});
+
 test('a cold Home needs one request', async () => {
   const sendHttpRequest = jest.fn(httpClient.defaults.adapter as AxiosAdapter);
   httpClient.defaults.adapter = sendHttpRequest;

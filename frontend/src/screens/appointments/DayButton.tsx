@@ -42,6 +42,7 @@ export function DayButton({
           date === today && styles.today,
           isHighlighted && styles.highlighted,
           isSelected && styles.selected,
+          disabled && styles.disabled,
         ]}
       >
         <Text
@@ -56,7 +57,7 @@ export function DayButton({
   );
 }
 
-const useStyles = createStyles(({ borderWidths, colors, radii, sizes, spacing }) => ({
+const useStyles = createStyles(({ borderWidths, colors, opacity, radii, sizes, spacing }) => ({
   target: {
     height: sizes.touchTarget,
     alignSelf: 'stretch',
@@ -75,4 +76,5 @@ const useStyles = createStyles(({ borderWidths, colors, radii, sizes, spacing })
   today: { borderWidth: borderWidths.thin, borderColor: colors.primary },
   highlighted: { backgroundColor: colors.primarySoft },
   selected: { backgroundColor: colors.primary },
+  disabled: { opacity: opacity.disabled },
 }));

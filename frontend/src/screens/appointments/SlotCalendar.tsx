@@ -1,19 +1,17 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import Calendar, { type CalendarProps } from 'react-native-calendars/src/calendar';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { formatDate, toZonedMoment } from '../../shared/format/dateTime';
 import { createStyles, useTheme } from '../../shared/theme';
 import { DayButton } from './DayButton';
 import { WeekdayLabels } from './WeekdayLabels';
 
 const MONDAY = 1;
-/** On a narrower screen, seven 44-point days need the page's margins too. */
-const MIN_WIDTH_FOR_MARGINS = 360;
 
 interface SlotCalendarProps {
   /** The dates that have slots, in order. */
@@ -32,7 +30,8 @@ function getMonth(date: string): string {
 export function SlotCalendar({ dates, selectedDate, onSelect, onDayPress }: SlotCalendarProps) {
   const { t } = useTranslation();
   const { colors, compactFontScale } = useTheme();
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_MARGINS;
+  // On a narrow screen, seven 44-point days need the page's margins too.
+  const isNarrow = useIsNarrowScreen();
   const styles = useStyles();
   const month = getMonth(selectedDate);
   const previousDate = dates.findLast((date) => getMonth(date) < month);

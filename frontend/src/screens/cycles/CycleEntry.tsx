@@ -5,6 +5,7 @@ import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Stack';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import type { Cycle } from '../../shared/hooks/cycles';
 import { useTimeDependentText } from '../../shared/hooks/useTimeDependentText';
 import { createStyles } from '../../shared/theme';
@@ -20,6 +21,7 @@ interface CycleEntryProps {
 export function CycleEntry({ cycle, isLast, onEdit }: CycleEntryProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const isCurrent = cycle.status === 'in_progress';
   const expansion = expandCycleType(cycle.type);
   const period = useTimeDependentText(() => formatCyclePeriod(cycle));
@@ -34,7 +36,7 @@ export function CycleEntry({ cycle, isLast, onEdit }: CycleEntryProps) {
       </View>
       <Card onPress={onEdit} style={styles.card}>
         <Row wrap justify="space-between">
-          <Text variant="heading" style={styles.title}>
+          <Text variant="heading" style={isNarrowScreen ? styles.narrowTitle : styles.title}>
             {formatCycleType(cycle.type)}
           </Text>
           <StatusBadge
@@ -87,4 +89,6 @@ const useStyles = createStyles(({ borderWidths, colors, radii, spacing }) => ({
   },
   card: { flex: 1, gap: spacing.sm },
   title: { flexGrow: 1, flexBasis: '58%' },
+  // Keeps the title's own width, so the badge wraps instead of the title.
+  narrowTitle: { flexShrink: 1 },
 }));

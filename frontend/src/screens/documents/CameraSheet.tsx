@@ -100,7 +100,7 @@ const useStyles = createStyles(({ colors, radii }) => ({
     flex: 1,
     overflow: 'hidden',
     borderRadius: radii.card,
-    backgroundColor: colors.surfaceMuted,
+    backgroundColor: colors.viewfinder,
   },
-  photo: { flex: 1, backgroundColor: colors.surfaceMuted },
+  photo: { flex: 1, backgroundColor: colors.viewfinder },
 }));

@@ -44,7 +44,7 @@ export function HomeHeader({ home }: { home: Schemas['HomeResponse'] | undefined
 
   return (
     <ScreenHeader
-      overline={greeting}
+      overline={home && greeting}
       variant={title.length > MAX_LARGE_NAME_LENGTH ? 'compact' : 'large'}
       title={title}
       titleLines={1}

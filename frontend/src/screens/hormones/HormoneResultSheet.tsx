@@ -12,6 +12,7 @@ import {
 } from '../../components/FormFields';
 import { FormSheet } from '../../components/FormSheet';
 import { showToast } from '../../components/Toast';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { formatDate, getDateKey } from '../../shared/format/dateTime';
 import { useDocumentsQuery } from '../../shared/hooks/documents';
 import {
@@ -45,6 +46,7 @@ interface HormoneResultSheetProps {
 export function HormoneResultSheet(props: HormoneResultSheetProps) {
   const { patientId, result, onSaved, onClose } = props;
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isPatient = useSession().role === 'patient';
   const [resultId] = useState(() => result?.id ?? randomUUID());
   const save = useSaveHormoneResultMutation(patientId, resultId, !result);
@@ -105,6 +107,7 @@ export function HormoneResultSheet(props: HormoneResultSheetProps) {
         />
       )}
       <FormChipGroup
+        fill={!isLargeText}
         control={control}
         name="comparator"
         label={t('hormones.form.comparator')}

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
@@ -34,17 +33,17 @@ export function ResultDetails({ result }: { result: HormoneResult }) {
         />
       )}
       <Card>
-        <Row wrap align="flex-start" justify="space-between">
-          <Stack gap="xxs" style={styles.name}>
+        <Stack gap="xxs">
+          <Row wrap justify="space-between">
             <Text role="heading" variant="heading">
               {marker}
             </Text>
-            <Text variant="label" color="textMuted">
-              {t(`hormones.markers.${marker}`)}
-            </Text>
-          </Stack>
-          <ResultBadge result={result} />
-        </Row>
+            <ResultBadge result={result} />
+          </Row>
+          <Text variant="label" color="textMuted">
+            {t(`hormones.markers.${marker}`)}
+          </Text>
+        </Stack>
         <Stack gap="xxs">
           <ResultValue result={result} />
           {marker === 'AMH' && (
@@ -84,5 +83,3 @@ export function ResultDetails({ result }: { result: HormoneResult }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ name: { flexGrow: 1, flexBasis: '50%' } });

@@ -57,13 +57,14 @@ export function InboxRow({ row }: { row: Schemas['InboxRow'] }) {
     >
       {!isLargeText && <Avatar name={fullName} tone={isDischarged ? 'neutral' : 'primary'} />}
       <Stack fill gap="xxs">
-        <Row>
+        <Row align="flex-start">
           <Text variant="bodyStrong" numberOfLines={2} style={styles.fill}>
             {fullName}
           </Text>
           <Text
             variant={isUnread ? 'captionStrong' : 'caption'}
             color={isUnread ? 'primary' : 'textMuted'}
+            style={styles.time}
           >
             {time}
           </Text>
@@ -90,7 +91,9 @@ export function InboxRow({ row }: { row: Schemas['InboxRow'] }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ spacing, typography }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   fill: { flex: 1, minWidth: 0 },
+  // Centres the time on the first line of the name.
+  time: { lineHeight: typography.bodyStrong.lineHeight },
 }));

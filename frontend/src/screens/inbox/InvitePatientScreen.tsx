@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ErrorBanner } from '../../components/ErrorBanner';
@@ -11,7 +12,6 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useInvitePatientMutation } from '../../shared/hooks/inbox';
@@ -62,7 +62,7 @@ export function InvitePatientScreen() {
       <QueryBoundary query={staffQuery}>
         {(staff) => (
           <Stack>
-            <Text color="textMuted">{t('inbox.invite.introduction')}</Text>
+            <Banner icon="email-outline" message={t('inbox.invite.introduction')} />
             <Card>
               <Stack gap="lg">
                 <FormTextField

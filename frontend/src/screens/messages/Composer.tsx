@@ -2,6 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
+import { useMaxFontScale } from '../../components/FontScaleLimit';
 import { IconButton } from '../../components/IconButton';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -22,7 +23,8 @@ const MAX_VISIBLE_LINES = 5;
 /** Owns the draft, so that a keystroke renders nothing but this component. */
 export function Composer({ patientId }: { patientId: string }) {
   const { t } = useTranslation();
-  const { colors, maxFontScale } = useTheme();
+  const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale();
   const styles = useStyles();
   const [draft, setDraft] = useMessageDraft(patientId);
   const { files } = useAdapters();

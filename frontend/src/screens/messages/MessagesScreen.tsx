@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useIsLargeText } from '../../components/useIsLargeText';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import type { Schemas } from '../../shared/api/types';
 import { getFirstName } from '../../shared/format/names';
 import { useClinicQuery } from '../../shared/hooks/clinic';
@@ -11,9 +13,6 @@ import { i18n } from '../../shared/i18n';
 import { useSession } from '../../shared/stores/session';
 import { createStyles } from '../../shared/theme';
 import { Conversation } from './Conversation';
-
-/** On a narrower screen the avatars would make the title wrap. */
-const MIN_WIDTH_FOR_AVATARS = 360;
 
 type CareTeam = Pick<Schemas['PatientResponse'], 'doctor' | 'coordinator'>;
 
@@ -49,10 +48,12 @@ export function MessagesScreen() {
   );
 }
 
+/** Left out where they would make the title wrap. */
 function CareTeamAvatars({ doctor, coordinator }: CareTeam) {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
-  if (width < MIN_WIDTH_FOR_AVATARS || (!doctor && !coordinator)) return null;
+  const isNarrowScreen = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
+  if (isNarrowScreen || isLargeText || (!doctor && !coordinator)) return null;
   return (
     <View style={styles.avatars}>
       {doctor && <Avatar name={doctor.fullName} />}

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
+import { FontScaleLimit } from '../../components/FontScaleLimit';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useIsLargeText } from '../../components/useIsLargeText';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { formatDate } from '../../shared/format/dateTime';
 import { usePatientQuery } from '../../shared/hooks/patient';
 import { createStyles } from '../../shared/theme';
@@ -12,17 +14,21 @@ export function PatientIdentity({ patientId }: { patientId: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
   const { data: patient, isFetching } = usePatientQuery(patientId);
 
   return (
     <Row accessible gap="md" style={styles.container}>
-      {!isLargeText && <Avatar name={patient?.fullName ?? ''} />}
+      {!isLargeText && !isNarrowScreen && <Avatar name={patient?.fullName ?? ''} />}
       {patient ? (
         <Stack gap="xxs" fill>
-          <Text variant="bodyStrong">{patient.fullName}</Text>
-          <Text variant="label" color="textMuted">
-            {t('patients.identity.born', { date: formatDate(patient.dateOfBirth, 'long') })}
-          </Text>
+          {/* At 200%, a long surname is wider than a dialog. */}
+          <FontScaleLimit>
+            <Text variant="bodyStrong">{patient.fullName}</Text>
+            <Text variant="label" color="textMuted">
+              {t('patients.identity.born', { date: formatDate(patient.dateOfBirth, 'long') })}
+            </Text>
+          </FontScaleLimit>
         </Stack>
       ) : (
         <Stack fill>
@@ -37,8 +43,9 @@ export function PatientIdentity({ patientId }: { patientId: string }) {
 
 const useStyles = createStyles(({ borderWidths, colors, radii, spacing }) => ({
   container: {
-    padding: spacing.md,
-    borderRadius: radii.input,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
     borderWidth: borderWidths.thin,
     borderColor: colors.border,
     backgroundColor: colors.surface,

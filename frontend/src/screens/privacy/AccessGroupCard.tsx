@@ -104,10 +104,14 @@ function ActivityRow({ activity }: { activity: Activity }) {
       />
       <Stack fill gap="xxs">
         <Text variant="label">{describeActivity(activity)}</Text>
-        <Text variant="caption" color="textMuted">
-          {formatActivityTime(activity)}
-        </Text>
-        {activity.isRefused && <StatusBadge tone="warning" label={t('privacy.history.refused')} />}
+        <Row wrap>
+          <Text variant="caption" color="textMuted">
+            {formatActivityTime(activity)}
+          </Text>
+          {activity.isRefused && (
+            <StatusBadge tone="warning" label={t('privacy.history.refused')} />
+          )}
+        </Row>
       </Stack>
     </Row>
   );

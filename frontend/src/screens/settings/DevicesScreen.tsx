@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { Banner } from '../../components/Banner';
 import { CardList } from '../../components/CardList';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Row } from '../../components/Stack';
 import { StatusBadge } from '../../components/StatusBadge';
-import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import type { Schemas } from '../../shared/api/types';
 import { formatDateTime } from '../../shared/format/dateTime';
@@ -42,7 +42,7 @@ export function DevicesScreen() {
               <DeviceRow device={device} onSignOut={() => setSelectedDevice(device)} />
             )}
             onRefresh={query.refetch}
-            header={<Text color="textMuted">{t('settings.devices.intro')}</Text>}
+            header={<Banner icon="shield-check-outline" message={t('settings.devices.intro')} />}
           />
         )}
       </QueryBoundary>
@@ -60,20 +60,26 @@ function DeviceRow({ device, onSignOut }: { device: Device; onSignOut: () => voi
   const name = getDeviceName(device);
   const time = formatDateTime(device.signedInAt);
   return (
-    <ListRow icon="cellphone" title={name} subtitle={t('settings.devices.signedIn', { time })}>
-      <Row style={styles.status}>
-        {device.isCurrent ? (
-          <StatusBadge tone="success" label={t('settings.devices.current')} />
-        ) : (
-          <Button
+    <ListRow
+      icon="cellphone"
+      title={name}
+      subtitle={t('settings.devices.signedIn', { time })}
+      accessory={
+        !device.isCurrent && (
+          <IconButton
+            icon="logout"
             variant="secondary"
-            size="small"
-            label={t('settings.signOut.action')}
-            aria-label={t('settings.devices.signOutLabel', { name, time })}
+            label={t('settings.devices.signOutLabel', { name, time })}
             onPress={onSignOut}
           />
-        )}
-      </Row>
+        )
+      }
+    >
+      {device.isCurrent && (
+        <Row style={styles.status}>
+          <StatusBadge tone="success" label={t('settings.devices.current')} />
+        </Row>
+      )}
     </ListRow>
   );
 }

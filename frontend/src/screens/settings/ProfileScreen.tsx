@@ -11,6 +11,7 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
@@ -57,37 +58,41 @@ function ProfileForm({ email, patient }: { email: string; patient: Schemas['Pati
   return (
     <>
       <Card>
-        <FormTextField
-          control={control}
-          name="fullName"
-          label={t('settings.profile.fullName')}
-          maxLength={MAX_NAME_LENGTH}
-          autoComplete="name"
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-        <FormSelectField
-          control={control}
-          name="country"
-          label={t('settings.profile.country')}
-          options={COUNTRY_OPTIONS}
-        />
-        <ErrorBanner error={updateProfile.error} />
-        <Button
-          label={t('settings.profile.save')}
-          busy={updateProfile.isPending}
-          disabled={!formState.isDirty}
-          requiresConnection
-          onPress={saveProfile}
-        />
+        <Stack gap="lg">
+          <FormTextField
+            control={control}
+            name="fullName"
+            label={t('settings.profile.fullName')}
+            maxLength={MAX_NAME_LENGTH}
+            autoComplete="name"
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+          <FormSelectField
+            control={control}
+            name="country"
+            label={t('settings.profile.country')}
+            options={COUNTRY_OPTIONS}
+          />
+          <ErrorBanner error={updateProfile.error} />
+          <Button
+            label={t('settings.profile.save')}
+            busy={updateProfile.isPending}
+            disabled={!formState.isDirty}
+            requiresConnection
+            onPress={saveProfile}
+          />
+        </Stack>
       </Card>
       <RowGroup>
-        <DetailRow label={t('settings.profile.email')} value={email} />
+        <DetailRow isStacked label={t('settings.profile.email')} value={email} />
         <DetailRow
+          isStacked
           label={t('settings.profile.dateOfBirth')}
           value={formatDate(patient.dateOfBirth, 'long')}
         />
         <DetailRow
+          isStacked
           label={t('settings.profile.timeZone')}
           value={formatTimeZonePlace(patient.timeZone)}
         />

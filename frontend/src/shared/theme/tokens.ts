@@ -8,6 +8,7 @@ const lightColors = {
   textMuted: '#775259',
   border: '#F0DDDA',
   inputBorder: '#A8868B',
+  chipBorder: '#E8CFCC',
   hero: '#5E1A2C',
   heroAccent: '#732338',
   onHero: '#FFF6F4',
@@ -25,6 +26,8 @@ const lightColors = {
   accentSoft: '#FBE3D6',
   /** A panel inside a `primary` fill, such as an attachment in a message bubble. */
   primaryInset: '#FFFFFF24',
+  /** Around a photo from the camera. */
+  viewfinder: '#1B1013',
   scrim: '#1B101380',
   transparent: 'transparent',
 };
@@ -39,6 +42,7 @@ const darkColors: Record<ColorName, string> = {
   textMuted: '#CDAEB2',
   border: '#3F292E',
   inputBorder: '#8F6D73',
+  chipBorder: '#5C4046',
   hero: '#5E1A2C',
   heroAccent: '#732338',
   onHero: '#FFF6F4',
@@ -54,6 +58,7 @@ const darkColors: Record<ColorName, string> = {
   dangerSoft: '#4A1F1A',
   accentSoft: '#3D2620',
   primaryInset: '#FFFFFF2E',
+  viewfinder: '#1B1013',
   scrim: '#000000A6',
   transparent: 'transparent',
 };
