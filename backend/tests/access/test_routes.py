@@ -31,6 +31,15 @@ async def test_route_hides_patient_from_outsiders(
         assert "Priya" not in response.text
 
 
+async def test_route_audits_no_access_by_an_outsider_as_granted(
+    send_request, context, patient, other_doctor
+):
+    await send_request(other_doctor.client)
+
+    entries = await list_audit_entries(context, patient.id, actor_id=other_doctor.id)
+    assert [entry for entry in entries if not entry.is_refused] == []
+
+
 async def test_route_audits_patient_data(case, send_request, context, patient):
     entries_before = await list_audit_entries(context, patient.id, actor_id=case.actor.id)
 
