@@ -93,6 +93,7 @@ export const common = {
     no_access: 'You don’t have access to this.',
     not_found: 'This is no longer available. It may have been removed.',
     rate_limited: 'That’s a lot of requests in a short time. Wait a few minutes and try again.',
+    record_deleted: 'This has been deleted, so it can’t be saved. Add it again if you need it.',
     request_too_large: 'That is too large to send. Try something smaller.',
     service_unavailable: 'Anara is unavailable just now. Please try again in a few minutes.',
     unauthenticated: 'You’ve been signed out. Sign in again to carry on.',

@@ -102,7 +102,6 @@ export const documents = {
     file_too_large: 'This file is larger than 25 MB. Try a smaller one.',
     not_uploader: 'Only the person who added this document can change it.',
     password_required: 'This PDF needs its password.',
-    record_deleted: 'This has been deleted, so it can’t be saved. Add it again if you need it.',
     render_limit_exceeded:
       'The file is too large or complex to show here. Share it to open it in another app.',
     unsupported_file_type: 'This file isn’t a PDF, JPEG, PNG or HEIC.',
