@@ -25,15 +25,19 @@ class RequestModel(BaseModel):
     )
 
 
+# The items of the longest lists are TypedDicts with this config, which cost less than models.
+RESPONSE_CONFIG = ConfigDict(
+    alias_generator=to_camel,
+    validate_by_name=True,
+    validate_by_alias=False,
+    from_attributes=True,
+    json_schema_serialization_defaults_required=True,
+    use_attribute_docstrings=True,
+)
+
+
 class ResponseModel(BaseModel):
-    model_config = ConfigDict(
-        alias_generator=to_camel,
-        validate_by_name=True,
-        validate_by_alias=False,
-        from_attributes=True,
-        json_schema_serialization_defaults_required=True,
-        use_attribute_docstrings=True,
-    )
+    model_config = RESPONSE_CONFIG
 
 
 class Page(ResponseModel, Generic[Item]):

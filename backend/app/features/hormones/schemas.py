@@ -3,9 +3,16 @@ from decimal import Decimal
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import BeforeValidator, Field, model_validator
+from pydantic import BeforeValidator, Field, model_validator, with_config
+from typing_extensions import TypedDict
 
-from app.core.schemas import CalendarDate, RequestModel, RequiredText, ResponseModel
+from app.core.schemas import (
+    RESPONSE_CONFIG,
+    CalendarDate,
+    RequestModel,
+    RequiredText,
+    ResponseModel,
+)
 from app.features.hormones.models import Comparator, Marker, Measurement, ResultSource, Unit
 from app.features.hormones.units import UNIT_FACTORS
 
@@ -58,7 +65,8 @@ class HormoneRemoval(RequestModel):
     reason: Annotated[RequiredText, Field(max_length=300)]
 
 
-class DisplayValue(ResponseModel):
+@with_config(RESPONSE_CONFIG)
+class DisplayValue(TypedDict):
     unit: Unit
     value: float
     text: str

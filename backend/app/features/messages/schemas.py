@@ -2,10 +2,19 @@ from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import Field, model_validator, with_config
+from typing_extensions import TypedDict
 
 from app.core.actor import Role
-from app.core.schemas import ClientId, Instant, Page, RequestModel, ResponseModel, Text
+from app.core.schemas import (
+    RESPONSE_CONFIG,
+    ClientId,
+    Instant,
+    Page,
+    RequestModel,
+    ResponseModel,
+    Text,
+)
 from app.features.accounts.models import PatientStatus
 
 
@@ -32,7 +41,8 @@ class AttachmentResponse(ResponseModel):
     size_bytes: int
 
 
-class MessageResponse(ResponseModel):
+@with_config(RESPONSE_CONFIG)
+class MessageResponse(TypedDict):
     id: UUID
     thread_id: UUID
     sender_id: UUID

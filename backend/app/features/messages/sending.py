@@ -139,7 +139,9 @@ async def append_message(
 
     response = create_message_response(message)
     if request.attachment_id:
-        response.attachment = await load_attachment(transaction, patient_id, request.attachment_id)
+        response["attachment"] = await load_attachment(
+            transaction, patient_id, request.attachment_id
+        )
     await announce_message(transaction, message)
     return response
 

@@ -17,7 +17,12 @@ from app.features.documents.models import Document
 from app.features.messages.events import publish_thread_events
 from app.features.messages.models import Message, Thread
 from app.features.messages.queries import UNREAD_COUNT
-from app.features.messages.schemas import MessagePage, MessageResponse, ThreadResponse
+from app.features.messages.schemas import (
+    AttachmentResponse,
+    MessagePage,
+    MessageResponse,
+    ThreadResponse,
+)
 
 END_OF_TIME = datetime(9999, 1, 1, tzinfo=UTC)
 
@@ -48,8 +53,19 @@ LOCK_THREAD = select(Thread).where(Thread.patient_id == bindparam("patient_id"))
 
 def create_message_response(row: Fields) -> MessageResponse:
     """`row` has a message's columns and, if its attachment exists, those of the document."""
-    attachment = row if row.get("mime_type") else None
-    return MessageResponse.model_validate(row | vars(row["content"]) | {"attachment": attachment})
+    return {
+        "id": row["id"],
+        "thread_id": row["thread_id"],
+        "sender_id": row["sender_id"],
+        "sender_role": row["sender_role"],
+        "sender_name": row["content"].sender_name,
+        "body": row["content"].body,
+        "attachment_id": row["attachment_id"],
+        "attachment": AttachmentResponse.model_validate(row) if row.get("mime_type") else None,
+        "client_id": row["client_id"],
+        "sent_at": row["sent_at"],
+        "read_by": row["read_by"],
+    }
 
 
 def get_staff_ids(row: Fields) -> list[UUID]:
@@ -84,9 +100,10 @@ async def list_messages(
                 "limit": limit + 1,
             },
         )
-        items = [create_message_response(row) for row in rows[:limit]]
-        next_cursor = encode_cursor(items[-1].sent_at, items[-1].id) if len(rows) > limit else None
-        return MessagePage(items=items, next_cursor=next_cursor)
+    page = MessagePage(items=list(map(create_message_response, rows[:limit])), next_cursor=None)
+    if len(rows) > limit:
+        page.next_cursor = encode_cursor(page.items[-1]["sent_at"], page.items[-1]["id"])
+    return page
 
 
 async def mark_messages_read(
