@@ -207,3 +207,18 @@ test('the patient sees a cycle that the doctor adds', async ({ careTeam, openApp
 
   await expect(patientPage.getByText('Planned for 4 Mar 2030')).toBeVisible();
 });
+
+test('a double tap widens a very tall page to the screen', async ({
+  careTeam,
+  openApp,
+  patientApi,
+}) => {
+  await postDocument(patientApi, 'Lab portal', createPdf(1, { width: 1080, height: 12_000 }));
+  const page = await openApp(careTeam.patient.email);
+  await openRecords(page);
+  await getButton(page, /^Lab portal/).click();
+
+  await page.getByTestId('document-page').dblclick({ force: true });
+
+  await expect.poll(() => getPageWidth(page)).toBe(page.viewportSize()?.width);
+});

@@ -5,7 +5,7 @@ import { pickFile } from './device';
 import { openPatientView } from './intakeSteps';
 
 /** A PDF of one line a page. PDF readers rebuild the cross-reference table that it omits. */
-export function createPdf(pageCount = 1): Buffer {
+export function createPdf(pageCount = 1, { width, height } = { width: 595, height: 842 }): Buffer {
   const pageNumbers = Array.from({ length: pageCount }, (_, index) => index + 1);
   const font = '<</Font<</F<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>>>>>';
   const objects = [
@@ -14,7 +14,7 @@ export function createPdf(pageCount = 1): Buffer {
     ...pageNumbers.flatMap((n) => {
       const content = `BT /F 32 Tf 60 740 Td (Blood test, page ${n}) Tj ET`;
       return [
-        `<</Type/Page/Parent 2 0 R/MediaBox[0 0 595 842]/Resources${font}/Contents ${n * 2 + 2} 0 R>>`,
+        `<</Type/Page/Parent 2 0 R/MediaBox[0 0 ${width} ${height}]/Resources${font}/Contents ${n * 2 + 2} 0 R>>`,
         `<</Length ${content.length}>>stream\n${content}\nendstream`,
       ];
     }),

@@ -3,7 +3,7 @@ import random
 import pytest
 from PIL import Image
 
-from app.features.documents import previews
+from app.features.documents import previews, rendering
 from tests.documents import sample_files as samples
 from tests.documents.factories import encode_image, list_stored_files, upload_document
 from tests.support.responses import get_error, get_json
@@ -68,10 +68,38 @@ async def test_render_refuses_image_over_pixel_limit(patient, edge_pixels):
     assert get_error(await render_upload(patient, content)) == (422, "render_limit_exceeded")
 
 
-async def test_render_scales_large_page_to_edge_limit(patient):
-    page = get_json(await render_upload(patient, samples.create_vector_pdf(size=(14_000, 7_000))))
+@pytest.mark.parametrize("image_format", ["PDF", "JPEG", "PNG"])
+async def test_render_keeps_scrolling_screenshot_legible(patient, image_format):
+    content = encode_image(Image.new("RGB", (1080, 12_000), "white"), image_format)
 
-    assert page["width"] == pytest.approx(previews.PAGE_EDGE_PIXELS, abs=1)
+    page = get_json(await render_upload(patient, content))
+
+    assert page["width"] >= 640
+
+
+@pytest.mark.parametrize("image_format", ["PDF", "JPEG", "PNG"])
+async def test_render_scales_large_page_to_pixel_budget(patient, image_format):
+    content = encode_image(Image.new("L", (6000, 3000)), image_format)
+
+    page = get_json(await render_upload(patient, content))
+
+    assert page["width"] * page["height"] == pytest.approx(rendering.MAX_PAGE_PIXELS, rel=0.01)
+
+
+@pytest.mark.parametrize("image_format", ["PDF", "JPEG", "PNG"])
+@pytest.mark.parametrize("size", [(1, 14_000), (13_999, 300)])
+async def test_render_scales_narrow_page_to_edge_limit(patient, image_format, size):
+    content = encode_image(Image.new("L", size), image_format)
+
+    page = get_json(await render_upload(patient, content))
+
+    assert max(page["width"], page["height"]) == pytest.approx(previews.PAGE_EDGE_PIXELS, abs=1)
+
+
+async def test_render_does_not_enlarge_small_image(patient):
+    page = get_json(await render_upload(patient, encode_image(NOISE, "PNG")))
+
+    assert (page["width"], page["height"]) == NOISE.size
 
 
 async def test_render_reports_timeout_and_then_recovers(patient, monkeypatch):

@@ -2,7 +2,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { DocumentScreen } from '../../src/screens/documents/DocumentScreen';
-import { clampOffset, IDENTITY, zoomAround } from '../../src/screens/documents/zoom';
+import {
+  clampOffset,
+  fitSize,
+  getReadingScale,
+  IDENTITY,
+  zoomAround,
+} from '../../src/screens/documents/zoom';
 import { queryClient } from '../../src/shared/api/queryClient';
 import { adapters } from '../support/adapters';
 import { createApiError, stubRoute } from '../support/api';
@@ -116,8 +122,18 @@ test('a pinch scales the page', async () => {
   await waitFor(() => expect(page).toHaveAnimatedStyle({ transform }));
 });
 
+test.each([
+  ['an A4 page', 595 / 842, 2.5],
+  ['a scrolling screenshot', 1 / 10, 8],
+  ['a panorama', 10, 12.5],
+])('the reading scale of %s with aspect ratio %d is %d', (_name, aspectRatio, expectedScale) => {
+  const viewport = { width: 400, height: 500 };
+
+  expect(getReadingScale(fitSize(aspectRatio, viewport, 0), viewport)).toBe(expectedScale);
+});
+
 test('zooming keeps the focused point in place', () => {
-  expect(zoomAround(IDENTITY, 3, { x: 50, y: -20 })).toEqual({ scale: 3, x: -100, y: 40 });
+  expect(zoomAround(IDENTITY, 3, { x: 50, y: -20 }, 6)).toEqual({ scale: 3, x: -100, y: 40 });
 });
 
 test('panning stops at the edge of the page', () => {

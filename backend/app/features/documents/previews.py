@@ -21,7 +21,9 @@ from app.features.documents.rendering import RenderedPage, RenderError, RenderOp
 from app.features.documents.schemas import RenderRequest, RenderResponse, ThumbnailResponse
 from app.features.documents.service import authorize_stored_document
 
-PAGE_EDGE_PIXELS = 2600
+# The viewer turns off expo-image's downscaling, so a page must fit in one GPU texture. The margin
+# below 8,192 allows for PDFium, which rounds dimensions up.
+PAGE_EDGE_PIXELS = 8000
 THUMBNAIL_EDGE_PIXELS = 240
 RENDER_TIMEOUT_SECONDS = 30
 WORKER_COMMAND = [sys.executable, "-m", render_worker.__name__]

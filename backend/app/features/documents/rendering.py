@@ -1,5 +1,6 @@
 """Decodes one page to a JPEG. Only `render_worker` calls it, because the input is untrusted."""
 
+import math
 from contextlib import closing
 from dataclasses import dataclass
 from io import BytesIO
@@ -13,6 +14,8 @@ from app.features.documents.file_types import PDF
 
 MAX_PAGE_COUNT = 1000
 MAX_DECODED_PIXELS = 64_000_000
+# An A4 page at 227 dpi. The phone decodes it to a 20 MB bitmap; Android draws at most 100 MB.
+MAX_PAGE_PIXELS = 5_000_000
 JPEG_QUALITY = 85
 PDFIUM_PASSWORD_ERROR = 4
 
@@ -54,6 +57,11 @@ def validate_page_number(page_number: int, page_count: int) -> None:
         )
 
 
+def compute_max_scale(size: tuple[float, float], max_edge_pixels: int) -> float:
+    """Return the largest factor that keeps `size` within `max_edge_pixels` and MAX_PAGE_PIXELS."""
+    return min(max_edge_pixels / max(size), math.sqrt(MAX_PAGE_PIXELS / math.prod(size)))
+
+
 def decode_pdf_page(content: bytes, options: RenderOptions) -> tuple[Image.Image, int]:
     pdf = pypdfium2.PdfDocument(content, options.password or None)  # type: ignore[no-untyped-call]
     with closing(pdf):
@@ -61,16 +69,17 @@ def decode_pdf_page(content: bytes, options: RenderOptions) -> tuple[Image.Image
         # Without this, filled form fields render blank.
         pdf.init_forms()  # type: ignore[no-untyped-call]
         page = pdf[options.page_number - 1]
-        bitmap = page.render(scale=options.max_edge_pixels / max(page.get_size()))
+        bitmap = page.render(scale=compute_max_scale(page.get_size(), options.max_edge_pixels))
         return bitmap.to_pil().convert("RGB"), len(pdf)
 
 
 def decode_image(content: bytes, options: RenderOptions) -> tuple[Image.Image, int]:
     validate_page_number(options.page_number, page_count=1)
     image: Image.Image = Image.open(BytesIO(content), formats=["JPEG", "PNG", "HEIF"])
+    scale = min(compute_max_scale(image.size, options.max_edge_pixels), 1)
+    output_size = (max(round(image.width * scale), 1), max(round(image.height * scale), 1))
     # A JPEG decodes directly at a fraction of its size. Other formats ignore this.
-    scale = min(options.max_edge_pixels / max(image.size), 1)
-    image.draft(None, (max(round(image.width * scale), 1), max(round(image.height * scale), 1)))
+    image.draft(None, output_size)
     if image.width * image.height > MAX_DECODED_PIXELS:
         raise RenderError(
             ErrorCode.RENDER_LIMIT_EXCEEDED,
@@ -83,7 +92,7 @@ def decode_image(content: bytes, options: RenderOptions) -> tuple[Image.Image, i
     mode = "RGBA" if image.has_transparency_data else "RGB"
     if image.mode != mode:
         image = image.convert(mode)
-    image.thumbnail((options.max_edge_pixels, options.max_edge_pixels))
+    image = image.resize(output_size, reducing_gap=2)
     ImageOps.exif_transpose(image, in_place=True)
 
     # Compositing on white keeps dark text on a transparent background legible.

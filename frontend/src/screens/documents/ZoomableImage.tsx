@@ -5,9 +5,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createStyles, useTheme } from '../../shared/theme';
-import { clampOffset, fitSize, IDENTITY, zoomAround, type Size } from './zoom';
+import { clampOffset, fitSize, getReadingScale, IDENTITY, zoomAround, type Size } from './zoom';
 
-const DOUBLE_TAP_SCALE = 2.5;
+/** The limit of a pinch, as a multiple of the reading scale. */
+const MAX_PINCH_FACTOR = 2.4;
 const SWIPE_DISTANCE = 60;
 
 interface ZoomableImageProps {
@@ -23,13 +24,15 @@ export function ZoomableImage({ uri, aspectRatio, label, onSwipe }: ZoomableImag
   const styles = useStyles();
   const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
   const imageSize = fitSize(aspectRatio, viewport, spacing.lg);
+  const readingScale = getReadingScale(imageSize, viewport);
   const transform = useSharedValue({ ...IDENTITY });
   const isSwipe = useSharedValue(false);
 
   function getZoomedTransform(factor: number, x: number, y: number) {
     'worklet';
     const focus = { x: x - viewport.width / 2, y: y - viewport.height / 2 };
-    return clampOffset(zoomAround(transform.get(), factor, focus), imageSize, viewport);
+    const zoomed = zoomAround(transform.get(), factor, focus, readingScale * MAX_PINCH_FACTOR);
+    return clampOffset(zoomed, imageSize, viewport);
   }
 
   const pinch = Gesture.Pinch()
@@ -55,7 +58,7 @@ export function ZoomableImage({ uri, aspectRatio, label, onSwipe }: ZoomableImag
     .numberOfTaps(2)
     .onEnd(({ x, y }) => {
       const isZoomed = transform.get().scale > 1;
-      const target = isZoomed ? IDENTITY : getZoomedTransform(DOUBLE_TAP_SCALE, x, y);
+      const target = isZoomed ? IDENTITY : getZoomedTransform(readingScale, x, y);
       transform.set(withTiming({ ...target }, { duration: durations.medium }));
     });
 

@@ -12,7 +12,7 @@ export interface Transform {
 }
 
 export const IDENTITY: Transform = { scale: 1, x: 0, y: 0 };
-const MAX_SCALE = 6;
+const DOUBLE_TAP_SCALE = 2.5;
 
 /** The largest size with `aspectRatio` that fits in `viewport` inside `margin`. */
 export function fitSize(aspectRatio: number, viewport: Size, margin: number): Size {
@@ -24,14 +24,21 @@ export function fitSize(aspectRatio: number, viewport: Size, margin: number): Si
   return { width, height: width / aspectRatio };
 }
 
-/** Multiplies the scale by `factor`, within its limits, and keeps the point under `focus` still. */
+/** The scale of a double tap. It is larger for a narrow `image`, which then covers `viewport`. */
+export function getReadingScale(image: Size, viewport: Size): number {
+  if (image.width === 0) return DOUBLE_TAP_SCALE;
+  return Math.max(DOUBLE_TAP_SCALE, viewport.width / image.width, viewport.height / image.height);
+}
+
+/** Multiplies the scale by `factor`, from 1 to `maxScale`, and keeps the point at `focus` still. */
 export function zoomAround(
   current: Transform,
   factor: number,
   focus: { x: number; y: number },
+  maxScale: number,
 ): Transform {
   'worklet';
-  const scale = Math.min(Math.max(current.scale * factor, 1), MAX_SCALE);
+  const scale = Math.min(Math.max(current.scale * factor, 1), maxScale);
   const ratio = scale / current.scale;
   return {
     scale,
