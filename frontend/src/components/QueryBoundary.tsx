@@ -9,6 +9,7 @@ import {
   isOfflineError,
   isTransientError,
 } from '../shared/api/errors';
+import { useIsOnline } from '../shared/hooks/useIsOnline';
 import { EmptyState } from './EmptyState';
 import { Spinner } from './Spinner';
 import { showToast } from './Toast';
@@ -36,6 +37,7 @@ function useStaleDataToast(refetchError: unknown): void {
 /** Renders cached data when there is any, and otherwise the loading, offline or error state. */
 export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data>) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const { data, error, fetchStatus, refetch } = query;
   const retryAction = { label: t('common.actions.tryAgain'), onPress: refetch };
   useStaleDataToast(data === undefined ? null : error);
@@ -43,7 +45,8 @@ export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data
   // A refusal takes precedence over the cache, because access may have been withdrawn.
   if (isForbiddenError(error)) return <NoAccessState />;
   if (data !== undefined) return children(data);
-  if (fetchStatus === 'fetching') return <Spinner />;
+  // Queries are also paused while a resuming app checks for handovers.
+  if (fetchStatus === 'fetching' || (fetchStatus === 'paused' && isOnline)) return <Spinner />;
   if (fetchStatus === 'paused' || isOfflineError(error)) {
     return (
       <ScrollableState

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import { QueryBoundary } from '../../src/components/QueryBoundary';
 import { Text } from '../../src/components/Text';
+import { device } from '../support/adapters';
 import { createApiError, createNetworkError } from '../support/api';
 import { renderWithProviders } from '../support/render';
 
@@ -43,7 +44,15 @@ test('replaces cached data with "No access" after a refusal', async () => {
   expect(screen.queryByText('Cached result')).toBeNull();
 });
 
-test('explains a paused query that has no cached data', async () => {
+test('shows a spinner for a query that is paused while online', async () => {
+  await renderBoundary({ fetchStatus: 'paused' });
+
+  expect(screen.getByLabelText('Loading')).toBeVisible();
+});
+
+test('explains a query that is paused offline and has no cached data', async () => {
+  device.setConnected(false);
+
   await renderBoundary({ fetchStatus: 'paused' });
 
   expect(screen.getByText('Not saved on this phone yet')).toBeVisible();

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ThreadScreen } from '../../src/screens/messages/ThreadScreen';
 import { useLiveUpdates } from '../../src/shared/hooks/useLiveUpdates';
+import { setLocked } from '../../src/shared/stores/activity';
 import { device } from '../support/adapters';
 import { createApiError, stubRoute } from '../support/api';
 import { renderWithProviders } from '../support/render';
@@ -91,3 +92,37 @@ test.each(['patient:update', 'connect'] as const)(
     expect(listMessages).not.toHaveBeenCalled();
   },
 );
+
+describe.each<[string, (isActive: boolean) => void]>([
+  ['the background', (isActive) => device.setAppState(isActive ? 'active' : 'background')],
+  ['the lock', (isActive) => setLocked(!isActive)],
+  ['airplane mode', (isActive) => device.setConnected(isActive)],
+])('resuming from %s', (_name, setActive) => {
+  const HOUR_MS = 60 * 60 * 1_000;
+
+  /** Returns the routes' stubs. The thread has a message that is not marked read yet. */
+  async function resumeThread(assignedPatientIds: string[]) {
+    await renderThread();
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
+    act(() => setActive(false));
+    jest.setSystemTime(Date.now() + HOUR_MS);
+    const routes = stubThread(createMessages(2));
+    stubRoute('post', '/me/patient-access', { patientIds: assignedPatientIds });
+    await act(async () => setActive(true));
+    return routes;
+  }
+
+  test('sends no request about a patient who was handed over', async () => {
+    const { list, markRead } = await resumeThread([]);
+
+    expect(await screen.findByText('No access')).toBeOnTheScreen();
+    expect(list).not.toHaveBeenCalled();
+    expect(markRead).not.toHaveBeenCalled();
+  });
+
+  test('refetches a patient who is still assigned', async () => {
+    await resumeThread(['patient-1']);
+
+    expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+  });
+});

@@ -1,8 +1,8 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { onlineManager, useMutation, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { sendRequest } from '../api/client';
-import { invalidateListQueries } from '../api/queryClient';
+import { invalidateListQueries, queryClient } from '../api/queryClient';
 import { useSocketStore } from '../api/socket';
 import { messageOutbox, type UnsentMessage } from '../offline/messageOutbox';
 import type { OutboxItem } from '../offline/outbox';
@@ -15,10 +15,8 @@ import {
   type Thread,
 } from '../offline/threadCache';
 import { uploadOutbox, type DocumentDraft } from '../offline/uploadOutbox';
-import { useIsAppActive } from '../stores/activity';
 import { useSession } from '../stores/session';
 import { enqueueUpload } from './documents';
-import { useIsOnline } from './useIsOnline';
 
 /** The patient's messages, kept current through the thread's socket room. */
 export function useThreadQuery(patientId: string) {
@@ -110,16 +108,17 @@ function useThreadPositionMutation(patientId: string, action: 'read' | 'resolve'
 /** Marks the thread read while its end is on screen and the app is unlocked and in front. */
 export function useMarkThreadRead(patientId: string, thread: Thread, isEndVisible: boolean): void {
   const { userId } = useSession();
-  const isAppActive = useIsAppActive();
-  const isOnline = useIsOnline();
+  const canFetch = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
   const { mutate: markRead } = useThreadPositionMutation(patientId, 'read');
 
   const lastReceived = thread.messages.findLast((message) => message.senderId !== userId);
   const unreadSentAt = lastReceived && !lastReceived.readBy[userId] ? lastReceived.sentAt : null;
 
   useEffect(() => {
-    if (unreadSentAt && isEndVisible && isAppActive && isOnline) markRead(unreadSentAt);
-  }, [unreadSentAt, isEndVisible, isAppActive, isOnline, markRead]);
+    // A handover drops the thread from the cache one render before the list unmounts.
+    const hasAccess = queryClient.getQueryData(getThreadKey(patientId)) !== undefined;
+    if (unreadSentAt && isEndVisible && canFetch && hasAccess) markRead(unreadSentAt);
+  }, [patientId, unreadSentAt, isEndVisible, canFetch, markRead]);
 }
 
 /** "No reply needed", for the patient's messages up to the given `sentAt`. */

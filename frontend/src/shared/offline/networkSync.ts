@@ -1,16 +1,27 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { getAdapters } from '../adapterRegistry';
 import { sendRequest } from '../api/client';
+import { denyUnassignedPatients, getCachedPatientIds } from '../api/patientAccess';
 import { selectIsAppActive, useActivityStore } from '../stores/activity';
 import { selectIsOnline, setConnected, useConnectivityStore } from '../stores/connectivity';
 
 const HEALTH_CHECK_INTERVAL_MS = 4_000;
 
-function updateQueryManagers(): void {
-  const isAppActive = selectIsAppActive(useActivityStore.getState());
-  focusManager.setFocused(isAppActive);
-  // Reporting an inactive app as offline pauses every fetch, including those of mounting screens.
-  onlineManager.setOnline(isAppActive && selectIsOnline(useConnectivityStore.getState()));
+function isAppActive(): boolean {
+  return selectIsAppActive(useActivityStore.getState());
+}
+
+/** Reporting an inactive app as offline pauses every fetch, including those of mounting screens. */
+function canFetch(): boolean {
+  return isAppActive() && selectIsOnline(useConnectivityStore.getState());
+}
+
+async function updateQueryManagers(): Promise<void> {
+  // Resuming refetches the open screens, whose patient may have been handed over meanwhile.
+  const isResuming = canFetch() && !onlineManager.isOnline();
+  if (isResuming) await denyUnassignedPatients(getCachedPatientIds());
+  focusManager.setFocused(isAppActive());
+  onlineManager.setOnline(canFetch());
 }
 
 /** Queries pause while the server is unresponsive, so only this request notices its recovery. */
