@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useIsOnline } from '../shared/hooks/useIsOnline';
@@ -17,11 +18,11 @@ const VARIANTS = {
 
 interface ButtonProps {
   label: string;
-  onPress: () => void;
+  onPress: () => unknown;
   variant?: keyof typeof VARIANTS;
   size?: 'regular' | 'small';
   icon?: IconName;
-  /** Shows a spinner and ignores presses. */
+  /** Shows a spinner and ignores presses. A button that passes it also ignores a double tap. */
   busy?: boolean;
   disabled?: boolean;
   /** Shown under the button while it is disabled. */
@@ -40,7 +41,7 @@ export function Button({
   variant = 'primary',
   size = variant === 'text' ? 'small' : 'regular',
   icon,
-  busy = false,
+  busy,
   disabled = false,
   disabledReason,
   onDisabledPress,
@@ -56,9 +57,17 @@ export function Button({
   const isDisabled = disabled || isMissingConnection;
   const reason = isMissingConnection ? t('common.offline.actionReason') : disabledReason;
   const { foreground, background } = VARIANTS[variant];
+  const isHandlingPress = useRef(false);
 
-  function handlePress() {
-    if (!busy) onPress();
+  // `busy` arrives late: a form validates asynchronously, and a mutation renders from a timer.
+  async function handlePress() {
+    if (busy || isHandlingPress.current) return;
+    isHandlingPress.current = busy !== undefined;
+    try {
+      await onPress();
+    } finally {
+      setTimeout(() => (isHandlingPress.current = false));
+    }
   }
 
   const button = (

@@ -51,7 +51,7 @@ export function ConfirmDialog({
 
   function handleConfirm() {
     void impactAsync(ImpactFeedbackStyle.Light);
-    onConfirm();
+    return onConfirm();
   }
 
   function handleCancel() {

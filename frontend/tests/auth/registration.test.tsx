@@ -66,6 +66,16 @@ test('an adult registers with the device’s country and time zone', async () =>
   });
 });
 
+test('a double tap registers once', async () => {
+  const register = stubRoute('post', '/auth/register', () => new Promise(() => {}));
+  await openRegistration();
+
+  await submitRegistration();
+  await act(async () => pressButton('Create my account'));
+
+  expect(register).toHaveBeenCalledTimes(1);
+});
+
 test('a minor sees the explanation and nothing is sent', async () => {
   const register = stubRoute('post', '/auth/register', PATIENT_TOKEN_RESPONSE);
   await openRegistration();
