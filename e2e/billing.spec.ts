@@ -201,19 +201,19 @@ test('the coordinator resolves a payment that arrived after a void', async ({
   const page = await openApp(careTeam.coordinator.email);
   await openPatientInvoices(page, careTeam.patient.fullName);
   await page.getByRole('button', { name: /INV-/ }).click();
-  await page.getByRole('button', { name: 'Void invoice' }).click();
+  await page.getByRole('button', { name: 'Cancel invoice' }).click();
   await page.getByLabel('Reason').fill('Paid by bank transfer');
   const releaseEvents = await holdPaymentEvents(patientApi, invoiceId);
   await submitCard(await openPaymentSheet(patientPage), CARDS.success);
   await expect(patientPage.getByText('Confirming payment')).toBeVisible();
 
-  await page.getByRole('dialog').getByRole('button', { name: 'Void invoice' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel invoice' }).click();
   await releaseEvents();
   await expect(patientPage.getByText('The clinic is checking a payment')).toBeVisible();
   await page.getByRole('button', { name: 'Mark as resolved' }).click();
   await page.getByRole('alertdialog').getByRole('button', { name: 'Mark as resolved' }).click();
 
-  await expect(page.getByText('Paid after it was voided')).toBeHidden();
+  await expect(page.getByText('Paid after it was cancelled')).toBeHidden();
   await expect(patientPage.getByText('The clinic is checking a payment')).toBeHidden();
 });
 

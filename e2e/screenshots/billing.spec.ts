@@ -138,7 +138,7 @@ test('staff invoices', async ({ openApp }) => {
   await captureScreen(page, 'billing-staff-list');
 
   await page.getByRole('button', { name: /Follow-up consultation.*INV-/ }).click();
-  await page.getByRole('button', { name: 'Void invoice' }).click();
+  await page.getByRole('button', { name: 'Cancel invoice' }).click();
   await captureScreen(page, 'billing-void-sheet');
 });
 
@@ -146,6 +146,6 @@ test('payment exception', async ({ openApp }) => {
   const page = await openApp('coordinator@anara.example');
   await openPatientInvoices(page, 'Joanna Adeyemi');
   await page.getByRole('button', { name: /INV-/ }).click();
-  await expect(page.getByText('Paid after it was voided')).toBeVisible();
+  await expect(page.getByText('Paid after it was cancelled')).toBeVisible();
   await captureScreen(page, 'billing-exception');
 });

@@ -97,7 +97,7 @@ describe('the staff view of an invoice', () => {
     await renderWithProviders(<InvoiceScreen />, { role: 'doctor', params: INVOICE_PARAMS });
 
     await screen.findByText('Follow-up consultation');
-    expect(screen.queryByText(/Void invoice|Pay £/)).toBeNull();
+    expect(screen.queryByText(/Cancel invoice|Pay £/)).toBeNull();
   });
 
   test('does not request a draft again after deleting it', async () => {
@@ -117,7 +117,7 @@ describe('the staff view of an invoice', () => {
 
     await renderWithProviders(<InvoiceScreen />, { role: 'coordinator', params: INVOICE_PARAMS });
 
-    expect(await screen.findByText('Void invoice')).toBeOnTheScreen();
+    expect(await screen.findByText('Cancel invoice')).toBeOnTheScreen();
     expect(screen.queryByText('Mark as resolved')).toBeNull();
   });
 });

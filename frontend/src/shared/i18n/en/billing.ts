@@ -128,7 +128,7 @@ export const billing = {
   issue: {
     action: 'Issue invoice',
     title: 'Issue this invoice for {{amount}}?',
-    message: 'The patient will be notified. After this it can be voided, but not changed.',
+    message: 'The patient will be notified. After this it can be cancelled, but not changed.',
     confirm: 'Issue',
     done: 'Invoice issued',
   },
@@ -139,24 +139,24 @@ export const billing = {
     done: 'Draft deleted',
   },
   void: {
-    action: 'Void invoice',
-    message: 'The patient will see it as cancelled, with nothing to pay. This can’t be undone.',
+    action: 'Cancel invoice',
+    message: 'The patient will have nothing to pay. This can’t be undone.',
     paymentInFlight:
       'A card payment is under way. If it goes through, it will appear in Tasks for a refund.',
     reason: 'Reason',
     reasonHint: 'Visible to the patient',
     reasonPlaceholder: 'For example, paid by bank transfer',
     reasonRequired: 'Give a reason.',
-    done: 'Invoice voided',
+    done: 'Invoice cancelled',
   },
   exception: {
     titles: {
       amount_mismatch: 'The amount paid is different',
-      invoice_void: 'Paid after it was voided',
+      invoice_void: 'Paid after it was cancelled',
       already_paid: 'Paid twice',
     },
     voidFirst:
-      'Refund it in the payment service or agree the difference with the patient. Then void this invoice, and issue a new one for anything still owed.',
+      'Refund it in the payment service or agree the difference with the patient. Then cancel this invoice, and issue a new one for anything still owed.',
     advice: 'Refund it in the payment service or agree with the patient what happens to it.',
     amount: 'Amount received',
     receivedOn: 'Received on',
@@ -169,7 +169,7 @@ export const billing = {
     due_date_passed: 'The due date has passed. Edit the draft and choose a later day.',
     invoice_not_editable: 'This invoice has been issued, so it can’t be changed.',
     invoice_not_payable: 'This invoice no longer needs paying.',
-    invoice_not_voidable: 'This invoice has been paid, so it can’t be voided.',
+    invoice_not_voidable: 'This invoice has been paid, so it can’t be cancelled.',
     payment_not_configured: 'Card payment isn’t available in the app. Please contact the clinic.',
     payment_unavailable: 'We can’t reach the payment service just now. Please try again soon.',
   },
