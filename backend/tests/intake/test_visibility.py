@@ -6,6 +6,7 @@ import pytest
 from app.features.intake.definition import parse_form_definition
 from app.features.intake.visibility import (
     calculate_percent,
+    count_remaining_questions,
     list_missing_question_ids,
     list_visible_questions,
 )
@@ -26,3 +27,20 @@ def test_visibility_and_progress(case):
 
 def test_form_without_required_questions_is_complete():
     assert calculate_percent([], {}) == 100
+
+
+@pytest.mark.parametrize(
+    ("values", "expected_count"),
+    [
+        ({}, 6),
+        ({"organs": ["A"]}, 5),
+        ({"organs": ["A"], "pregnant": "Yes"}, 4),
+        ({"organs": ["A"], "pregnant": "Yes", "allergic": True}, 2),
+    ],
+)
+def test_remaining_count_falls_when_an_answer_reveals_questions(values, expected_count):
+    assert count_remaining_questions(FORM, values) == expected_count
+
+
+def test_remaining_count_omits_questions_behind_a_hidden_answer():
+    assert count_remaining_questions(FORM, {"organs": ["C"], "pregnant": "Yes"}) == 3

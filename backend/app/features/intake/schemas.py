@@ -102,5 +102,5 @@ class IntakeProgress(ResponseModel):
     """How many of the visible required questions have an answer."""
     percent: int
     remaining_question_count: int
-    """The visible questions without an answer, optional ones included."""
+    """The unanswered questions that no answer has ruled out, optional ones included."""
     has_open_edit_request: bool

@@ -32,7 +32,11 @@ from app.features.intake.state import (
     load_intake_state,
     store_intake_state,
 )
-from app.features.intake.visibility import calculate_percent, list_missing_question_ids
+from app.features.intake.visibility import (
+    calculate_percent,
+    count_remaining_questions,
+    list_missing_question_ids,
+)
 
 
 async def load_intake_progress(transaction: Transaction, patient_id: UUID) -> IntakeProgress:
@@ -47,7 +51,7 @@ async def load_intake_progress(transaction: Transaction, patient_id: UUID) -> In
         required_count=required_count,
         answered_count=required_count - len(list_missing_question_ids(questions, state.values)),
         percent=calculate_percent(questions, state.values),
-        remaining_question_count=sum(question.id not in state.values for question in questions),
+        remaining_question_count=count_remaining_questions(state.form, state.values),
         has_open_edit_request=state.has_open_edit_request,
     )
 

@@ -1,6 +1,6 @@
 """Which questions a patient sees, and how far they are.
 
-The app has the same rules for offline use. Both are tested with visibility_cases.json.
+The app has the same visibility and percent offline. Both are tested with visibility_cases.json.
 """
 
 from collections.abc import Mapping, Sequence
@@ -47,3 +47,26 @@ def calculate_percent(questions: Sequence[IntakeQuestion], values: AnswerValues)
     required_count = sum(question.required for question in questions)
     answered_count = required_count - len(list_missing_question_ids(questions, values))
     return 100 * answered_count // required_count if required_count else 100
+
+
+def count_remaining_questions(form: FormDefinition, values: AnswerValues) -> int:
+    """Count the unanswered questions that are visible, or that a missing answer could reveal.
+
+    A new answer can only rule questions out, so it never raises the count.
+    """
+    reachable_ids: set[str] = set()
+
+    def is_reachable(condition: VisibilityCondition | None) -> bool:
+        if condition is None:
+            return True
+        if condition.question_id not in reachable_ids:
+            return False
+        return condition.question_id not in values or is_condition_met(condition, values)
+
+    for section in form.sections:
+        if not is_reachable(section.visible_when):
+            continue
+        for question in section.questions:
+            if is_reachable(question.visible_when):
+                reachable_ids.add(question.id)
+    return len(reachable_ids - values.keys())
