@@ -1,4 +1,4 @@
-import { createCareTeam, createPatient } from '../support/api';
+import { createCareTeam, createPatient, requestDevRoute, type CareTeam } from '../support/api';
 import {
   createAppointment,
   createSlots,
@@ -77,6 +77,24 @@ test('booking refusals', async ({ careTeam, coordinatorApi, openApp }) => {
   await openBooking(page);
   await expect(page.getByText('Three appointments are booked')).toBeVisible();
   await captureScreen(page, 'booking-limit');
+});
+
+test('a former doctor and a discharge', async ({ careTeam, coordinatorApi, openApp }) => {
+  const patientPath = `/patients/${careTeam.patient.id}`;
+  await createAppointment(careTeam, { hoursAhead: 54 });
+  const { doctor } = await requestDevRoute<CareTeam>('/care-teams', {});
+  const data = { role: 'doctor', staffId: doctor.id };
+  await expect(await coordinatorApi.post(`${patientPath}/handover`, { data })).toBeOK();
+  const page = await openApp(careTeam.patient.email);
+  await openFirstAppointment(page);
+  await expect(page.getByText('Booked with a former doctor')).toBeVisible();
+  await captureScreen(page, 'appointment-former-doctor');
+
+  await expect(await coordinatorApi.post(`${patientPath}/discharge`)).toBeOK();
+  await page.getByText('You can cancel until').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'appointment-discharged');
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'appointments-discharged');
 });
 
 test('an appointment about to start', async ({ careTeam, openApp }) => {

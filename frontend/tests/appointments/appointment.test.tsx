@@ -5,6 +5,7 @@ import type { Appointment } from '../../src/shared/hooks/appointments';
 import { adapters } from '../support/adapters';
 import { createApiError, stubRoute } from '../support/api';
 import type { Role } from '../support/app';
+import { patient } from '../support/fixtures';
 import { renderWithProviders } from '../support/render';
 import { CLINIC_ADDRESS, createAppointment, MINUTE_MS, setUpClinic } from './fixtures';
 
@@ -159,4 +160,45 @@ test("a former doctor's booking is offered for rescheduling, not confirmation", 
   expect(await screen.findByText('Booked with a former doctor')).toBeOnTheScreen();
   expect(screen.getByText('Reschedule')).toBeOnTheScreen();
   expect(screen.queryByText('Confirm appointment')).toBeNull();
+});
+
+test('the patient is told that a booking is with a former doctor', async () => {
+  await renderAppointment(createAppointment(undefined, { doctorId: 'doctor-2' }));
+
+  expect(await screen.findByText(/no longer on your care team/)).toBeOnTheScreen();
+});
+
+describe.each([
+  ['Booking is closed', { status: 'discharged' }],
+  ['Booking is paused', { deletionRequestedAt: '2027-01-10T09:00:00Z' }],
+  ['No doctor yet', { doctor: null }],
+] as const)('"%s"', (reason, overrides) => {
+  beforeEach(() => void stubRoute('get', '/patients/{patientId}', { ...patient, ...overrides }));
+
+  test.each([
+    ['an empty list', []],
+    ['a list', [createAppointment()]],
+  ])('replaces Book on %s', async (_name, items) => {
+    stubRoute('get', '/patients/{patientId}/appointments', { items, nextCursor: null });
+
+    await renderWithProviders(<AppointmentsScreen />);
+
+    expect(await screen.findByText(reason)).toBeOnTheScreen();
+    expect(screen.queryByText('Book an appointment')).toBeNull();
+  });
+
+  test('replaces Reschedule, but not Cancel', async () => {
+    await renderAppointment(createAppointment());
+
+    expect(await screen.findByText(reason)).toBeOnTheScreen();
+    expect(screen.queryByText('Reschedule')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Cancel appointment' })).toBeEnabled();
+  });
+
+  test('replaces "Book another time"', async () => {
+    await renderAppointment(createAppointment(undefined, { status: 'cancelled' }));
+
+    expect(await screen.findByText(reason)).toBeOnTheScreen();
+    expect(screen.queryByText('Book another time')).toBeNull();
+  });
 });

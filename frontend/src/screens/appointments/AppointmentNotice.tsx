@@ -4,16 +4,18 @@ import type { Appointment } from '../../shared/hooks/appointments';
 import { usePatientQuery } from '../../shared/hooks/patient';
 import { useSession } from '../../shared/stores/session';
 import { isUpcoming } from './rules';
+import { useAudience } from './useAudience';
 
 /** Explains a cancellation, or what the appointment is waiting for. */
 export function AppointmentNotice({ appointment, now }: { appointment: Appointment; now: number }) {
   const { t } = useTranslation();
-  const { userId, role } = useSession();
+  const { userId } = useSession();
+  const audience = useAudience();
   const { data: patient } = usePatientQuery(appointment.patientId);
   const { cancelledBy, doctorId, doctorName: name } = appointment;
 
   if (cancelledBy) {
-    const actor = cancelledBy === 'patient' && role === 'patient' ? 'you' : cancelledBy;
+    const actor = cancelledBy === 'patient' && audience === 'patient' ? 'you' : cancelledBy;
     return (
       <Banner
         title={t(`appointments.notices.cancelledBy.${actor}`)}
@@ -22,12 +24,12 @@ export function AppointmentNotice({ appointment, now }: { appointment: Appointme
     );
   }
   if (!isUpcoming(appointment, now)) return null;
-  if (role !== 'patient' && patient && patient.doctor?.id !== doctorId) {
+  if (patient && patient.doctor?.id !== doctorId) {
     return (
       <Banner
         tone="warning"
         title={t('appointments.notices.formerDoctorTitle')}
-        message={t('appointments.notices.formerDoctorMessage', { name })}
+        message={t(`appointments.notices.formerDoctorMessage.${audience}`, { name })}
       />
     );
   }

@@ -15,6 +15,8 @@ import { usePatientQuery } from '../../shared/hooks/patient';
 import { useRouteParams } from '../../shared/navigation';
 import { useSession } from '../../shared/stores/session';
 import { AppointmentCard } from './AppointmentCard';
+import { RestrictedState, RestrictionBanner } from './BookingUnavailable';
+import { getBookingRestriction } from './rules';
 import { useAudience } from './useAudience';
 
 const PERIODS = ['upcoming', 'past'] as const;
@@ -39,8 +41,24 @@ function AppointmentList({ patientId, subtitle }: { patientId: string; subtitle?
   const audience = useAudience();
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
   const query = useAppointmentsQuery(patientId, period);
+  const restriction = getBookingRestriction(usePatientQuery(patientId).data);
   const isPast = period === 'past';
-  const hasChangeRule = audience === 'patient' && !isPast;
+  const hasChangeRule = audience === 'patient' && !isPast && !restriction;
+
+  function renderEmptyState() {
+    if (restriction && !isPast) return <RestrictedState restriction={restriction} />;
+    return (
+      <EmptyState
+        illustration="calendar"
+        title={t(`appointments.list.${period}Title`)}
+        message={
+          isPast
+            ? t('appointments.list.pastMessage')
+            : t(`appointments.list.upcomingMessage.${audience}`)
+        }
+      />
+    );
+  }
 
   return (
     <Screen
@@ -61,7 +79,8 @@ function AppointmentList({ patientId, subtitle }: { patientId: string; subtitle?
       }
       footerVariant="plain"
       footer={
-        query.data && (
+        query.data &&
+        !restriction && (
           <Button
             icon="plus"
             label={t('appointments.book')}
@@ -82,6 +101,10 @@ function AppointmentList({ patientId, subtitle }: { patientId: string; subtitle?
             getSectionTitle={isPast ? getYear : undefined}
             pagination={query}
             onRefresh={query.refetch}
+            header={
+              restriction &&
+              appointments.length > 0 && <RestrictionBanner restriction={restriction} />
+            }
             footer={
               hasChangeRule &&
               appointments.length > 0 && (
@@ -90,17 +113,7 @@ function AppointmentList({ patientId, subtitle }: { patientId: string; subtitle?
                 </Text>
               )
             }
-            empty={
-              <EmptyState
-                illustration="calendar"
-                title={t(`appointments.list.${period}Title`)}
-                message={
-                  isPast
-                    ? t('appointments.list.pastMessage')
-                    : t(`appointments.list.upcomingMessage.${audience}`)
-                }
-              />
-            }
+            empty={renderEmptyState()}
           />
         )}
       </QueryBoundary>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import type { Schemas } from '../../shared/api/types';
 import type { AppointmentMode } from '../../shared/hooks/appointments';
@@ -11,18 +12,27 @@ function useMessageCoordinatorAction() {
   return { label: t('appointments.messageCoordinator'), onPress: () => navigateToTab('Messages') };
 }
 
-export function RestrictedState({ restriction }: { restriction: Schemas['BookingRestriction'] }) {
+interface RestrictionProps {
+  restriction: Schemas['BookingRestriction'];
+}
+
+function useRestrictionContent(restriction: Schemas['BookingRestriction']) {
   const { t } = useTranslation();
   const audience = useAudience();
   const messageAction = useMessageCoordinatorAction();
-  return (
-    <EmptyState
-      illustration="calendar"
-      title={t(`appointments.restrictions.${restriction}.title`)}
-      message={t(`appointments.restrictions.${restriction}.${audience}`)}
-      action={restriction === 'no_doctor_assigned' ? undefined : messageAction}
-    />
-  );
+  return {
+    title: t(`appointments.restrictions.${restriction}.title`),
+    message: t(`appointments.restrictions.${restriction}.${audience}`),
+    action: restriction === 'no_doctor_assigned' ? undefined : messageAction,
+  };
+}
+
+export function RestrictedState({ restriction }: RestrictionProps) {
+  return <EmptyState illustration="calendar" {...useRestrictionContent(restriction)} />;
+}
+
+export function RestrictionBanner({ restriction }: RestrictionProps) {
+  return <Banner {...useRestrictionContent(restriction)} />;
 }
 
 interface NoSlotsStateProps {

@@ -7,10 +7,12 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatDateTime } from '../../shared/format/dateTime';
 import type { Appointment } from '../../shared/hooks/appointments';
+import { usePatientQuery } from '../../shared/hooks/patient';
 import { useIsOnline } from '../../shared/hooks/useIsOnline';
 import { navigateToTab } from '../../shared/navigation';
+import { RestrictionBanner } from './BookingUnavailable';
 import { PatientCancelDialog, StaffCancelSheet } from './Cancellation';
-import { getChangeDeadline, isActive, isUpcoming } from './rules';
+import { getBookingRestriction, getChangeDeadline, isActive, isUpcoming } from './rules';
 import { useAudience } from './useAudience';
 
 /** Reschedule and cancel, or what to do instead when they are not available. */
@@ -21,11 +23,13 @@ export function ChangeActions({ appointment, now }: { appointment: Appointment; 
   const isOnline = useIsOnline();
   const [isCancelling, setIsCancelling] = useState(false);
   const { id: appointmentId, patientId } = appointment;
+  const restriction = getBookingRestriction(usePatientQuery(patientId).data);
   const deadline = getChangeDeadline(appointment);
   const CancelPrompt = isPatient ? PatientCancelDialog : StaffCancelSheet;
 
   function renderActions() {
     if (appointment.status === 'cancelled') {
+      if (restriction) return <RestrictionBanner restriction={restriction} />;
       return (
         <Button
           variant="secondary"
@@ -42,23 +46,30 @@ export function ChangeActions({ appointment, now }: { appointment: Appointment; 
     }
     return (
       <Stack gap="sm">
-        <Button
-          variant="secondary"
-          icon="calendar-edit"
-          label={t('appointments.detail.reschedule')}
-          requiresConnection
-          onPress={() => navigation.navigate('BookAppointment', { appointmentId })}
-        />
+        {restriction ? (
+          <RestrictionBanner restriction={restriction} />
+        ) : (
+          <Button
+            variant="secondary"
+            icon="calendar-edit"
+            label={t('appointments.detail.reschedule')}
+            requiresConnection
+            onPress={() => navigation.navigate('BookAppointment', { appointmentId })}
+          />
+        )}
         <Button
           variant="text"
           label={t('appointments.cancellation.action')}
-          // The button above it already shows the reason.
+          // Offline, only one of the two buttons shows the reason.
+          requiresConnection={restriction !== null}
           disabled={!isOnline}
           onPress={() => setIsCancelling(true)}
         />
         {isPatient && (
           <Text variant="label" color="textMuted" align="center">
-            {t('appointments.detail.changeDeadline', { time: formatDateTime(deadline) })}
+            {t(`appointments.detail.${restriction ? 'cancelDeadline' : 'changeDeadline'}`, {
+              time: formatDateTime(deadline),
+            })}
           </Text>
         )}
       </Stack>

@@ -1,4 +1,5 @@
 /** Which actions to offer at server time `now`. The server enforces the same rules. */
+import type { Schemas } from '../../shared/api/types';
 import { getDateKey } from '../../shared/format/dateTime';
 import type { Appointment, Slot } from '../../shared/hooks/appointments';
 
@@ -48,4 +49,13 @@ export function groupSlotsByDate<Item extends Slot>(slots: Item[]): Map<string, 
     slotsByDate.set(date, [...(slotsByDate.get(date) ?? []), slot]);
   }
   return slotsByDate;
+}
+
+/** Why the patient can neither book nor reschedule. The limit of appointments is not checked. */
+export function getBookingRestriction(
+  patient: Schemas['PatientResponse'] | undefined,
+): Schemas['BookingRestriction'] | null {
+  if (patient?.status === 'discharged') return 'patient_discharged';
+  if (patient?.deletionRequestedAt) return 'deletion_pending';
+  return patient?.doctor === null ? 'no_doctor_assigned' : null;
 }

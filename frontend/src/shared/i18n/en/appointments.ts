@@ -71,13 +71,13 @@ export const appointments = {
     patient_discharged: {
       title: 'Booking is closed',
       patient:
-        'You’ve been discharged from the clinic. If you’d like another appointment, your coordinator can help.',
+        'You’ve been discharged from the clinic. If you’d like another appointment or a different time, your coordinator can help.',
       staff: 'This patient is discharged. Their coordinator can reactivate them.',
     },
     deletion_pending: {
       title: 'Booking is paused',
       patient:
-        'You’ve asked to delete your account. Cancel the deletion in Settings to book again.',
+        'You’ve asked to delete your account. Cancel the deletion in Settings to book or reschedule.',
       staff: 'This patient has asked to delete their account.',
     },
     no_doctor_assigned: {
@@ -100,6 +100,7 @@ export const appointments = {
     calendarFailed: 'We couldn’t open your calendar. Please try again.',
     reschedule: 'Reschedule',
     changeDeadline: 'You can reschedule or cancel until {{time}}.',
+    cancelDeadline: 'You can cancel until {{time}}.',
     lateTitle: 'Need to change this?',
     lateMessage:
       'It’s less than 24 hours before the start, so your coordinator needs to move or cancel it for you.',
@@ -116,8 +117,12 @@ export const appointments = {
       coordinator: 'Cancelled by the coordinator',
     },
     formerDoctorTitle: 'Booked with a former doctor',
-    formerDoctorMessage:
-      '{{name}} is no longer on this care team. Reschedule it with the current doctor, or cancel it.',
+    formerDoctorMessage: {
+      patient:
+        '{{name}} is no longer on your care team. This time stays booked until it’s moved to your current doctor or cancelled.',
+      staff:
+        '{{name}} is no longer on this care team. Reschedule it with the current doctor, or cancel it.',
+    },
   },
   cancellation: {
     action: 'Cancel appointment',
