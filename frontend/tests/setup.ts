@@ -4,6 +4,7 @@ import '../src/shared/i18n';
 import { resetApiStubs } from './support/api';
 import { resetAdapters } from './support/adapters';
 import { terminateApp } from './support/app';
+import { setWindow } from './support/window';
 
 const installFakeClock = () => jest.useFakeTimers({ now: Date.parse('2027-01-11T09:00:00Z') });
 
@@ -45,6 +46,7 @@ beforeEach(() => {
   installFakeClock();
   resetAdapters();
   resetApiStubs();
+  setWindow();
 });
 
 afterEach(async () => {

@@ -32,6 +32,15 @@ test.each([
   expect(valueTicks.map(({ label }) => label)).toEqual(expectedLabels);
 });
 
+test.each([
+  [1, 4],
+  [2, 2],
+])('a label scale of %d leaves room for %d dates', (labelScale, expectedCount) => {
+  const samples = ['2026-01-01', '2026-12-01'].map((date) => ({ date, value: 1 }));
+
+  expect(layOutChart(samples, AREA, false, labelScale).dateTicks).toHaveLength(expectedCount);
+});
+
 test('a touch range ends halfway to each neighbour', () => {
   expect(getTouchRange([{ x: 0 }, { x: 40 }, { x: 300 }], 1, 300)).toEqual({
     left: 20,

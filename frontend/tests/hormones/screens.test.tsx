@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Text as SvgText } from 'react-native-svg';
 import { HormoneResultScreen } from '../../src/screens/hormones/HormoneResultScreen';
 import { VerifyCard } from '../../src/screens/hormones/VerifyCard';
 import { RecordsScreen } from '../../src/screens/records/RecordsScreen';
@@ -7,6 +8,7 @@ import { pressButton } from '../documents/steps';
 import { createApiError, stubRoute } from '../support/api';
 import type { Role } from '../support/app';
 import { renderWithProviders } from '../support/render';
+import { setWindow } from '../support/window';
 import { createResult } from './factories';
 
 const REMOVAL = { removedAt: '2026-07-05T09:00:00Z', removalReason: 'This is the LH value' };
@@ -35,6 +37,19 @@ test('the unit switch converts the table and the chart', async () => {
 
   expect(screen.getByRole('button', { name: '<0.07 pmol/L' })).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: /^<0.07 pmol\/L/ })).toBeOnTheScreen();
+});
+
+test.each([
+  [1, 12],
+  [2, 24],
+])('at a font scale of %d the chart’s labels are %d points', async (fontScale, expectedSize) => {
+  setWindow({ fontScale });
+  await renderHistory([createResult()]);
+
+  await layOutChart();
+
+  const fontSizes = screen.UNSAFE_getAllByType(SvgText).map(({ props }) => props.fontSize);
+  expect(new Set(fontSizes)).toEqual(new Set([expectedSize]));
 });
 
 test('a tap on a point shows its date', async () => {

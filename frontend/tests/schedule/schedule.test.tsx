@@ -1,10 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Icon } from '../../src/components/Icon';
 import { ScheduleScreen } from '../../src/screens/schedule/ScheduleScreen';
 import { patternSchema } from '../../src/screens/schedule/schemas';
 import type { ScheduleSlot } from '../../src/shared/hooks/schedule';
 import { createSlot, setUpClinic } from '../appointments/fixtures';
 import { createApiError, stubRoute } from '../support/api';
 import { renderWithProviders } from '../support/render';
+import { setWindow } from '../support/window';
 
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Asia/Calcutta' }] }));
 
@@ -46,6 +48,18 @@ test('a booking opens its appointment', async () => {
   fireEvent.press(screen.getByText('Priya Nair'));
 
   expect(onNavigate).toHaveBeenCalledWith('Appointment', { appointmentId: 'appointment-1' });
+});
+
+test.each([
+  [390, true],
+  [320, false],
+])('at %d points a chevron takes width from the name: %s', async (width, hasChevron) => {
+  setWindow({ width, fontScale: 1 });
+
+  await renderSchedule('doctor', [bookedSlot]);
+
+  const icons = screen.getByRole('button', { name: /Priya Nair/ }).findAllByType(Icon);
+  expect(icons.some(({ props }) => props.name === 'chevron-right')).toBe(hasChevron);
 });
 
 test('a doctor has no controls for slots', async () => {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
 import { Touchable } from '../../components/Touchable';
 import type { HormoneResult, Unit } from '../../shared/hooks/hormones';
@@ -7,7 +7,9 @@ import { createStyles, useTheme } from '../../shared/theme';
 import { getTouchRange, layOutChart } from './chartLayout';
 import { formatResult, formatResultOrigin, getDisplayValue } from './format';
 
-const CHART_HEIGHT = 176;
+const PLOT_HEIGHT = 116;
+/** The width that the value labels and two date labels need at the default text size. */
+const MIN_CHART_WIDTH = 150;
 const POINT_RADIUS = 6;
 const DENSE_POINT_RADIUS = 2;
 /** Above this many points, full-size circles and labels would overlap. */
@@ -23,24 +25,36 @@ interface HormoneChartProps {
 }
 
 export function HormoneChart({ results, selectedId, unit, onSelect }: HormoneChartProps) {
-  const { borderWidths, colors, spacing, typography } = useTheme();
+  const { borderWidths, colors, maxFontScale, spacing, typography } = useTheme();
   const styles = useStyles();
   const [width, setWidth] = useState(0);
+  const { fontScale } = useWindowDimensions();
+  // SVG text ignores the phone's text size.
+  const labelScale = Math.min(fontScale, maxFontScale, Math.max(width / MIN_CHART_WIDTH, 1));
+  const labelMargin = spacing.xxl * labelScale;
+  const top = (spacing.xl + spacing.xs) * labelScale;
   const area = {
-    left: spacing.xxl + spacing.lg,
-    right: width - spacing.xxl,
-    top: spacing.xl + spacing.xs,
-    bottom: CHART_HEIGHT - spacing.xxl,
+    left: labelMargin + spacing.lg,
+    right: width - labelMargin,
+    top,
+    bottom: top + PLOT_HEIGHT,
   };
+  const height = area.bottom + labelMargin;
+  const baselineOffset = spacing.xs * labelScale;
   const samples = [...results]
     .reverse()
     .map((result) => ({ ...getDisplayValue(result, unit), result, date: result.takenOn }));
-  const { points, dateTicks, valueTicks } = layOutChart(samples, area, unit === 'count');
+  const { points, dateTicks, valueTicks } = layOutChart(
+    samples,
+    area,
+    unit === 'count',
+    labelScale,
+  );
   const isDense = points.length > MAX_SPARSE_POINT_COUNT;
   const linePath = `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
   const areaPath = `${linePath}V${area.bottom}H${points[0]?.x}Z`;
-  const { fontFamily, fontSize } = typography.caption;
-  const axisFont = { fontFamily, fontSize, fill: colors.textMuted };
+  const fontSize = typography.caption.fontSize * labelScale;
+  const axisFont = { fontFamily: typography.caption.fontFamily, fontSize, fill: colors.textMuted };
 
   function renderPoint({ result, text, x, y }: (typeof points)[number]) {
     const isSelected = result.id === selectedId;
@@ -79,12 +93,12 @@ export function HormoneChart({ results, selectedId, unit, onSelect }: HormoneCha
     <View
       testID="hormone-chart"
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={styles.chart}
+      style={{ height }}
     >
       {width > 0 && (
         <>
           <View aria-hidden style={styles.drawing}>
-            <Svg width={width} height={CHART_HEIGHT}>
+            <Svg width={width} height={height}>
               <Defs>
                 <LinearGradient id="hormone-area" x1="0" y1="0" x2="0" y2="1">
                   <Stop offset="0" stopColor={colors.primary} stopOpacity={AREA_OPACITY} />
@@ -93,14 +107,14 @@ export function HormoneChart({ results, selectedId, unit, onSelect }: HormoneCha
               </Defs>
               {valueTicks.map(({ y, label }) => (
                 <G key={label}>
-                  <Line x1={spacing.xxl} x2={width} y1={y} y2={y} stroke={colors.border} />
-                  <Text {...axisFont} x={0} y={y + spacing.xs}>
+                  <Line x1={labelMargin} x2={width} y1={y} y2={y} stroke={colors.border} />
+                  <Text {...axisFont} x={0} y={y + baselineOffset}>
                     {label}
                   </Text>
                 </G>
               ))}
               {dateTicks.map(({ x, label }) => (
-                <Text {...axisFont} key={x} x={x} y={CHART_HEIGHT - spacing.xs} textAnchor="middle">
+                <Text {...axisFont} key={x} x={x} y={height - baselineOffset} textAnchor="middle">
                   {label}
                 </Text>
               ))}
@@ -132,7 +146,6 @@ export function HormoneChart({ results, selectedId, unit, onSelect }: HormoneCha
 }
 
 const useStyles = createStyles(() => ({
-  chart: { height: CHART_HEIGHT },
   drawing: { position: 'absolute' },
   touchRange: { position: 'absolute', top: 0, bottom: 0 },
 }));

@@ -36,6 +36,7 @@ export function layOutChart<Item extends Sample>(
   samples: Item[],
   area: PlotArea,
   isInteger: boolean,
+  labelScale = 1,
 ) {
   const firstDate = samples[0]?.date ?? '';
   const firstDay = getDayNumber(firstDate);
@@ -46,7 +47,8 @@ export function layOutChart<Item extends Sample>(
   const getX = (dayOffset: number) => area.left + width * (dayCount ? dayOffset / dayCount : 0.5);
   const getY = (value: number) => area.bottom - ((area.bottom - area.top) * value) / ticks[2];
 
-  const intervalCount = Math.min(Math.max(Math.floor(width / MIN_LABEL_SPACING), 1), dayCount, 3);
+  const labelSpacing = MIN_LABEL_SPACING * labelScale;
+  const intervalCount = Math.min(Math.max(Math.floor(width / labelSpacing), 1), dayCount, 3);
   const dateStyle = dayCount >= MIN_DAYS_FOR_MONTH_LABELS ? 'monthYearShort' : 'short';
   const dateTicks = Array.from({ length: intervalCount + 1 }, (_, index) => {
     const dayOffset = Math.round((dayCount * index) / (intervalCount || 1));

@@ -15,13 +15,16 @@ import { useClinicTime } from '../appointments/useClinicTime';
 import { useServerTime } from '../appointments/useServerTime';
 
 const CLOCK_INTERVAL_MS = 60_000;
+/** The window widths, at the default text size, that a long surname needs beside each part. */
+const MIN_WIDTH_FOR_CHEVRON = 360;
+const MIN_WIDTH_FOR_TIME_COLUMN = 300;
 
 export function AgendaRow({ slot, onEdit }: { slot: ScheduleSlot; onEdit?: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sizes } = useTheme();
-  const isLargeText = useIsLargeText();
-  const timeColumnWidth = sizes.timeColumn * useWindowDimensions().fontScale;
+  const { width, fontScale } = useWindowDimensions();
+  const hasTimeColumn = !useIsLargeText() && width >= MIN_WIDTH_FOR_TIME_COLUMN * fontScale;
   const clinicTime = useClinicTime().getShortClinicTimeLabel(slot.start);
   const { appointment, mode, state } = slot;
   const hasEnded = useServerTime(CLOCK_INTERVAL_MS) >= Date.parse(slot.end);
@@ -36,8 +39,9 @@ export function AgendaRow({ slot, onEdit }: { slot: ScheduleSlot; onEdit?: () =>
     return () => navigation.navigate('Appointment', { appointmentId: appointment.id });
   }
 
+  const onPress = getPressHandler();
   const times = (
-    <Stack gap="xxs" style={!isLargeText && { width: timeColumnWidth }}>
+    <Stack gap="xxs" style={hasTimeColumn && { width: sizes.timeColumn * fontScale }}>
       <Text variant="labelStrong" color={state === 'booked' ? 'primary' : 'textMuted'}>
         {formatTime(slot.start)}
       </Text>
@@ -51,15 +55,16 @@ export function AgendaRow({ slot, onEdit }: { slot: ScheduleSlot; onEdit?: () =>
 
   return (
     <ListRow
-      leading={times}
+      leading={hasTimeColumn && times}
       title={appointment?.patientName ?? t(`schedule.agenda.states.${state}`)}
       subtitle={t('schedule.agenda.details', {
         mode: t(`appointments.modes.${mode}`),
         count: getDurationMinutes(slot),
       })}
-      onPress={getPressHandler()}
+      onPress={onPress}
+      hasChevron={onPress !== undefined && width >= MIN_WIDTH_FOR_CHEVRON * fontScale}
     >
-      {isLargeText && times}
+      {!hasTimeColumn && times}
       {appointment && (
         <Row wrap gap="xs">
           <AppointmentStatusBadge status={appointment.status} />
