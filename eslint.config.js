@@ -28,12 +28,21 @@ const NATIVE_IMPORTS = {
   message: 'Use useAdapters() for native capabilities.',
 };
 
+const SYSTEM_DIALOG_IMPORTS = {
+  regex: '^react-native$',
+  importNames: ['ActionSheetIOS', 'Alert', 'Modal'],
+  message: 'A system dialog stays above the lock screen. Use ConfirmDialog or BottomSheet.',
+};
+
 /** Forbids `patterns` in `files`, in addition to the imports forbidden throughout src/. */
 function restrictImports(files, ...patterns) {
   return {
     files,
     rules: {
-      'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, NATIVE_IMPORTS, ...patterns] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: [DEV_IMPORTS, NATIVE_IMPORTS, SYSTEM_DIALOG_IMPORTS, ...patterns] },
+      ],
     },
   };
 }

@@ -54,6 +54,8 @@ export const files: FilesAdapter = {
       ? openFileInput('image/*')
       : { status: 'denied' },
 
+  consumePendingPhoto: async () => ({ status: 'cancelled' }),
+
   deletePickedFile: async (file) => URL.revokeObjectURL(file.uri),
 
   async enqueueFile({ uri, ...metadata }) {

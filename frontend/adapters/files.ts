@@ -1,14 +1,24 @@
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, UploadType } from 'expo-file-system';
-import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  getMediaLibraryPermissionsAsync,
+  getPendingResultAsync,
+  launchImageLibraryAsync,
+  type ImagePickerResult,
+} from 'expo-image-picker';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { MissingFileError, type FilesAdapter } from '../src/shared/adapters';
+import { MissingFileError, type FilesAdapter, type PickResult } from '../src/shared/adapters';
 import type { EncryptedFileStore } from './encryptedFileStore';
 import { toPermissionState } from './permissions';
-import { deleteIfExists, describePickedFile, withTemporaryFile } from './temporaryFiles';
+import {
+  deleteIfExists,
+  describePickedFile,
+  moveToCache,
+  withTemporaryFile,
+} from './temporaryFiles';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 /** On Android the receiving app can still be reading the file after the share sheet has closed. */
@@ -26,12 +36,22 @@ function shareTemporaryFile(
   return withTemporaryFile(fileName, shareFile, SHARED_FILE_RETENTION_MS);
 }
 
+function toPickResult({ assets }: ImagePickerResult): PickResult {
+  const asset = assets?.[0];
+  if (!asset) return { status: 'cancelled' };
+  return { status: 'picked', file: describePickedFile(asset.uri, asset.fileName, asset.mimeType) };
+}
+
 export function createFiles(store: EncryptedFileStore): FilesAdapter {
   return {
     async pickDocument(mimeTypes) {
-      const asset = (await getDocumentAsync({ type: [...mimeTypes] })).assets?.[0];
+      // iOS always makes its own copy, outside the cache directory. A second copy would strand it.
+      const copyToCacheDirectory = Platform.OS !== 'ios';
+      const asset = (await getDocumentAsync({ type: [...mimeTypes], copyToCacheDirectory }))
+        .assets?.[0];
       if (!asset) return { status: 'cancelled' };
-      return { status: 'picked', file: describePickedFile(asset.uri, asset.name, asset.mimeType) };
+      const uri = copyToCacheDirectory ? asset.uri : await moveToCache(asset.uri);
+      return { status: 'picked', file: describePickedFile(uri, asset.name, asset.mimeType) };
     },
 
     async pickPhoto() {
@@ -40,10 +60,12 @@ export function createFiles(store: EncryptedFileStore): FilesAdapter {
       if (toPermissionState(await getMediaLibraryPermissionsAsync()) === 'blocked') {
         return { status: 'denied' };
       }
-      const asset = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0];
-      if (!asset) return { status: 'cancelled' };
-      const file = describePickedFile(asset.uri, asset.fileName, asset.mimeType);
-      return { status: 'picked', file };
+      return toPickResult(await launchImageLibraryAsync({ mediaTypes: 'images' }));
+    },
+
+    async consumePendingPhoto() {
+      const result = await getPendingResultAsync();
+      return result && 'assets' in result ? toPickResult(result) : { status: 'cancelled' };
     },
 
     deletePickedFile: async (file) => deleteIfExists(new File(file.uri)),

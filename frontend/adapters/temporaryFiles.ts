@@ -54,6 +54,24 @@ export async function withTemporaryFile<Result>(
   }
 }
 
+/** Moves a file to where `deleteTemporaryFiles` finds it, or deletes it. Returns its new URI. */
+export async function moveToCache(uri: string): Promise<string> {
+  const source = new File(uri);
+  const destination = new File(
+    Paths.cache,
+    TRANSFER_DIRECTORY_NAME,
+    randomUUID() + source.extension,
+  );
+  try {
+    destination.parentDirectory.create({ idempotent: true });
+    await source.move(destination);
+    return destination.uri;
+  } catch (error) {
+    deleteIfExists(source);
+    throw error;
+  }
+}
+
 /** Measures the copy on disk, because a picker can report the size of the original. */
 export function describePickedFile(
   uri: string,

@@ -2,6 +2,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
+import { InterruptedPickFlow } from '../screens/documents/InterruptedPickFlow';
 import { DeletionOffer } from '../screens/privacy/DeletionOffer';
 import { useTimeZoneSync } from '../shared/hooks/currentUser';
 import { usePushRegistration } from '../shared/hooks/notifications';
@@ -39,6 +40,7 @@ export function SignedInNavigator() {
           />
         ))}
       </Stack.Navigator>
+      <InterruptedPickFlow />
       {isPatient && <DeletionOffer />}
     </>
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useAdapters, type DateTimePickerProps } from '../shared/adapters';
+import { useActivityStore } from '../shared/stores/activity';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Stack } from './Stack';
@@ -14,10 +15,12 @@ interface DateTimePickerModalProps extends Omit<DateTimePickerProps, 'accessibil
 export function DateTimePickerModal({ title, ...pickerProps }: DateTimePickerModalProps) {
   const { t } = useTranslation();
   const { DateTimePicker } = useAdapters();
+  const isLocked = useActivityStore((state) => state.isLocked);
   const [draft, setDraft] = useState(pickerProps.value);
 
   if (Platform.OS === 'android') {
-    return <DateTimePicker {...pickerProps} accessibilityLabel={title} />;
+    // The dialog would show its date above the lock screen.
+    return isLocked ? null : <DateTimePicker {...pickerProps} accessibilityLabel={title} />;
   }
 
   function confirmDraft() {

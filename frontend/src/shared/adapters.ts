@@ -85,6 +85,8 @@ export interface DownloadRequest {
 export interface FilesAdapter {
   pickDocument(mimeTypes: readonly string[]): Promise<PickResult>;
   pickPhoto(): Promise<PickResult>;
+  /** The result of a `pickPhoto` during which Android destroyed the activity, once. */
+  consumePendingPhoto(): Promise<PickResult>;
   deletePickedFile(file: PickedFile): Promise<void>;
   /** Encrypts `file` into the upload queue, then deletes the plaintext copy. */
   enqueueFile(file: PickedFile): Promise<QueuedFile>;

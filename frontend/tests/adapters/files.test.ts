@@ -1,6 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  getMediaLibraryPermissionsAsync,
+  getPendingResultAsync,
+  launchImageLibraryAsync,
+} from 'expo-image-picker';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -15,6 +19,7 @@ jest.mock('expo-secure-store', () => jest.requireActual('./support/nativeSecureS
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   getMediaLibraryPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
@@ -55,12 +60,42 @@ describe('picking', () => {
     });
   });
 
+  test('no copy of a picked document survives a wipe', async () => {
+    // Like the native modules: iOS makes a copy of its own, and the option adds one to the cache.
+    (getDocumentAsync as jest.Mock).mockImplementation(async ({ copyToCacheDirectory = true }) => {
+      let file = Platform.OS === 'ios' ? writeCacheFile('SystemInbox/a.pdf', CONTENT) : undefined;
+      if (copyToCacheDirectory) file = writeCacheFile('DocumentPicker/copy.pdf', CONTENT);
+      return { assets: [{ uri: file?.uri, name: 'a.pdf' }] };
+    });
+    await files.pickDocument(['application/pdf']);
+
+    deleteTemporaryFiles();
+
+    expect(listFiles()).toEqual([]);
+  });
+
   test('a dismissed photo picker is reported as cancelled', async () => {
     (getMediaLibraryPermissionsAsync as jest.Mock).mockResolvedValue({ status: 'undetermined' });
     jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
 
     expect(await files.pickPhoto()).toEqual({ status: 'cancelled' });
   });
+
+  test('a pending photo is returned like a picked one', async () => {
+    const { uri } = writeCacheFile('ImagePicker/copy.jpg', CONTENT);
+    (getPendingResultAsync as jest.Mock).mockResolvedValue({ assets: [{ uri }] });
+
+    expect(await files.consumePendingPhoto()).toMatchObject({ status: 'picked', file: { uri } });
+  });
+
+  test.each([null, { code: 'ERR_PICK', message: '' }])(
+    'a pending result of %j is reported as cancelled',
+    async (result) => {
+      jest.mocked(getPendingResultAsync).mockResolvedValue(result);
+
+      expect(await files.consumePendingPhoto()).toEqual({ status: 'cancelled' });
+    },
+  );
 
   test('blocked photo access is reported as denied', async () => {
     const permission = { status: 'denied', canAskAgain: false };

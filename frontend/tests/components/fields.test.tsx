@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { CodeField } from '../../src/components/CodeField';
 import { DateField } from '../../src/components/DateField';
@@ -6,6 +6,7 @@ import { SelectField } from '../../src/components/SelectField';
 import { SwitchRow } from '../../src/components/SwitchRow';
 import { TextField } from '../../src/components/TextField';
 import { COUNTRY_OPTIONS } from '../../src/shared/format/countries';
+import { setLocked } from '../../src/shared/stores/activity';
 import { renderWithProviders } from '../support/render';
 
 test('DateField reports the picked date once', async () => {
@@ -17,6 +18,17 @@ test('DateField reports the picked date once', async () => {
   if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
   expect(onChange.mock.calls).toEqual([['2026-07-03']]);
+});
+
+test('locking closes the picker where it is a system dialog', async () => {
+  await renderWithProviders(<DateField label="Taken on" value={null} onChange={jest.fn()} />);
+  fireEvent.press(screen.getByRole('button', { name: /^Taken on/ }));
+
+  act(() => setLocked(true));
+
+  expect(screen.queryAllByTestId('date-time-picker')).toHaveLength(
+    Platform.OS === 'android' ? 0 : 1,
+  );
 });
 
 test('DateField opens its picker inside the allowed range', async () => {

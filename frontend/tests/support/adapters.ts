@@ -67,6 +67,7 @@ function createAdapters({ secureValues, encryptedValues, events }: typeof device
     files: {
       pickDocument: jest.fn(async () => ({ status: 'cancelled' as const })),
       pickPhoto: jest.fn(async () => ({ status: 'cancelled' as const })),
+      consumePendingPhoto: jest.fn(async () => ({ status: 'cancelled' as const })),
       deletePickedFile: createAction(),
       enqueueFile: jest.fn(async ({ uri, ...metadata }) => ({ ...metadata, id: `queued-${uri}` })),
       deleteQueuedFile: createAction(),

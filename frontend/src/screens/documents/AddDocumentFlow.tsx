@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useAdapters, type PickedFile, type PickResult } from '../../shared/adapters';
 import type { DocumentDraft } from '../../shared/offline/uploadOutbox';
 import { CameraSheet } from './CameraSheet';
-import { suggestTitle } from './documentForm';
+import { getSizeProblem, suggestTitle } from './documentForm';
 import { NewDocumentSheet } from './NewDocumentSheet';
+import { pickPatientPhoto } from './photoPick';
 import { SourceSheet, type Source, type SourceProblem } from './SourceSheet';
 
-const MAX_UPLOAD_BYTES = 25 * 1024 * 1024;
 const MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/heic', 'image/heif'];
 
 type Step =
@@ -31,12 +31,13 @@ export function AddDocumentFlow({ title, onClose, ...detailsProps }: AddDocument
   const showProblem = (problem: SourceProblem) => setStep({ name: 'source', problem });
 
   function acceptFile(file: PickedFile, defaultTitle = '') {
-    if (file.sizeBytes > 0 && file.sizeBytes <= MAX_UPLOAD_BYTES) {
+    const problem = getSizeProblem(file);
+    if (!problem) {
       setStep({ name: 'details', file, defaultTitle });
       return;
     }
     void files.deletePickedFile(file);
-    showProblem(file.sizeBytes === 0 ? 'file_empty' : 'file_too_large');
+    showProblem(problem);
   }
 
   function handlePick(result: PickResult, source: Source) {
@@ -48,7 +49,8 @@ export function AddDocumentFlow({ title, onClose, ...detailsProps }: AddDocument
 
   async function openSource(source: Source) {
     if (source === 'file') handlePick(await files.pickDocument(MIME_TYPES), source);
-    else if (source === 'library') handlePick(await files.pickPhoto(), source);
+    else if (source === 'library')
+      handlePick(await pickPatientPhoto(detailsProps.patientId), source);
     else if ((await camera.requestPermission()) === 'granted') setStep({ name: 'camera' });
     else showProblem('cameraDenied');
   }

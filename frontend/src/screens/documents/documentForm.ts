@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import type { PickedFile } from '../../shared/adapters';
 import { i18n } from '../../shared/i18n';
 
+const MAX_UPLOAD_BYTES = 25 * 1024 * 1024;
 export const CATEGORIES = ['report', 'scan', 'lab', 'other'] as const;
 export const MAX_TITLE_LENGTH = 120;
 
@@ -15,4 +17,10 @@ export type DocumentValues = z.infer<typeof documentSchema>;
 export function suggestTitle(fileName: string): string {
   const stem = fileName.replace(/\.[a-z0-9]{2,4}$/i, '').replaceAll('_', ' ');
   return stem.slice(0, MAX_TITLE_LENGTH).trim();
+}
+
+/** The error code with which the server would refuse the file's size. */
+export function getSizeProblem({ sizeBytes }: PickedFile): 'file_empty' | 'file_too_large' | null {
+  if (sizeBytes === 0) return 'file_empty';
+  return sizeBytes > MAX_UPLOAD_BYTES ? 'file_too_large' : null;
 }

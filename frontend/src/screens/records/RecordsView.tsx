@@ -5,15 +5,13 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { showToast } from '../../components/Toast';
-import { enqueueUpload } from '../../shared/hooks/documents';
 import { useRouteParams } from '../../shared/navigation';
-import type { DocumentDraft } from '../../shared/offline/uploadOutbox';
 import { useSession, type Session } from '../../shared/stores/session';
 import { CycleSheet } from '../cycles/CycleSheet';
 import { CycleTimeline } from '../cycles/CycleTimeline';
 import { AddDocumentFlow } from '../documents/AddDocumentFlow';
 import { DocumentList } from '../documents/DocumentList';
+import { uploadDocument } from '../documents/uploadDocument';
 import { HormoneHistory } from '../hormones/HormoneHistory';
 import { HormoneResultSheet } from '../hormones/HormoneResultSheet';
 import type { RecordsSegment, RecordsTabParams } from './routes';
@@ -41,10 +39,6 @@ export function RecordsView({ patientId, headerVariant, subtitle }: RecordsViewP
   const [openForm, setOpenForm] = useState<RecordsSegment | null>(null);
   const onAdd = ROLES_THAT_ADD[segment].includes(role) ? () => setOpenForm(segment) : undefined;
   const closeForm = () => setOpenForm(null);
-
-  function uploadDocument(draft: DocumentDraft) {
-    enqueueUpload(patientId, draft).catch(() => showToast(t('documents.upload.notSaved'), 'error'));
-  }
 
   const header = (
     <ScreenHeader
@@ -93,7 +87,7 @@ export function RecordsView({ patientId, headerVariant, subtitle }: RecordsViewP
           patientId={patientId}
           title={t('records.add.documents')}
           submitLabel={t('documents.form.upload')}
-          onSubmit={uploadDocument}
+          onSubmit={(draft) => uploadDocument(patientId, draft)}
           onClose={closeForm}
         />
       )}

@@ -42,6 +42,7 @@ export const documents = {
     category: 'Category',
     categoryRequired: 'Choose a category.',
     upload: 'Upload',
+    uploadToRecords: 'Upload to Records',
     attach: 'Attach',
     notSaved: 'We couldn’t save this file on your phone. Free up some space and try again.',
     saved: 'Document updated',
