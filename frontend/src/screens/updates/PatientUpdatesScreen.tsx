@@ -2,11 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { CardList } from '../../components/CardList';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { StatusBadge } from '../../components/StatusBadge';
@@ -18,6 +15,7 @@ import { openStaffLink } from '../../shared/links';
 import { useRouteParams } from '../../shared/navigation';
 import { useSession } from '../../shared/stores/session';
 import { UpdateCard } from './UpdateCard';
+import { UpdateList } from './UpdateList';
 
 type Update = Schemas['UpdateResponse'];
 
@@ -48,28 +46,14 @@ export function PatientUpdatesScreen() {
 
   return (
     <Screen scrollable={false} header={header}>
-      <QueryBoundary query={updatesQuery}>
-        {(updates) => (
-          <CardList
-            variant="cards"
-            items={updates}
-            keyExtractor={(update) => update.id}
-            renderItem={(update) => (
-              <StaffUpdateCard update={update} onWithdraw={() => setPostToWithdraw(update)} />
-            )}
-            pagination={updatesQuery}
-            onRefresh={updatesQuery.refetch}
-            empty={
-              <EmptyState
-                illustration="updates"
-                title={t('updates.empty.title')}
-                message={t('updates.empty.staffMessage')}
-                action={composeAction}
-              />
-            }
-          />
+      <UpdateList
+        query={updatesQuery}
+        renderUpdate={(update) => (
+          <StaffUpdateCard update={update} onWithdraw={() => setPostToWithdraw(update)} />
         )}
-      </QueryBoundary>
+        emptyMessage={t('updates.empty.staffMessage')}
+        emptyAction={composeAction}
+      />
       {postToWithdraw && (
         <WithdrawDialog post={postToWithdraw} onClose={() => setPostToWithdraw(null)} />
       )}
