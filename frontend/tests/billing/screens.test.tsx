@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BillingScreen } from '../../src/screens/billing/BillingScreen';
 import { InvoiceEditorScreen } from '../../src/screens/billing/InvoiceEditorScreen';
 import { InvoiceScreen } from '../../src/screens/billing/InvoiceScreen';
@@ -82,6 +82,8 @@ describe('the editor', () => {
     await fillFirstLine();
     fireEvent.press(screen.getByRole('button', { name: 'Save draft' }));
     await screen.findByText(/unavailable just now/);
+    // A press in the same instant would be a double tap.
+    await act(() => jest.advanceTimersByTimeAsync(1));
 
     fireEvent.press(screen.getByRole('button', { name: 'Save draft' }));
 

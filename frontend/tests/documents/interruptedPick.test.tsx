@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PatientRecordsScreen } from '../../src/screens/records/PatientRecordsScreen';
 import type { PickResult } from '../../src/shared/adapters';
 import { adapters } from '../support/adapters';
@@ -18,6 +18,7 @@ async function restartAfterPick(pickResult: Promise<PickResult>, file = PHOTO) {
   await renderWithProviders(<PatientRecordsScreen />, { role: 'doctor', params });
   await pressButton('Add a document');
   await pressButton('Choose from photos');
+  await cleanupAsync();
   terminateApp();
   await renderApp('doctor');
 }
