@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { requestDevRoute, type CareTeam } from './support/api';
+import { setAppState } from './support/device';
 import { expect, test } from './support/fixtures';
 import { clickButton, openPatientView } from './support/intakeSteps';
 import { getVisibleText } from './support/locators';
@@ -26,6 +27,33 @@ test('a handover removes the patient from the former doctor’s open screen', as
 
   await expect(getVisibleText(page, 'No access')).toBeVisible();
   await expect(page.getByText(careTeam.patient.fullName)).toHaveCount(0);
+});
+
+test('an app that resumes after a handover sends no refused request', async ({
+  careTeam,
+  coordinatorApi,
+  openApp,
+}) => {
+  const { doctor } = await requestDevRoute<CareTeam>('/care-teams', {});
+  const page = await openApp(careTeam.doctor.email);
+  await openPatientView(page, careTeam.patient.fullName);
+  await expect(getVisibleText(page, 'Questionnaire')).toBeVisible();
+  await setAppState(page, 'background');
+  // Makes the cached record stale, so that resuming refetches it.
+  await page.clock.setSystemTime(Date.now() + 60_000);
+  const data = { role: 'doctor', staffId: doctor.id };
+  await expect(
+    await coordinatorApi.post(`/patients/${careTeam.patient.id}/handover`, { data }),
+  ).toBeOK();
+  const patientUrls: string[] = [];
+  page.on('request', (request) => {
+    if (request.url().includes(careTeam.patient.id)) patientUrls.push(request.url());
+  });
+
+  await setAppState(page, 'active');
+
+  await expect(getVisibleText(page, 'No access')).toBeVisible();
+  expect(patientUrls).toEqual([]);
 });
 
 test('a coordinator who hands over their own role returns to the Inbox', async ({
