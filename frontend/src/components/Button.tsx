@@ -60,14 +60,12 @@ export function Button({
   const isHandlingPress = useRef(false);
 
   // `busy` arrives late: a form validates asynchronously, and a mutation renders from a timer.
-  async function handlePress() {
+  function handlePress() {
     if (busy || isHandlingPress.current) return;
-    isHandlingPress.current = busy !== undefined;
-    try {
-      await onPress();
-    } finally {
-      setTimeout(() => (isHandlingPress.current = false));
-    }
+    const result = Promise.resolve(onPress());
+    if (busy === undefined) return;
+    isHandlingPress.current = true;
+    void result.finally(() => setTimeout(() => (isHandlingPress.current = false)));
   }
 
   const button = (
