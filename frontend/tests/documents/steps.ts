@@ -5,6 +5,8 @@ import { createPickedFile } from './factories';
 export async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
   await act(async () => fireEvent.press(button));
+  // Another press in the same instant would be a double tap.
+  await act(() => jest.advanceTimersByTimeAsync(1));
 }
 
 export async function chooseFile(file = createPickedFile()) {
