@@ -19,11 +19,8 @@ interface ConfirmDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
-  /** Shows a spinner on the confirm button and keeps the dialog open. */
-  busy?: boolean;
-  /** The failure of the confirmed request. */
-  error?: unknown;
-  requiresConnection?: boolean;
+  /** The request that `onConfirm` sends. It needs a connection, and keeps the dialog open. */
+  mutation?: { isPending: boolean; error: unknown };
   onConfirm: () => void;
   onCancel: () => void;
   children?: ReactNode;
@@ -36,9 +33,7 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   destructive,
-  busy,
-  error,
-  requiresConnection,
+  mutation,
   onConfirm,
   onCancel,
   children,
@@ -55,7 +50,7 @@ export function ConfirmDialog({
   }
 
   function handleCancel() {
-    if (!busy) onCancel();
+    if (!mutation?.isPending) onCancel();
   }
 
   return (
@@ -79,13 +74,13 @@ export function ConfirmDialog({
               {message ? <Text color="textMuted">{message}</Text> : null}
             </Stack>
             {children}
-            <ErrorBanner error={error} />
+            <ErrorBanner error={mutation?.error} />
             <Stack gap="sm">
               <Button
                 label={confirmLabel}
                 variant={destructive ? 'danger' : 'primary'}
-                busy={busy}
-                requiresConnection={requiresConnection}
+                busy={mutation?.isPending}
+                requiresConnection={mutation !== undefined}
                 onPress={handleConfirm}
               />
               <Button

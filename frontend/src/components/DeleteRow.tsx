@@ -37,13 +37,11 @@ export function DeleteRow({ text, mutation, onDeleted }: DeleteRowProps) {
       />
       <ConfirmDialog
         destructive
-        requiresConnection
         visible={isConfirming}
         title={text.title}
         message={text.message}
         confirmLabel={t('common.actions.delete')}
-        busy={mutation.isPending}
-        error={mutation.error}
+        mutation={mutation}
         onConfirm={() => mutation.mutate(undefined, { onSuccess: finishDeletion })}
         onCancel={closeDialog}
       />

@@ -29,13 +29,11 @@ export function PatientCancelDialog({ appointment, onClose }: CancellationProps)
     <ConfirmDialog
       visible
       destructive
-      requiresConnection
       title={t('appointments.cancellation.title')}
       message={t('appointments.cancellation.message', { time: formatDateTime(appointment.start) })}
       confirmLabel={t('appointments.cancellation.action')}
       cancelLabel={t('appointments.cancellation.keep')}
-      busy={mutation.isPending}
-      error={mutation.error}
+      mutation={mutation}
       onConfirm={cancelAppointment}
       onCancel={onClose}
     />

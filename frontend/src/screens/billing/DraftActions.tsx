@@ -39,9 +39,7 @@ export function DraftActions({ invoice }: { invoice: Invoice }) {
         title={t('billing.issue.title', { amount })}
         message={t('billing.issue.message')}
         confirmLabel={t('billing.issue.confirm')}
-        busy={issue.isPending}
-        error={issue.error}
-        requiresConnection
+        mutation={issue}
         onConfirm={issueInvoice}
         onCancel={closeDialog}
       >

@@ -63,9 +63,7 @@ function ExceptionCard({ invoice, exception: { kind, charge } }: ExceptionCardPr
         title={t('billing.exception.confirmTitle')}
         message={t('billing.exception.confirmMessage')}
         confirmLabel={t('billing.exception.resolve')}
-        busy={resolve.isPending}
-        error={resolve.error}
-        requiresConnection
+        mutation={resolve}
         onConfirm={() =>
           showToastOnSuccess(resolve.mutateAsync(charge.paymentId), t('billing.exception.done'))
         }

@@ -93,9 +93,7 @@ function DecisionButtons({ patientId, request }: EditRequestCardProps) {
         title={t('intake.staff.approveTitle')}
         message={t('intake.staff.approveMessage')}
         confirmLabel={t('intake.staff.approve')}
-        busy={approval.isPending}
-        error={approval.error}
-        requiresConnection
+        mutation={approval}
         onConfirm={approveRequest}
         onCancel={closeDecision}
       >

@@ -35,9 +35,7 @@ export function StatusButton({ patient }: { patient: Schemas['PatientResponse'] 
           message={t(`patients.${action}.message`)}
           confirmLabel={t(`patients.${action}.confirm`)}
           destructive={action === 'discharge'}
-          busy={mutation.isPending}
-          error={mutation.error}
-          requiresConnection
+          mutation={mutation}
           onConfirm={() =>
             mutation.mutate(action, {
               onSuccess: () => {

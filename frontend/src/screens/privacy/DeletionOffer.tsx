@@ -32,9 +32,7 @@ function OfferDialog({ onClose }: { onClose: () => void }) {
       message={t('privacy.deletion.offerMessage', { date: formatDate(deletion.purgeAt, 'long') })}
       confirmLabel={t('privacy.deletion.keep')}
       cancelLabel={t('privacy.deletion.offerDecline')}
-      busy={cancelDeletion.isPending}
-      error={cancelDeletion.error}
-      requiresConnection
+      mutation={cancelDeletion}
       onConfirm={() => cancelDeletion.mutate(undefined, { onSuccess: onClose })}
       onCancel={onClose}
     />

@@ -128,9 +128,7 @@ function ReplaceExportButton() {
         title={t('privacy.export.replaceTitle')}
         message={t('privacy.export.replaceMessage')}
         confirmLabel={t('privacy.export.requestAgain')}
-        busy={requestExport.isPending}
-        error={requestExport.error}
-        requiresConnection
+        mutation={requestExport}
         onConfirm={() => requestExport.mutate()}
         onCancel={() => setIsConfirming(false)}
       />

@@ -117,12 +117,10 @@ function RemoveSlotButton({ slot, onRemoved }: { slot: ScheduleSlot; onRemoved: 
       <ConfirmDialog
         visible={isConfirming}
         destructive
-        requiresConnection
         title={t('schedule.slot.removeTitle')}
         message={t('schedule.slot.removeMessage', { time: formatDateTime(slot.start) })}
         confirmLabel={t('schedule.slot.remove')}
-        busy={mutation.isPending}
-        error={mutation.error}
+        mutation={mutation}
         onConfirm={removeSlot}
         onCancel={() => setIsConfirming(false)}
       />

@@ -99,9 +99,7 @@ function SignOutDeviceDialog({ device, onClose }: { device: Device; onClose: () 
       title={t('settings.devices.confirmTitle', { name: getDeviceName(device) })}
       message={t('settings.devices.confirmMessage')}
       confirmLabel={t('settings.signOut.action')}
-      busy={signOutDevice.isPending}
-      error={signOutDevice.error}
-      requiresConnection
+      mutation={signOutDevice}
       onConfirm={() => signOutDevice.mutate(device.sessionId, { onSuccess: handleSuccess })}
       onCancel={onClose}
     />

@@ -108,14 +108,12 @@ function WithdrawDialog({ post, onClose }: { post: Update; onClose: () => void }
     <ConfirmDialog
       visible
       destructive
-      requiresConnection
       title={t('updates.withdraw.title')}
       message={t(post.readAt ? 'updates.withdraw.readMessage' : 'updates.withdraw.message', {
         title: post.title,
       })}
       confirmLabel={t('updates.withdraw.action')}
-      busy={mutation.isPending}
-      error={mutation.error}
+      mutation={mutation}
       onConfirm={withdrawPost}
       onCancel={onClose}
     />
