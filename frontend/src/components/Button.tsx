@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONES } from './tones';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 const VARIANTS = {
   primary: { foreground: 'onPrimary', background: 'primary' },
@@ -21,6 +22,7 @@ interface ButtonProps {
   onPress: () => unknown;
   variant?: keyof typeof VARIANTS;
   size?: 'regular' | 'small';
+  /** Left out at a large text size, where the label needs its width. */
   icon?: IconName;
   /** Shows a spinner and ignores presses. A button that passes it also ignores a double tap. */
   busy?: boolean;
@@ -53,6 +55,7 @@ export function Button({
   const { colors } = useTheme();
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const isMissingConnection = requiresConnection && !isOnline && !busy;
   const isDisabled = disabled || isMissingConnection;
   const reason = isMissingConnection ? t('common.offline.actionReason') : disabledReason;
@@ -83,7 +86,7 @@ export function Button({
       ]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !busy && <Icon name={icon} size="sm" color={foreground} />}
+      {icon && !busy && !isLargeText && <Icon name={icon} size="sm" color={foreground} />}
       <Text
         variant={size === 'small' ? 'labelStrong' : 'bodyStrong'}
         color={foreground}

@@ -10,6 +10,8 @@ import { useIsLargeText } from './useIsLargeText';
 
 interface ListRowProps {
   title: string;
+  /** Lightens the title, so that the other rows of the list stand out. */
+  isMuted?: boolean;
   subtitle?: string;
   /** Truncates the subtitle to this many lines. */
   subtitleLines?: number;
@@ -34,6 +36,7 @@ interface ListRowProps {
 /** A row without horizontal padding, for `RowGroup`, `CardList` and `BottomSheet`. */
 export function ListRow({
   title,
+  isMuted,
   subtitle,
   subtitleLines,
   icon,
@@ -49,12 +52,13 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const titleColor = tone === 'danger' ? 'danger' : 'text';
   const content = (
     <>
       {/* Large text needs this width, or its words would break. */}
       {!isLargeText && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
       <View style={styles.text}>
-        <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
+        <Text variant={isMuted ? 'body' : 'bodyStrong'} color={isMuted ? 'textMuted' : titleColor}>
           {title}
         </Text>
         {subtitle ? (

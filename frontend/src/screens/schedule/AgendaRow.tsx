@@ -57,6 +57,7 @@ export function AgendaRow({ slot, onEdit }: { slot: ScheduleSlot; onEdit?: () =>
     <ListRow
       leading={hasTimeColumn && times}
       title={appointment?.patientName ?? t(`schedule.agenda.states.${state}`)}
+      isMuted={state !== 'booked'}
       subtitle={t('schedule.agenda.details', {
         mode: t(`appointments.modes.${mode}`),
         count: getDurationMinutes(slot),
