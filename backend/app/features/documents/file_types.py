@@ -2,8 +2,6 @@
 
 from pathlib import PureWindowsPath
 
-import pillow_heif
-
 PDF = "application/pdf"
 JPEG = "image/jpeg"
 PNG = "image/png"
@@ -11,6 +9,8 @@ HEIC = "image/heic"
 
 EXTENSIONS = {PDF: (".pdf",), JPEG: (".jpg", ".jpeg"), PNG: (".png",), HEIC: (".heic", ".heif")}
 KNOWN_EXTENSIONS = {extension for group in EXTENSIONS.values() for extension in group}
+# The major brands of a still image, which follow the size and type of the first box.
+HEIC_BRANDS = (b"heic", b"heix", b"heim", b"heis", b"mif1")
 # Readers accept up to 1,024 bytes before the five-byte PDF signature.
 HEADER_SIZE_BYTES = 1029
 MAX_STEM_LENGTH = 80
@@ -22,7 +22,7 @@ def detect_mime_type(header: bytes) -> str | None:
         return JPEG
     if header.startswith(b"\x89PNG\r\n\x1a\n"):
         return PNG
-    if pillow_heif.get_file_mimetype(header) in ("image/heic", "image/heif"):
+    if header[8:12] in HEIC_BRANDS:
         return HEIC
     if b"%PDF-" in header:
         return PDF

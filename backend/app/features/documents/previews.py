@@ -16,8 +16,8 @@ from app.core.error_codes import ErrorCode
 from app.core.errors import ConflictError, InvalidInputError
 from app.db.rate_limits import RateLimit, enforce_rate_limit
 from app.features.accounts.authentication import Caller, begin_actor_transaction
-from app.features.documents import render_worker, storage
-from app.features.documents.rendering import RenderedPage, RenderError, RenderOptions
+from app.features.documents import storage
+from app.features.documents.render_protocol import RenderedPage, RenderError, RenderOptions
 from app.features.documents.schemas import RenderRequest, RenderResponse, ThumbnailResponse
 from app.features.documents.service import authorize_stored_document
 
@@ -26,7 +26,7 @@ from app.features.documents.service import authorize_stored_document
 PAGE_EDGE_PIXELS = 8000
 THUMBNAIL_EDGE_PIXELS = 240
 RENDER_TIMEOUT_SECONDS = 30
-WORKER_COMMAND = [sys.executable, "-m", render_worker.__name__]
+WORKER_COMMAND = [sys.executable, "-m", "app.features.documents.render_worker"]
 RENDER_LIMIT = RateLimit("page_renders_per_user", 240, timedelta(minutes=1))
 
 render_limiter = anyio.CapacityLimiter(2)

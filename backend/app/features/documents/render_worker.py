@@ -10,7 +10,8 @@ import resource
 import sys
 from contextlib import suppress
 
-from app.features.documents.rendering import RenderError, RenderOptions, render_page
+from app.features.documents.render_protocol import RenderError, RenderOptions
+from app.features.documents.rendering import render_page
 
 MAX_MEMORY_BYTES = 1536 * 1024 * 1024
 NICENESS = 10

@@ -2,7 +2,6 @@
 
 import math
 from contextlib import closing
-from dataclasses import dataclass
 from io import BytesIO
 
 import pillow_heif
@@ -11,8 +10,13 @@ from PIL import Image, ImageOps
 
 from app.core.error_codes import ErrorCode
 from app.features.documents.file_types import PDF
+from app.features.documents.render_protocol import (
+    MAX_PAGE_COUNT,
+    RenderedPage,
+    RenderError,
+    RenderOptions,
+)
 
-MAX_PAGE_COUNT = 1000
 MAX_DECODED_PIXELS = 64_000_000
 # An A4 page at 227 dpi. The phone decodes it to a 20 MB bitmap; Android draws at most 100 MB.
 MAX_PAGE_PIXELS = 5_000_000
@@ -20,29 +24,6 @@ JPEG_QUALITY = 85
 PDFIUM_PASSWORD_ERROR = 4
 
 pillow_heif.register_heif_opener()
-
-
-class RenderError(Exception):
-    def __init__(self, code: ErrorCode, detail: str) -> None:
-        super().__init__(detail)
-        self.code = code
-        self.detail = detail
-
-
-@dataclass(frozen=True)
-class RenderOptions:
-    mime_type: str
-    max_edge_pixels: int
-    page_number: int = 1
-    password: str = ""
-
-
-@dataclass(frozen=True)
-class RenderedPage:
-    jpeg: bytes
-    width: int
-    height: int
-    page_count: int
 
 
 def validate_page_number(page_number: int, page_count: int) -> None:

@@ -7,7 +7,7 @@ from pydantic import Field
 
 from app.core.schemas import ClientId, Page, RequestModel, RequiredText, ResponseModel
 from app.features.documents.models import DocumentCategory, DocumentStatus
-from app.features.documents.rendering import MAX_PAGE_COUNT
+from app.features.documents.render_protocol import MAX_PAGE_COUNT
 
 
 class DocumentEdit(RequestModel):
