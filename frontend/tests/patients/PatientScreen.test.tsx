@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { PatientScreen } from '../../src/screens/patients/PatientScreen';
 import type { PatientSummary } from '../../src/shared/hooks/patients';
+import { createAppointment } from '../appointments/fixtures';
 import { createApiError, stubRoute } from '../support/api';
 import { patient } from '../support/fixtures';
 import { renderWithProviders } from '../support/render';
@@ -56,6 +57,15 @@ test.each([
   fireEvent.press(screen.getByText(label));
 
   expect(onNavigate).toHaveBeenCalledWith(route, { ...params, ...otherParams });
+});
+
+test.each([
+  ['2027-01-14T10:00:00Z', 1],
+  ['2027-01-09T10:00:00Z', 0],
+])('an appointment at %s is named as the next one %i times', async (start, expectedCount) => {
+  await renderSummary({ nextAppointment: createAppointment(start) });
+
+  expect(screen.queryAllByText(/^Next: /)).toHaveLength(expectedCount);
 });
 
 test('unpaid amounts in two currencies are not added together', async () => {

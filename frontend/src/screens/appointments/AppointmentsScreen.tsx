@@ -18,6 +18,7 @@ import { AppointmentCard } from './AppointmentCard';
 import { RestrictedState, RestrictionBanner } from './BookingUnavailable';
 import { getBookingRestriction } from './rules';
 import { useAudience } from './useAudience';
+import { useUpcomingAppointments } from './useUpcomingAppointments';
 
 const PERIODS = ['upcoming', 'past'] as const;
 
@@ -43,6 +44,9 @@ function AppointmentList({ patientId, subtitle }: { patientId: string; subtitle?
   const query = useAppointmentsQuery(patientId, period);
   const restriction = getBookingRestriction(usePatientQuery(patientId).data);
   const isPast = period === 'past';
+  const fetchedAppointments = query.data ?? [];
+  const upcomingAppointments = useUpcomingAppointments(isPast ? [] : fetchedAppointments);
+  const appointments = isPast ? fetchedAppointments : upcomingAppointments;
   const hasChangeRule = audience === 'patient' && !isPast && !restriction;
 
   function renderEmptyState() {
@@ -91,7 +95,7 @@ function AppointmentList({ patientId, subtitle }: { patientId: string; subtitle?
       }
     >
       <QueryBoundary query={query}>
-        {(appointments) => (
+        {() => (
           <CardList
             key={period}
             variant="cards"

@@ -2,18 +2,38 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { HeroCard } from '../../components/HeroCard';
 import type { Schemas } from '../../shared/api/types';
-import { formatClinicTime, formatDateTime, formatDaysUntil } from '../../shared/format/dateTime';
+import {
+  formatClinicTime,
+  formatDate,
+  formatDateTime,
+  formatDaysUntil,
+} from '../../shared/format/dateTime';
 import { useTimeDependentText } from '../../shared/hooks/useTimeDependentText';
 import { navigateToTab } from '../../shared/navigation';
 import { AppointmentStatusBadge } from '../appointments/AppointmentStatusBadge';
 import { describeAppointment, MODE_ICONS } from '../appointments/presentation';
+import { useHasEnded } from '../appointments/useUpcomingAppointments';
 
 /** The next appointment, or else whether and how the patient can book one. */
 export function AppointmentHero({ home }: { home: Schemas['HomeResponse'] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { nextAppointment, doctorName, status } = home;
+  const hasEnded = useHasEnded(nextAppointment);
 
+  if (nextAppointment && hasEnded) {
+    // A cached Home does not say whether another appointment follows.
+    const date = formatDate(nextAppointment.start, 'weekdayShort');
+    return (
+      <HeroCard
+        overline={t('home.endedAppointment.overline')}
+        title={t('home.endedAppointment.title')}
+        message={t('home.endedAppointment.message', { date })}
+        detail={{ icon: 'arrow-right-circle', text: t('home.endedAppointment.action') }}
+        onPress={() => navigateToTab('Appointments')}
+      />
+    );
+  }
   if (nextAppointment) {
     return <NextAppointment appointment={nextAppointment} clinicTimeZone={home.clinicTimeZone} />;
   }

@@ -6,6 +6,7 @@ import { StatusBadge } from '../../components/StatusBadge';
 import type { PatientSummary } from '../../shared/hooks/patients';
 import { useTimeDependentText } from '../../shared/hooks/useTimeDependentText';
 import { useSession } from '../../shared/stores/session';
+import { useHasEnded } from '../appointments/useUpcomingAppointments';
 import {
   describeAppointments,
   describeCareTeam,
@@ -25,6 +26,7 @@ export function SummaryRows({ summary }: { summary: PatientSummary }) {
   const patientId = summary.patient.id;
   const intakeBadge = getIntakeBadge(summary);
   const cyclesDescription = useTimeDependentText(() => describeCycles(summary));
+  const hasAppointmentEnded = useHasEnded(summary.nextAppointment);
 
   return (
     <RowGroup>
@@ -57,7 +59,7 @@ export function SummaryRows({ summary }: { summary: PatientSummary }) {
       <ListRow
         icon="calendar-blank-outline"
         title={t('patients.rows.appointments')}
-        subtitle={describeAppointments(summary)}
+        subtitle={hasAppointmentEnded ? undefined : describeAppointments(summary)}
         onPress={() => navigate('PatientAppointments', { patientId })}
       />
       <ListRow

@@ -10,6 +10,12 @@ export const home = {
   },
   welcome: 'Welcome to Anara',
   nextAppointment: 'Next appointment · {{when}}',
+  endedAppointment: {
+    overline: 'Appointments',
+    title: 'See what’s next',
+    message: 'Your appointment on {{date}} has passed.',
+    action: 'Open your appointments',
+  },
   noDoctor: {
     title: 'Your care team is being arranged',
     message: 'You can start your questionnaire now, and book as soon as you have a doctor.',
