@@ -1,6 +1,9 @@
-import { Fragment, type PropsWithChildren, type ReactElement } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { Fragment, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useAdapters } from '../shared/adapters';
 import { useTimeDependentText } from '../shared/hooks/useTimeDependentText';
+import { getRecordKey } from '../shared/navigation';
+import { useHasOpenSheet } from '../shared/stores/openSheets';
 import type { RootStackParamList, TabParamList } from './routes';
 
 /** The screens that show times of day. A screen with a long form is left out, to keep its input. */
@@ -16,11 +19,17 @@ const SCREENS_WITH_TIMES = new Set<string>([
   'Thread',
 ] satisfies (keyof RootStackParamList | keyof TabParamList)[]);
 
-/** Remounts `children` when the device's time zone changes, because formatted times are memoized. */
+/**
+ * Remounts `children` when the device's time zone changes, because formatted times are memoized.
+ * It waits until the screen has no open sheet, whose input a remount would discard.
+ */
 function TimeZoneBoundary({ children }: PropsWithChildren) {
   const { device } = useAdapters();
   const timeZone = useTimeDependentText(() => device.getTimeZone());
-  return <Fragment key={timeZone}>{children}</Fragment>;
+  const hasOpenSheet = useHasOpenSheet(useRoute().key);
+  const [renderedTimeZone, setRenderedTimeZone] = useState(timeZone);
+  if (timeZone !== renderedTimeZone && !hasOpenSheet) setRenderedTimeZone(timeZone);
+  return <Fragment key={renderedTimeZone}>{children}</Fragment>;
 }
 
 interface ScreenLayoutProps {
@@ -34,7 +43,6 @@ interface ScreenLayoutProps {
  * another.
  */
 export function renderScreen({ route, children }: ScreenLayoutProps) {
-  const ids = Object.entries(route.params ?? {}).filter(([name]) => name.endsWith('Id'));
   const Boundary = SCREENS_WITH_TIMES.has(route.name) ? TimeZoneBoundary : Fragment;
-  return <Boundary key={ids.join()}>{children}</Boundary>;
+  return <Boundary key={getRecordKey(route.params)}>{children}</Boundary>;
 }

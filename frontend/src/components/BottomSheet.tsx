@@ -12,6 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useRegisterOpenSheet } from '../shared/stores/openSheets';
 import { createStyles, useTheme } from '../shared/theme';
 import { DiscardDialog } from './DiscardDialog';
 import { FontScaleLimit } from './FontScaleLimit';
@@ -19,6 +20,7 @@ import { IconButton } from './IconButton';
 import { Overlay, OverlayTitle } from './Overlay';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
+import { useDiscardGuard } from './useDiscardGuard';
 
 const DISMISS_DRAG_DISTANCE = 80;
 
@@ -35,7 +37,7 @@ interface SheetPanelProps {
 
 interface BottomSheetProps extends SheetPanelProps {
   visible: boolean;
-  /** Asks before the user closes the sheet, because it holds unsaved input. */
+  /** Asks before the sheet or its screen is closed, because it holds unsaved input. */
   isDirty?: boolean;
   /** Keeps the user from closing the sheet while a request is in flight. */
   busy?: boolean;
@@ -48,6 +50,7 @@ export function BottomSheet({ visible, ...props }: BottomSheetProps) {
 
 function OpenSheet({ isDirty, busy, onClose, ...panelProps }: Omit<BottomSheetProps, 'visible'>) {
   const [isConfirming, setIsConfirming] = useState(false);
+  useRegisterOpenSheet();
 
   function requestClose() {
     if (busy) return;
@@ -65,8 +68,14 @@ function OpenSheet({ isDirty, busy, onClose, ...panelProps }: Omit<BottomSheetPr
         onDiscard={onClose}
         onCancel={() => setIsConfirming(false)}
       />
+      {isDirty && <ScreenRemovalGuard onDiscard={onClose} />}
     </>
   );
+}
+
+/** A separate component, because the guard needs a navigator and some sheets are outside one. */
+function ScreenRemovalGuard({ onDiscard }: { onDiscard: () => void }) {
+  return useDiscardGuard(true, onDiscard).discardDialog;
 }
 
 function SheetPanel({

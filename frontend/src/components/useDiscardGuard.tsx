@@ -1,4 +1,9 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  NavigationContext,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { DiscardDialog } from './DiscardDialog';
 
@@ -10,7 +15,7 @@ interface DiscardGuard {
 }
 
 /** Asks before the screen is removed while `isDirty`. For a sheet, use its `isDirty` prop. */
-export function useDiscardGuard(isDirty: boolean): DiscardGuard {
+export function useDiscardGuard(isDirty: boolean, onDiscard?: () => void): DiscardGuard {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isDisabledRef = useRef(false);
@@ -26,15 +31,19 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
 
   function discardChanges() {
     setBlockedAction(null);
+    onDiscard?.();
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 
+  // Without the screen's context, the dialog also shows while another screen covers this one.
   const discardDialog = (
-    <DiscardDialog
-      visible={blockedAction !== null}
-      onDiscard={discardChanges}
-      onCancel={() => setBlockedAction(null)}
-    />
+    <NavigationContext value={undefined}>
+      <DiscardDialog
+        visible={blockedAction !== null}
+        onDiscard={discardChanges}
+        onCancel={() => setBlockedAction(null)}
+      />
+    </NavigationContext>
   );
   return { discardDialog, disableGuard };
 }

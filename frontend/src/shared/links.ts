@@ -1,7 +1,7 @@
 /** Links name one item. They come from feed entries, notifications and `anara://TYPE/ID` URLs. */
 import { z } from 'zod';
 import type { Schemas } from './api/types';
-import { navigateToTab, navigationRef } from './navigation';
+import { navigateToTab, navigationRef, pushRecordScreen } from './navigation';
 
 type Link = Schemas['Link'];
 
@@ -34,10 +34,10 @@ export function parseUrlLink(url: string | null): IncomingLink | undefined {
 
 /** Opens the link types whose screen is the same for every role. */
 function openRecord({ type, id }: Link): void {
-  if (type === 'appointment') navigationRef.navigate('Appointment', { appointmentId: id });
-  else if (type === 'document') navigationRef.navigate('Document', { documentId: id });
-  else if (type === 'hormone_result') navigationRef.navigate('HormoneResult', { resultId: id });
-  else if (type === 'invoice') navigationRef.navigate('Invoice', { invoiceId: id });
+  if (type === 'appointment') pushRecordScreen('Appointment', { appointmentId: id });
+  else if (type === 'document') pushRecordScreen('Document', { documentId: id });
+  else if (type === 'hormone_result') pushRecordScreen('HormoneResult', { resultId: id });
+  else if (type === 'invoice') pushRecordScreen('Invoice', { invoiceId: id });
 }
 
 export function openPatientLink(link: Link): void {
@@ -50,8 +50,8 @@ export function openPatientLink(link: Link): void {
 
 /** A cycle has no screen of its own, so it opens only when `patientId` is known. */
 export function openStaffLink(link: Link, patientId?: string): void {
-  if (link.type === 'intake') navigationRef.navigate('PatientIntake', { patientId: link.id });
-  else if (link.type === 'thread') navigationRef.navigate('Thread', { patientId: link.id });
+  if (link.type === 'intake') pushRecordScreen('PatientIntake', { patientId: link.id });
+  else if (link.type === 'thread') pushRecordScreen('Thread', { patientId: link.id });
   else if (link.type === 'cycle' && patientId)
     navigationRef.navigate('PatientRecords', { patientId, segment: 'cycles' });
   else openRecord(link);

@@ -1,4 +1,4 @@
-import { createNavigationContainerRef, useRoute } from '@react-navigation/native';
+import { createNavigationContainerRef, StackActions, useRoute } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import type { RootStackParamList, TabParamList } from '../app/routes';
 
@@ -17,6 +17,26 @@ export const navigationRef = createNavigationContainerRef<RootStackParamList>();
 /** The params of the enclosing screen: `useRouteParams<'Thread'>()`. */
 export function useRouteParams<Name extends keyof ScreenParamList>(): ScreenParamList[Name] {
   return useRoute().params as ScreenParamList[Name];
+}
+
+/** Identifies the record that a route shows, by the ids among its `params`. */
+export function getRecordKey(params: object = {}): string {
+  return Object.entries(params)
+    .filter(([name]) => name.endsWith('Id'))
+    .join();
+}
+
+/**
+ * Opens a record's screen unless it is focused. Unlike `navigate`, it does not replace another
+ * record on the same screen, which would discard that record's unsaved input.
+ */
+export function pushRecordScreen<Name extends keyof RootStackParamList>(
+  name: Name,
+  params: RootStackParamList[Name] & object,
+): void {
+  const route = navigationRef.getCurrentRoute();
+  const isFocused = route?.name === name && getRecordKey(route.params) === getRecordKey(params);
+  if (!isFocused) navigationRef.dispatch(StackActions.push(name, params));
 }
 
 /** Closes the stack screens and selects a tab. */

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { DocumentScreen } from '../../src/screens/documents/DocumentScreen';
@@ -10,10 +10,12 @@ import {
   zoomAround,
 } from '../../src/screens/documents/zoom';
 import { queryClient } from '../../src/shared/api/queryClient';
+import { navigationRef } from '../../src/shared/navigation';
 import { adapters } from '../support/adapters';
 import { createApiError, stubRoute } from '../support/api';
 import type { Role } from '../support/app';
 import { renderWithProviders } from '../support/render';
+import { renderApp } from '../support/renderApp';
 import { createDocument } from './factories';
 import { pressButton } from './steps';
 
@@ -105,6 +107,20 @@ test('offers editing only to the uploader', async () => {
   await screen.findByLabelText('Blood test, page 1 of 3');
 
   expect(screen.queryByRole('button', { name: 'Edit document' })).toBeNull();
+});
+
+test('deleting a document with an edited title goes back without a question', async () => {
+  stubRoute('delete', '/documents/{documentId}', undefined);
+  stubRoute('get', '/documents/{documentId}/metadata', createDocument());
+  await renderApp('patient');
+  await act(async () => navigationRef.navigate('Document', { documentId: 'document-1' }));
+  await pressButton('Edit document');
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Wrong file');
+
+  await pressButton('Delete document');
+  await pressButton('Delete');
+
+  await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Home'));
 });
 
 test('a pinch scales the page', async () => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteRow } from '../../components/DeleteRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -18,6 +18,11 @@ export function DocumentScreen() {
   const { query, deletion } = useDocument(useRouteParams<'Document'>().documentId);
   const [isEditing, setIsEditing] = useState(false);
   const document = query.data;
+
+  // The sheet closes first, because it would ask about an edited title before the screen closes.
+  useEffect(() => {
+    if (deletion.isSuccess && !isEditing) navigation.goBack();
+  }, [deletion.isSuccess, isEditing, navigation]);
 
   if (!document) {
     return (
@@ -38,7 +43,7 @@ export function DocumentScreen() {
           <DeleteRow
             text={t('documents.deletion', { returnObjects: true })}
             mutation={deletion}
-            onDeleted={navigation.goBack}
+            onDeleted={() => setIsEditing(false)}
           />
         </EditDocumentSheet>
       )}
