@@ -3,7 +3,8 @@ FROM python:3.12-slim AS build
 RUN pip install --no-cache-dir poetry==2.5.4
 WORKDIR /opt/anara
 COPY pyproject.toml poetry.lock poetry.toml ./
-RUN poetry install --only main --no-root --no-interaction
+# Without bytecode, every start and every rendered page would compile the libraries again.
+RUN poetry install --only main --no-root --no-interaction --compile
 COPY app app
 RUN poetry build --format wheel && poetry run pip install --no-deps dist/*.whl
 
