@@ -66,7 +66,8 @@ async def check_keys(context: AppContext) -> None:
     # A missing file says nothing about the key, and must not stop the server from starting.
     if storage_key and (context.file_store.directory / storage_key).exists():
         try:
-            context.file_store.read_file(storage_key)
+            with context.file_store.open_reader(storage_key) as stream:
+                stream.read(1)
         except TinkError as error:
             raise CheckError("FILE_KEYSET does not decrypt the stored files") from error
 
