@@ -10,7 +10,7 @@ from httpx import AsyncClient
 
 from app.features.accounts.codes import EMAIL_AND_IP_LIMIT as CODE_LIMIT
 from app.features.documents.uploads import UPLOAD_LIMIT
-from app.features.messages.service import SEND_LIMIT
+from app.features.messages.sending import SEND_LIMIT
 from app.features.support.service import EMAIL_AND_IP_LIMIT as SUPPORT_LIMIT
 from dev.processes import find_free_port, run_process, wait_for_port
 from dev.settings import build_environment
