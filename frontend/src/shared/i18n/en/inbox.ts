@@ -37,10 +37,10 @@ export const inbox = {
     introduction:
       'We email them an invitation. When they register with this address, you and the doctor you choose become their care team.',
     nameLabel: 'Full name',
-    nameRequired: 'Enter their name',
+    nameRequired: 'Enter their name.',
     emailLabel: 'Email address',
     emailHint: 'If this address already has an account, nothing changes and no email is sent.',
-    doctorRequired: 'Choose their doctor',
+    doctorRequired: 'Choose their doctor.',
     submit: 'Send invitation',
     saved: 'Done. They appear in your Inbox once they register.',
   },
