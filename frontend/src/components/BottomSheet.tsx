@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -50,6 +51,7 @@ export function BottomSheet({ visible, ...props }: BottomSheetProps) {
 
 function OpenSheet({ isDirty, busy, onClose, ...panelProps }: Omit<BottomSheetProps, 'visible'>) {
   const [isConfirming, setIsConfirming] = useState(false);
+  const isInsideScreen = use(NavigationRouteContext) !== undefined;
   useRegisterOpenSheet();
 
   function requestClose() {
@@ -68,12 +70,12 @@ function OpenSheet({ isDirty, busy, onClose, ...panelProps }: Omit<BottomSheetPr
         onDiscard={onClose}
         onCancel={() => setIsConfirming(false)}
       />
-      {isDirty && <ScreenRemovalGuard onDiscard={onClose} />}
+      {isDirty && isInsideScreen && <ScreenRemovalGuard onDiscard={onClose} />}
     </>
   );
 }
 
-/** A separate component, because the guard needs a navigator and some sheets are outside one. */
+/** A separate component, because the guard's hooks throw outside a screen. */
 function ScreenRemovalGuard({ onDiscard }: { onDiscard: () => void }) {
   return useDiscardGuard(true, onDiscard).discardDialog;
 }
