@@ -12,7 +12,8 @@ streaming_aead.register()
 
 TEMPLATE_BY_SETTING = {
     "data_keyset": aead.aead_key_templates.AES256_GCM,
-    "file_keyset": streaming_aead.streaming_aead_key_templates.AES256_GCM_HKDF_1MB,
+    # Tink holds the GIL for a whole segment, so larger ones would stall other requests.
+    "file_keyset": streaming_aead.streaming_aead_key_templates.AES256_GCM_HKDF_4KB,
 }
 
 
