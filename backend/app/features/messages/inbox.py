@@ -12,13 +12,20 @@ from app.db.pagination import EPOCH, decode_cursor, encode_cursor
 from app.db.rows import Fields, fetch_rows
 from app.db.transaction import ActorTransaction
 from app.features.accounts.access import authorize_role, build_assignment_filter
+from app.features.accounts.authentication import Caller, begin_actor_transaction
 from app.features.accounts.models import PatientProfile
 from app.features.audit.models import AuditAction, AuditResource
 from app.features.audit.service import Access, write_audit_entries
 from app.features.documents.models import Document
 from app.features.messages.models import Message, Thread
 from app.features.messages.queries import HAS_UNREAD_FOR_STAFF, READER_ID, UNREAD_COUNT
-from app.features.messages.schemas import InboxCounts, InboxPage, InboxRow, InboxSearch
+from app.features.messages.schemas import (
+    InboxCounts,
+    InboxPage,
+    InboxRow,
+    InboxSearch,
+    MessagePreview,
+)
 
 PREVIEW_LENGTH = 120
 # The block of accents that NFKD splits from Latin letters. Indic vowel signs lie outside it.
@@ -95,10 +102,24 @@ def matches_search(full_name: str, words: list[str]) -> bool:
 
 
 def create_inbox_row(row: Fields) -> InboxRow:
-    preview = None
+    preview: MessagePreview | None = None
     if content := row["content"]:
-        preview = row | {"sender_name": content.sender_name, "text": content.body[:PREVIEW_LENGTH]}
-    return InboxRow.model_validate(row | {"last_message": preview})
+        preview = {
+            "sender_id": row["sender_id"],
+            "sender_role": row["sender_role"],
+            "sender_name": content.sender_name,
+            "text": content.body[:PREVIEW_LENGTH],
+            "attachment_title": row["attachment_title"],
+            "sent_at": row["sent_at"],
+        }
+    return {
+        "patient_id": row["patient_id"],
+        "full_name": row["full_name"],
+        "status": row["status"],
+        "unread_count": row["unread_count"],
+        "needs_reply": row["needs_reply"],
+        "last_message": preview,
+    }
 
 
 async def find_matching_ids(transaction: ActorTransaction, term: str) -> list[UUID] | None:
@@ -121,8 +142,8 @@ def encode_inbox_cursor(row: Fields) -> str:
     return f"{row['has_unread']:d}_{encode_cursor(row['activity_at'], row['patient_id'])}"
 
 
-async def search_inbox(transaction: ActorTransaction, search: InboxSearch) -> InboxPage:
-    authorize_role(transaction.actor, STAFF_ROLES)
+async def fetch_inbox_rows(transaction: ActorTransaction, search: InboxSearch) -> list[Fields]:
+    """Return the page's rows, and the first of the next page if there is one."""
     has_unread, activity_at, patient_id = (
         decode_inbox_cursor(search.cursor) if search.cursor else (None, None, None)
     )
@@ -135,13 +156,16 @@ async def search_inbox(transaction: ActorTransaction, search: InboxSearch) -> In
         "cursor_patient_id": patient_id,
         "limit": search.limit + 1,
     }
-    rows = await fetch_rows(transaction, SELECT_PAGE, parameters)
-    items = [create_inbox_row(row) for row in rows[: search.limit]]
-    await write_audit_entries(
-        transaction,
-        [item.patient_id for item in items],
-        Access(AuditAction.READ, AuditResource.INBOX),
-    )
+    return await fetch_rows(transaction, SELECT_PAGE, parameters)
+
+
+async def search_inbox(caller: Caller, search: InboxSearch) -> InboxPage:
+    async with begin_actor_transaction(caller) as transaction:
+        authorize_role(transaction.actor, STAFF_ROLES)
+        rows = await fetch_inbox_rows(transaction, search)
+        items = [create_inbox_row(row) for row in rows[: search.limit]]
+        access = Access(AuditAction.READ, AuditResource.INBOX)
+        await write_audit_entries(transaction, [item["patient_id"] for item in items], access)
     next_cursor = encode_inbox_cursor(rows[search.limit - 1]) if len(rows) > search.limit else None
     return InboxPage(items=items, next_cursor=next_cursor)
 

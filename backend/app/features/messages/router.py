@@ -58,9 +58,9 @@ async def resolve_thread(
 
 
 @router.post("/inbox/search")
-async def search_inbox(transaction: RequestTransaction, body: InboxSearch) -> InboxPage:
+async def search_inbox(caller: RequestCaller, body: InboxSearch) -> InboxPage:
     """List the actor's patients. It is a POST so that the search term stays out of URLs."""
-    return await inbox.search_inbox(transaction, body)
+    return await inbox.search_inbox(caller, body)
 
 
 @router.get("/inbox/counts")

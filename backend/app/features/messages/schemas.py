@@ -80,7 +80,8 @@ class InboxSearch(RequestModel):
     limit: int = Field(default=30, ge=1, le=200)
 
 
-class MessagePreview(ResponseModel):
+@with_config(RESPONSE_CONFIG)
+class MessagePreview(TypedDict):
     sender_id: UUID
     sender_role: Role
     sender_name: str | None
@@ -90,7 +91,8 @@ class MessagePreview(ResponseModel):
     sent_at: datetime
 
 
-class InboxRow(ResponseModel):
+@with_config(RESPONSE_CONFIG)
+class InboxRow(TypedDict):
     patient_id: UUID
     full_name: str
     status: PatientStatus

@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from app.db.pagination import DEFAULT_PAGE_SIZE, PageSize
-from app.features.accounts.authentication import RequestTransaction
+from app.features.accounts.authentication import RequestCaller, RequestTransaction
 from app.features.tasks import service
 from app.features.tasks.schemas import TaskCount, TaskPage
 
@@ -14,10 +14,10 @@ TaskCursor = Annotated[str | None, Query(pattern=r"^[0-9]{1,2}_[0-9]{1,16}_[0-9a
 
 @router.get("/tasks")
 async def list_tasks(
-    transaction: RequestTransaction, cursor: TaskCursor = None, limit: PageSize = DEFAULT_PAGE_SIZE
+    caller: RequestCaller, cursor: TaskCursor = None, limit: PageSize = DEFAULT_PAGE_SIZE
 ) -> TaskPage:
     """List what waits for the actor, by type and then earliest first."""
-    return await service.list_tasks(transaction, cursor, limit)
+    return await service.list_tasks(caller, cursor, limit)
 
 
 @router.get("/tasks/count")

@@ -2,7 +2,10 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from app.core.schemas import Page, ResponseModel
+from pydantic import with_config
+from typing_extensions import TypedDict
+
+from app.core.schemas import RESPONSE_CONFIG, Page, ResponseModel
 
 
 class TaskType(StrEnum):
@@ -21,7 +24,8 @@ class TaskType(StrEnum):
     PENDING_DELETION = "pending_deletion"
 
 
-class TaskResponse(ResponseModel):
+@with_config(RESPONSE_CONFIG)
+class TaskResponse(TypedDict):
     type: TaskType
     record_id: UUID
     patient_id: UUID

@@ -8,15 +8,16 @@ from sqlalchemy import Select, Subquery, bindparam, func, select, tuple_
 
 from app.core.actor import STAFF_ROLES
 from app.db.pagination import decode_cursor, encode_cursor
-from app.db.rows import fetch_rows
+from app.db.rows import Fields, fetch_rows
 from app.db.transaction import ActorTransaction
 from app.features.accounts.access import authorize_role
+from app.features.accounts.authentication import Caller, begin_actor_transaction
 from app.features.accounts.models import PatientProfile
 from app.features.audit.models import AuditAction, AuditResource
 from app.features.audit.service import Access, write_audit_entries
 from app.features.billing.service import get_clinic_date
 from app.features.tasks.queries import TASK_TYPES, build_task_union
-from app.features.tasks.schemas import TaskCount, TaskPage, TaskResponse
+from app.features.tasks.schemas import TaskCount, TaskPage
 
 FIRST_PAGE_KEY = (-1, datetime(1970, 1, 1, tzinfo=UTC), UUID(int=0))
 
@@ -57,35 +58,32 @@ def decode_task_cursor(cursor: str) -> tuple[int, datetime, UUID]:
     return int(type_index), *decode_cursor(position)
 
 
-async def list_tasks(transaction: ActorTransaction, cursor: str | None, limit: int) -> TaskPage:
-    authorize_role(transaction.actor, STAFF_ROLES)
-    type_index, at, record_id = decode_task_cursor(cursor) if cursor else FIRST_PAGE_KEY
-    rows = await fetch_rows(
-        transaction,
-        SELECT_PAGE_BY_ROLE[transaction.actor.role],
-        {
-            **get_task_parameters(transaction),
-            "after_type_index": type_index,
-            "after_at": at,
-            "after_record_id": record_id,
-            "limit": limit + 1,
-        },
-    )
-    items = [
-        TaskResponse.model_validate(row | {"type": TASK_TYPES[row["type_index"]]})
-        for row in rows[:limit]
-    ]
-    patient_ids = [task.patient_id for task in items]
-    await write_audit_entries(
-        transaction, patient_ids, Access(AuditAction.READ, AuditResource.TASKS)
-    )
+def encode_task_cursor(row: Fields) -> str:
+    return f"{row['type_index']}_{encode_cursor(row['at'], row['record_id'])}"
 
-    next_cursor = None
-    if len(rows) > limit:
-        last_task = items[-1]
-        position = encode_cursor(last_task.at, last_task.record_id)
-        next_cursor = f"{TASK_TYPES.index(last_task.type)}_{position}"
-    return TaskPage(items=items, next_cursor=next_cursor)
+
+async def list_tasks(caller: Caller, cursor: str | None, limit: int) -> TaskPage:
+    type_index, at, record_id = decode_task_cursor(cursor) if cursor else FIRST_PAGE_KEY
+    async with begin_actor_transaction(caller) as transaction:
+        authorize_role(transaction.actor, STAFF_ROLES)
+        rows = await fetch_rows(
+            transaction,
+            SELECT_PAGE_BY_ROLE[transaction.actor.role],
+            {
+                **get_task_parameters(transaction),
+                "after_type_index": type_index,
+                "after_at": at,
+                "after_record_id": record_id,
+                "limit": limit + 1,
+            },
+        )
+        patient_ids = [row["patient_id"] for row in rows[:limit]]
+        access = Access(AuditAction.READ, AuditResource.TASKS)
+        await write_audit_entries(transaction, patient_ids, access)
+
+    items = [row | {"type": TASK_TYPES[row["type_index"]]} for row in rows[:limit]]
+    next_cursor = encode_task_cursor(rows[limit - 1]) if len(rows) > limit else None
+    return TaskPage.model_validate({"items": items, "next_cursor": next_cursor})
 
 
 async def count_tasks(transaction: ActorTransaction) -> TaskCount:
