@@ -193,13 +193,12 @@ async def record_results(transaction: Transaction, deliveries: Sequence[Delivery
 
 
 async def deliver_notifications(context: AppContext) -> None:
-    async with begin_system_transaction(context) as transaction:
-        deliveries = await claim_deliveries(transaction)
-    if not deliveries:
-        return
-    async with open_push_clients(context.settings, context.clock) as clients:
-        while deliveries:
+    while True:
+        async with begin_system_transaction(context) as transaction:
+            deliveries = await claim_deliveries(transaction)
+        if not deliveries:
+            return
+        async with open_push_clients(context.settings, context.clock) as clients:
             await send_deliveries(context, clients, deliveries)
-            async with begin_system_transaction(context) as transaction:
-                await record_results(transaction, deliveries)
-                deliveries = await claim_deliveries(transaction)
+        async with begin_system_transaction(context) as transaction:
+            await record_results(transaction, deliveries)
