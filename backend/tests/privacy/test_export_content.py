@@ -7,8 +7,9 @@ from tests.billing.factories import create_invoice
 from tests.documents.factories import SMALL_PDF, list_stored_files, upload_document
 from tests.hormones.factories import create_result
 from tests.intake.factories import publish_questions, save_answers
-from tests.messages.factories import send_message
+from tests.messages.factories import mark_read, send_message
 from tests.privacy.factories import download_archive, read_data_file
+from tests.support.database import update_profile
 
 
 def read_summary(archive):
@@ -31,6 +32,17 @@ async def test_staff_file_names_only_the_people_in_the_record(context, patient, 
     staff = read_data_file(await download_archive(context, patient), "staff")
 
     assert {member["fullName"] for member in staff} == {"Dr Helen Marsh", "Amara Okafor"}
+
+
+async def test_staff_file_names_a_former_member_who_only_read_the_thread(
+    context, patient, coordinator, other_coordinator
+):
+    await mark_read(coordinator, patient, (await send_message(patient, patient))["sentAt"])
+    await update_profile(context, patient.id, coordinator_id=other_coordinator.id)
+
+    staff = read_data_file(await download_archive(context, patient), "staff")
+
+    assert str(coordinator.id) in {member["id"] for member in staff}
 
 
 async def test_draft_invoice_is_left_out(context, patient):

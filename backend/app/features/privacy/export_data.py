@@ -131,6 +131,7 @@ async def load_export_data(
     }
     values = (value for rows in data.values() for row in rows for value in row.values())
     referenced_ids = {value for value in values if isinstance(value, UUID)}
+    referenced_ids.update(UUID(key) for thread in data["thread"] for key in thread["readUntil"])
     staff = await transaction.db.execute(SELECT_STAFF.where(UserAccount.role != Role.PATIENT))
     data["staff"] = [convert_fields(row._asdict()) for row in staff if row.id in referenced_ids]
     return data
