@@ -30,20 +30,22 @@ LOAD_ACTOR = (
     )
 )
 
-# The subquery and the INSERT both depend on ACTOR's row, so they run after set_config.
 ACTOR = LOAD_ACTOR.add_columns(
     func.coalesce(TARGET_PATIENT_ID, UserAccount.id).label("patient_id")
 ).cte("actor")
+# The subquery depends on ACTOR's row, so it runs after set_config.
 IS_MEMBER = select(true()).where(
     PatientProfile.patient_id == ACTOR.c.patient_id, build_membership_filter(ACTOR.c.id)
 )
-INSERT_ENTRY = build_audit_insert(
-    actor_id=ACTOR.c.id,
-    actor_role=ACTOR.c.role,
-    device_id=ACTOR.c.device_id,
-    patient_id=ACTOR.c.patient_id,
+CHECKED_ACTOR = select(ACTOR, IS_MEMBER.label("is_member")).cte("checked_actor")
+INSERT_ENTRY_IF_MEMBER = build_audit_insert(
+    CHECKED_ACTOR.c.is_member,
+    actor_id=CHECKED_ACTOR.c.id,
+    actor_role=CHECKED_ACTOR.c.role,
+    device_id=CHECKED_ACTOR.c.device_id,
+    patient_id=CHECKED_ACTOR.c.patient_id,
 )
-LOAD_ACTOR_AND_AUDIT = select(ACTOR, IS_MEMBER.label("is_member")).add_cte(INSERT_ENTRY.cte())
+LOAD_ACTOR_AND_AUDIT = select(CHECKED_ACTOR).add_cte(INSERT_ENTRY_IF_MEMBER.cte())
 
 
 @dataclass(frozen=True, slots=True)
@@ -56,10 +58,7 @@ class PatientAccess:
 async def load_actor(
     transaction: Transaction, session_id: UUID, target: PatientAccess | None = None
 ) -> tuple[Actor, bool]:
-    """Return the actor, and whether they are the patient of `target` or on their care team.
-
-    It audits `target` in either case, so the caller must roll back when it refuses.
-    """
+    """Return the actor, and whether `target` is authorized, in which case it is also audited."""
     parameters = {"session_id": session_id, "now": transaction.now}
     if target:
         parameters |= get_audit_parameters(transaction, None, target.access)

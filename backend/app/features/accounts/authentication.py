@@ -61,10 +61,10 @@ async def begin_actor_transaction(
     actor_transaction = None
     try:
         async with begin_restricted_transaction(caller.context) as transaction:
-            actor, is_member = await load_actor(transaction, session_id, target)
+            actor, is_authorized = await load_actor(transaction, session_id, target)
             actor_transaction = ActorTransaction(**vars(transaction), actor=actor)
             if target:
-                if not is_member:
+                if not is_authorized:
                     raise AccessDeniedError(target.access, target.patient_id)
                 patient_id = target.patient_id or actor.user_id
                 actor_transaction.authorized_accesses[patient_id] = target.access
