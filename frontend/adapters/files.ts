@@ -45,7 +45,7 @@ function toPickResult({ assets }: ImagePickerResult): PickResult {
 export function createFiles(store: EncryptedFileStore): FilesAdapter {
   return {
     async pickDocument(mimeTypes) {
-      // iOS always makes its own copy, outside the cache directory. A second copy would strand it.
+      // iOS always makes its own copy outside the cache directory, which a second would leave there.
       const copyToCacheDirectory = Platform.OS !== 'ios';
       const asset = (await getDocumentAsync({ type: [...mimeTypes], copyToCacheDirectory }))
         .assets?.[0];

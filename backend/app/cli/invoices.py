@@ -26,8 +26,8 @@ def continue_numbering(
     except ValueError as error:
         raise typer.BadParameter(str(error)) from error
 
-    async def advance(transaction: Transaction) -> str:
+    async def advance_numbering(transaction: Transaction) -> str:
         counter_value = await advance_counter(transaction, minimum_value)
         return format_invoice_number(get_clinic_date(transaction), counter_value + 1)
 
-    typer.echo(f"The next invoice number is {run_in_transaction(advance)}.")
+    typer.echo(f"The next invoice number is {run_in_transaction(advance_numbering)}.")

@@ -32,7 +32,7 @@ async def send_interrupted_request(context, case, send_request):
            FOR EACH ROW WHEN (NEW.actor_id IS NOT NULL) EXECUTE FUNCTION pause_request()""",
     )
 
-    async def send(interruption):
+    async def send_with_interruption(interruption):
         async with begin_system_transaction(context) as transaction:
             await transaction.db.execute(select(func.pg_advisory_xact_lock(LOCK_KEY)))
             request = asyncio.create_task(send_request(case.actor.client))
@@ -40,7 +40,7 @@ async def send_interrupted_request(context, case, send_request):
             await interruption()
         return await request
 
-    yield send
+    yield send_with_interruption
     await execute_statements(context, "DROP FUNCTION pause_request CASCADE")
 
 
@@ -52,7 +52,7 @@ def hand_over(context, patient, other_doctor, other_coordinator):
 
 
 @pytest.fixture
-def purge(context, patient):
+def purge_patient(context, patient):
     async def delete_rows():
         async with begin_system_transaction(context) as transaction:
             await delete_patient_rows(transaction, patient.id)
@@ -66,13 +66,13 @@ async def test_handover_during_request_gives_403(send_interrupted_request, hand_
 
 
 @pytest.mark.parametrize("operation_id", STAFF_OPERATION_IDS)
-async def test_purge_during_request_gives_403(send_interrupted_request, purge):
-    assert get_error(await send_interrupted_request(purge)) == (403, "no_access")
+async def test_purge_during_request_gives_403(send_interrupted_request, purge_patient):
+    assert get_error(await send_interrupted_request(purge_patient)) == (403, "no_access")
 
 
 @pytest.mark.parametrize("operation_id", ["get_thread"])
-async def test_purge_during_patients_own_request_gives_401(send_interrupted_request, purge):
-    assert get_error(await send_interrupted_request(purge)) == (401, "unauthenticated")
+async def test_purge_during_patients_own_request_gives_401(send_interrupted_request, purge_patient):
+    assert get_error(await send_interrupted_request(purge_patient)) == (401, "unauthenticated")
 
 
 @pytest.mark.parametrize("operation_id", ["save_invoice_draft"])

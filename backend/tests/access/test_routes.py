@@ -31,7 +31,7 @@ async def test_route_hides_patient_from_outsiders(
         assert "Priya" not in response.text
 
 
-async def test_route_audits_no_access_by_an_outsider_as_granted(
+async def test_route_audits_no_access_by_a_non_member_as_granted(
     send_request, context, patient, other_doctor
 ):
     await send_request(other_doctor.client)

@@ -1,4 +1,4 @@
-"""A server process whose clock stands still. Arguments: the port and the clock's time."""
+"""A server process with a fixed clock. Arguments: the port and the clock's time."""
 
 import sys
 from datetime import datetime

@@ -25,7 +25,7 @@ def build_with_interruption(context, patient, monkeypatch):
     """Return a function that builds an export, and runs `interruption` before the file is begun."""
     write_export_file = export_files.write_export_file
 
-    async def build(interruption):
+    async def build_interrupted_export(interruption):
         def interrupt_once(*arguments):
             monkeypatch.undo()
             from_thread.run(interruption)
@@ -37,7 +37,7 @@ def build_with_interruption(context, patient, monkeypatch):
             await build_pending_exports(context)
         assert [event for event in events if event["event"] == "export_failed"] == []
 
-    return build
+    return build_interrupted_export
 
 
 def is_refusal_page(response):

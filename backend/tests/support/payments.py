@@ -23,7 +23,7 @@ class PaymentProxy:
         self.app = create_payment_app(self.server)
         self.requests = []
         self.is_available = True
-        # The stand-in carries out a request for this path, but its response is cut off.
+        # The stand-in processes a request for this path, then disconnects before the body.
         self.lost_response_path = None
 
     async def __call__(self, scope, receive, send):

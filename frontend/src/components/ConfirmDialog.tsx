@@ -21,7 +21,7 @@ interface ConfirmDialogProps {
   destructive?: boolean;
   /** The request that `onConfirm` sends. It needs a connection, and keeps the dialog open. */
   mutation?: { isPending: boolean; error: unknown };
-  onConfirm: () => void;
+  onConfirm: () => unknown;
   onCancel: () => void;
   children?: ReactNode;
 }

@@ -84,7 +84,7 @@ class DuplicateClientIdError(Exception):
 
 
 def truncate_to_millisecond(instant: datetime) -> datetime:
-    """JavaScript dates hold no less, and the app sends a sentAt back as a position."""
+    """The app sends a sentAt back as a position, and its dates have millisecond precision."""
     return instant.replace(microsecond=instant.microsecond // 1000 * 1000)
 
 

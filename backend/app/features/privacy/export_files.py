@@ -19,7 +19,7 @@ from app.features.privacy.models import ExportRequest, ExportStatus
 
 LINK_LIFETIME = timedelta(days=7)
 BUILD_RETRY_DELAY = timedelta(minutes=5)
-BUILD_TIMEOUT = timedelta(hours=24)
+PARTIAL_FILE_LIFETIME = timedelta(hours=24)
 
 logger = structlog.get_logger()
 
@@ -65,7 +65,7 @@ async def build_export(context: AppContext, claimed: ExportRequest) -> None:
     file_key = f"{claimed.patient_id}/export-{uuid4()}"
     async with begin_system_transaction(context) as transaction:
         content = await load_archive_content(transaction, claimed.patient_id)
-        due_at = transaction.now + BUILD_TIMEOUT
+        due_at = transaction.now + PARTIAL_FILE_LIFETIME
         transaction.db.add(FileDeletion(storage_key=file_key, due_at=due_at))
 
     size_bytes = await to_thread.run_sync(write_export_file, context.file_store, file_key, content)

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useAdapters, type PickedFile, type PickResult } from '../../shared/adapters';
 import type { DocumentDraft } from '../../shared/offline/uploadOutbox';
 import { CameraSheet } from './CameraSheet';
-import { getSizeProblem, suggestTitle } from './documentForm';
+import { getSizeErrorCode, suggestTitle } from './documentForm';
 import { NewDocumentSheet } from './NewDocumentSheet';
 import { pickPatientPhoto } from './photoPick';
 import { SourceSheet, type Source, type SourceProblem } from './SourceSheet';
@@ -31,7 +31,7 @@ export function AddDocumentFlow({ title, onClose, ...detailsProps }: AddDocument
   const showProblem = (problem: SourceProblem) => setStep({ name: 'source', problem });
 
   function acceptFile(file: PickedFile, defaultTitle = '') {
-    const problem = getSizeProblem(file);
+    const problem = getSizeErrorCode(file);
     if (!problem) {
       setStep({ name: 'details', file, defaultTitle });
       return;

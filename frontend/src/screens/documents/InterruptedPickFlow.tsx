@@ -4,7 +4,7 @@ import { showToast } from '../../components/Toast';
 import { useAdapters } from '../../shared/adapters';
 import { i18n } from '../../shared/i18n';
 import { useActivityStore } from '../../shared/stores/activity';
-import { getSizeProblem } from './documentForm';
+import { getSizeErrorCode } from './documentForm';
 import { NewDocumentSheet } from './NewDocumentSheet';
 import { consumeInterruptedPick, type InterruptedPick } from './photoPick';
 import { uploadDocument } from './uploadDocument';
@@ -20,7 +20,7 @@ export function InterruptedPickFlow() {
     async function recoverPick() {
       const interruptedPick = await consumeInterruptedPick();
       if (!interruptedPick) return;
-      const problem = getSizeProblem(interruptedPick.file);
+      const problem = getSizeErrorCode(interruptedPick.file);
       if (!problem) return setPick(interruptedPick);
       showToast(i18n.t(`errors.${problem}`), 'error');
       await files.deletePickedFile(interruptedPick.file);

@@ -20,7 +20,9 @@ export function suggestTitle(fileName: string): string {
 }
 
 /** The error code with which the server would refuse the file's size. */
-export function getSizeProblem({ sizeBytes }: PickedFile): 'file_empty' | 'file_too_large' | null {
+export function getSizeErrorCode({
+  sizeBytes,
+}: PickedFile): 'file_empty' | 'file_too_large' | null {
   if (sizeBytes === 0) return 'file_empty';
   return sizeBytes > MAX_UPLOAD_BYTES ? 'file_too_large' : null;
 }
